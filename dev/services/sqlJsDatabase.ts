@@ -1,0 +1,54 @@
+import type {Database} from 'sql.js';
+
+import {
+  MAX_SQL_PARAMETER_COUNT,
+  type SqlDatabase,
+  type SqlRow,
+  type SqlValue,
+} from '@/services/SqlDatabase';
+
+const TYPED_STATEMENT = /^(INSERT|UPDATE|DELETE)\b/i;
+
+/** Runs one statement with the parameter limit and the string binding of Android 7. */
+export function executeLikeAndroid(
+  database: Database,
+  sql: string,
+  parameters: SqlValue[],
+): SqlRow[] {
+  if (parameters.length > MAX_SQL_PARAMETER_COUNT) {
+    throw new Error(`too many SQL variables: ${parameters.length}`);
+  }
+  const statement = database.prepare(sql);
+  try {
+    statement.bind(
+      TYPED_STATEMENT.test(sql)
+        ? parameters
+        : parameters.map(value => String(value ?? '')),
+    );
+    const rows: SqlRow[] = [];
+    while (statement.step()) {
+      rows.push(statement.getAsObject() as SqlRow);
+    }
+    return rows;
+  } finally {
+    statement.free();
+  }
+}
+
+export function createSqlJsDatabase(
+  openDatabase: () => Promise<Database>,
+): SqlDatabase {
+  let database: Database | undefined;
+
+  return {
+    async open() {
+      database ??= await openDatabase();
+    },
+    async execute(sql, parameters) {
+      if (!database) {
+        throw new Error('execute() was called before open()');
+      }
+      return executeLikeAndroid(database, sql, parameters);
+    },
+  };
+}
