@@ -24,3 +24,30 @@ export interface GridPosition {
   easting: number;
   northing: number;
 }
+
+/** How the grid differs from the ellipsoid at one position. */
+export interface GridFactors {
+  /** Positive east of the central meridian: grid bearing = true bearing − convergence. */
+  convergenceDeg: number;
+  /** Grid distance divided by ellipsoidal distance. */
+  pointScale: number;
+}
+
+/** Both limits are inclusive. */
+export interface NumberRange {
+  min: number;
+  max: number;
+}
+
+/** `error` is worded for the user. */
+export type ParseResult<Value = number> = {value: Value} | {error: string};
+
+/** One position as copied or pasted text states it. An unstated part is absent. */
+export interface CoordinateSet {
+  datum?: Datum;
+  zone?: Zone;
+  grid?: GridPosition;
+  geographic?: GeographicPosition;
+  /** Metres above the ellipsoid. */
+  height?: number;
+}

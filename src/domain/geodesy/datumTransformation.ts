@@ -1,0 +1,68 @@
+import {
+  convertGeocentricToGeodetic,
+  convertGeodeticToGeocentric,
+} from './geocentric';
+import {applyHelmert, applyInverseHelmert} from './helmert';
+import {CLARKE_1866, WGS84_ELLIPSOID} from './parameters';
+import {unprojectGridPosition} from './projection';
+import type {
+  GeodeticPosition,
+  GeographicPosition,
+  GridPosition,
+  Zone,
+} from './types';
+
+export function transformWgs84ToPrs92(
+  position: GeodeticPosition,
+): GeodeticPosition {
+  return convertGeocentricToGeodetic(
+    applyHelmert(convertGeodeticToGeocentric(position, WGS84_ELLIPSOID)),
+    CLARKE_1866,
+  );
+}
+
+export function transformPrs92ToWgs84(
+  position: GeodeticPosition,
+): GeodeticPosition {
+  return convertGeocentricToGeodetic(
+    applyInverseHelmert(convertGeodeticToGeocentric(position, CLARKE_1866)),
+    WGS84_ELLIPSOID,
+  );
+}
+
+/**
+ * For a position with no height, which is taken to lie on the ellipsoid; each
+ * 1,000 m of real height moves the result by about 4 cm. A Luzon 1911 position
+ * gets the PRS92 parameters, so its result is approximate (typically 2–20 m).
+ */
+export function convertLocalToWgs84(
+  position: GeographicPosition,
+): GeographicPosition {
+  const {latitude, longitude} = transformPrs92ToWgs84({
+    latitude: position.latitude,
+    longitude: position.longitude,
+    height: 0,
+  });
+  return {latitude, longitude};
+}
+
+/** The inverse of `convertLocalToWgs84`. */
+export function convertWgs84ToLocal(
+  position: GeographicPosition,
+): GeographicPosition {
+  // The first pass finds the WGS84 height of the Clarke 1866 surface.
+  const {height} = transformWgs84ToPrs92({...position, height: 0});
+  const {latitude, longitude} = transformWgs84ToPrs92({
+    ...position,
+    height: -height,
+  });
+  return {latitude, longitude};
+}
+
+/** Height and Luzon 1911 are treated as in `convertLocalToWgs84`. */
+export function convertGridToWgs84(
+  position: GridPosition,
+  zone: Zone,
+): GeographicPosition {
+  return convertLocalToWgs84(unprojectGridPosition(position, zone));
+}
