@@ -1,1 +1,15 @@
+export {RADIANS_PER_DEGREE, normalizeAzimuth} from './angles';
+export {parseDatum} from './datums';
+export * from './datumTransformation';
+export * from './formatAngle';
+export * from './formatCoordinateText';
+export * from './formatNumber';
+export * from './geodesic';
+export * from './normalizeSymbols';
+export * from './parseAngle';
+export * from './parseCoordinate';
+export {NOT_A_NUMBER, parseLength, parseNumber} from './parseNumber';
+export * from './projection';
+export * from './ranges';
 export * from './types';
+export * from './zones';

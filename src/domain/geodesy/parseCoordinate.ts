@@ -1,0 +1,32 @@
+import {parseAngle} from './parseAngle';
+import {parseLength} from './parseNumber';
+import type {CoordinateAxis} from './ranges';
+import type {NumberRange, ParseResult} from './types';
+
+/** No grid value in use is under 1 km, so `497,495` is grouped, not decimal. */
+const PLAUSIBLE_GRID_RANGE: NumberRange = {min: 1000, max: Infinity};
+
+/**
+ * Reads the text of one coordinate field. The limits are a separate step
+ * (`validateCoordinate` or a position validator), since only a whole pair
+ * shows that its values are swapped.
+ */
+export function parseCoordinate(
+  axis: CoordinateAxis,
+  text: string,
+): ParseResult {
+  if (axis === 'easting' || axis === 'northing') {
+    return parseLength(text, PLAUSIBLE_GRID_RANGE);
+  }
+  if (axis === 'height') {
+    // No range: `9,500` must not become 9.5 m because 9,500 m is too high.
+    return parseLength(text);
+  }
+  const angle = parseAngle(text);
+  if ('error' in angle) {
+    return angle;
+  }
+  return angle.axis && angle.axis !== axis
+    ? {error: `This is a ${angle.axis}, not a ${axis}`}
+    : {value: angle.value};
+}
