@@ -1,0 +1,123 @@
+import type {
+  AreaComparison,
+  BearingBasis,
+  ClosureVerdict,
+  CourseCorrection,
+  Lot,
+  LotComputation,
+  TiePoint,
+} from '../types';
+import {MIN_CORNER_COUNT} from './closure';
+import {formatBearing} from './formatBearing';
+import {
+  formatArea,
+  formatClosureRatio,
+  formatCourse,
+  formatHectares,
+  formatMisclosure,
+} from './formatQuantities';
+
+export const TIE_LINE_LABEL = 'TP–1';
+
+export const VERDICT_LABELS: Record<ClosureVerdict, string> = {
+  closes: 'Closes',
+  closesLoosely: 'Closes loosely',
+  doesNotClose: 'Does not close',
+  notChecked: 'Closure not checked',
+};
+
+export const SELF_CROSSING_MESSAGE = 'The boundary crosses itself';
+
+export const BEARING_BASIS_LABELS: Record<BearingBasis, string> = {
+  grid: 'Grid',
+  true: 'True',
+};
+
+/** `1–2` for index 0. The last of three or more courses returns to corner 1: `5–1`. */
+export function formatCourseLabel(
+  courseIndex: number,
+  courseCount: number,
+): string {
+  const isLastCourse =
+    courseCount >= MIN_CORNER_COUNT && courseIndex === courseCount - 1;
+  return `${courseIndex + 1}–${isLastCourse ? 1 : courseIndex + 2}`;
+}
+
+export function formatLotName({name}: Pick<Lot, 'name'>): string {
+  return name.trim() || 'Untitled lot';
+}
+
+/** `BLLM 5, CAD-355, Tagaytay`. A monument ID alone is not unique. */
+export function formatTiePointName({
+  name,
+  surveyNumber,
+  municipality,
+}: TiePoint): string {
+  return [name, surveyNumber, municipality].filter(Boolean).join(', ');
+}
+
+/** `Closes 1 : 68,000` or `Does not close: 9.982 m short of corner 1`; null without a verdict. */
+export function describeVerdict(computation: LotComputation): string | null {
+  const {verdict, misclosure, misclosureBearingDeg} = computation;
+  switch (verdict) {
+    case null:
+      return null;
+    case 'notChecked':
+      return VERDICT_LABELS[verdict];
+    case 'doesNotClose':
+      return `${VERDICT_LABELS[verdict]}: ${formatMisclosure(misclosure)} short of corner 1`;
+    case 'closes':
+    case 'closesLoosely':
+      return misclosureBearingDeg === null
+        ? `${VERDICT_LABELS[verdict]} · ${formatClosureRatio(computation)}`
+        : `${VERDICT_LABELS[verdict]} ${formatClosureRatio(computation)}`;
+  }
+}
+
+/** `0.004 m, N 12°30′ E to corner 1`; null when closure is not measured. */
+export function describeMisclosure({
+  verdict,
+  misclosure,
+  misclosureBearingDeg,
+}: LotComputation): string | null {
+  if (verdict === null || verdict === 'notChecked') {
+    return null;
+  }
+  return misclosureBearingDeg === null
+    ? formatMisclosure(misclosure)
+    : `${formatMisclosure(misclosure)}, ${formatBearing(misclosureBearingDeg, 'minute')} to corner 1`;
+}
+
+/** `6,709.24 m²` or `20,691.41 m² (2.0691 ha, unreliable)`; null without an area. */
+export function describeArea({
+  area,
+  isAreaUnreliable,
+}: LotComputation): string | null {
+  if (area === null) {
+    return null;
+  }
+  const notes = [formatHectares(area), isAreaUnreliable && 'unreliable']
+    .filter(Boolean)
+    .join(', ');
+  return notes ? `${formatArea(area)} (${notes})` : formatArea(area);
+}
+
+/** `0.24 m² more than the title`. */
+export function describeAreaDifference({difference}: AreaComparison): string {
+  const magnitude = formatArea(Math.abs(difference));
+  if (magnitude === formatArea(0)) {
+    return `${magnitude} from the title`;
+  }
+  return `${magnitude} ${difference > 0 ? 'more' : 'less'} than the title`;
+}
+
+export function describeCorrection(correction: CourseCorrection): string {
+  switch (correction.kind) {
+    case 'changed':
+      return `As written: ${formatCourse(correction.asWritten)}`;
+    case 'inserted':
+      return 'Added: not on the title';
+    case 'repeatRemoved':
+      return 'Written twice on the title';
+  }
+}
