@@ -1,1 +1,2 @@
+export * from './traverse';
 export * from './types';
