@@ -1,0 +1,7 @@
+export * from './chordDistance';
+export {createMonumentKey, createNaturalSortKey, createPlaceKey} from './keys';
+export * from './places';
+export * from './pointFilter';
+export * from './searchQuery';
+export {createSearchKeyBuilder} from './searchText';
+export {tokenizeText} from './tokens';
