@@ -1,0 +1,55 @@
+import {
+  type PointFilter,
+  type SearchTerm,
+  createMonumentKey,
+  createPlaceKey,
+  parseSearchQuery,
+} from '@/domain/search';
+import type {SqlValue} from '@/services/SqlDatabase';
+
+/** A boolean expression over the unqualified columns of `points`. */
+export interface SqlCondition {
+  sql: string;
+  parameters: SqlValue[];
+}
+
+/** Joins `conditions` with AND. The result is true when there are none. */
+export function joinConditions(
+  conditions: readonly SqlCondition[],
+): SqlCondition {
+  return {
+    sql: conditions.map(({sql}) => `(${sql})`).join(' AND ') || '1',
+    parameters: conditions.flatMap(({parameters}) => parameters),
+  };
+}
+
+export function buildTermCondition(patterns: SearchTerm): SqlCondition {
+  return {
+    sql: patterns.map(() => 'search_text GLOB ?').join(' OR '),
+    parameters: patterns,
+  };
+}
+
+export function buildFilterCondition(filter: PointFilter): SqlCondition {
+  const conditions: SqlCondition[] = [];
+  if (filter.province !== null) {
+    conditions.push({
+      sql: 'province_key = ?',
+      parameters: [createPlaceKey(filter.province)],
+    });
+  }
+  if (filter.municipality !== null) {
+    conditions.push({
+      sql: 'municipality_key = ?',
+      parameters: [createPlaceKey(filter.municipality)],
+    });
+  }
+  const monumentKey = createMonumentKey(filter.monumentId);
+  if (monumentKey !== '') {
+    conditions.push({sql: 'instr(monument_key, ?)', parameters: [monumentKey]});
+  }
+  return joinConditions([
+    ...conditions,
+    ...parseSearchQuery(filter.text).terms.map(buildTermCondition),
+  ]);
+}

@@ -1,0 +1,135 @@
+import type {ControlPoint} from '@/domain/dataset';
+import {
+  type PlaceLists,
+  type PlaceSpelling,
+  type PointFilter,
+  createNaturalSortKey,
+  createPlaceLists,
+  parseSearchQuery,
+} from '@/domain/search';
+
+import type {SqlExecutor} from './connection';
+import {
+  type SqlCondition,
+  buildFilterCondition,
+  buildTermCondition,
+  joinConditions,
+} from './pointConditions';
+import {selectPoints, selectRankedPoints} from './pointRows';
+
+export interface PageRange {
+  offset: number;
+  limit: number;
+}
+
+export async function getPointById(
+  executor: SqlExecutor,
+  id: string,
+): Promise<ControlPoint | null> {
+  const [point] = await selectPoints(executor, 'WHERE id = ?', [id]);
+  return point ?? null;
+}
+
+/**
+ * Returns the records that have the monument ID, survey number and municipality
+ * of `point`, in any spelling, but other coordinates or another datum.
+ */
+export async function findConflictingPoints(
+  executor: SqlExecutor,
+  point: ControlPoint,
+): Promise<ControlPoint[]> {
+  const records = await selectPoints(
+    executor,
+    'WHERE sort_key = (SELECT sort_key FROM points WHERE id = ?)',
+    [point.id],
+  );
+  return records.filter(
+    record =>
+      record.easting !== point.easting ||
+      record.northing !== point.northing ||
+      record.zone !== point.zone ||
+      record.datum !== point.datum,
+  );
+}
+
+export async function countPoints(
+  executor: SqlExecutor,
+  filter: PointFilter,
+): Promise<number> {
+  const {sql, parameters} = buildFilterCondition(filter);
+  const [row] = await executor.execute<{pointCount: number}>(
+    `SELECT count(*) AS pointCount FROM points WHERE ${sql}`,
+    parameters,
+  );
+  return row?.pointCount ?? 0;
+}
+
+/**
+ * Partitions the matches of `filter`, best first: IDs that start with the typed
+ * text, then exact matches, then the rest.
+ */
+function buildRankConditions(filter: PointFilter): SqlCondition[] {
+  const preferences: SqlCondition[] = [];
+  const idPrefix = createNaturalSortKey(filter.monumentId || filter.text);
+  if (idPrefix !== '') {
+    preferences.push({
+      sql: 'sort_key >= ? AND sort_key < ?',
+      parameters: [idPrefix, `${idPrefix}~`],
+    });
+  }
+  const {exactTerms} = parseSearchQuery(filter.text);
+  if (exactTerms.length > 0) {
+    preferences.push(joinConditions(exactTerms.map(buildTermCondition)));
+  }
+
+  const ranks: SqlCondition[] = [];
+  const remainder = [buildFilterCondition(filter)];
+  for (const preference of preferences) {
+    ranks.push(joinConditions([preference, ...remainder]));
+    remainder.push({...preference, sql: `NOT (${preference.sql})`});
+  }
+  return [...ranks, joinConditions(remainder)];
+}
+
+/** Returns one page of the matches of `filter`: by rank, and in natural order within a rank. */
+export async function searchPoints(
+  executor: SqlExecutor,
+  filter: PointFilter,
+  {offset, limit}: PageRange,
+): Promise<{points: ControlPoint[]; totalCount: number}> {
+  // Each rank reads the index in order, and the union stops at a full page.
+  // ORDER BY over a rank expression would evaluate and sort every match.
+  const ranks = buildRankConditions(filter);
+  const union = ranks
+    .map(
+      ({sql}, rank) => `
+        SELECT * FROM (
+          SELECT rowid AS point_rowid, ${rank} AS match_rank FROM points
+          WHERE ${sql} ORDER BY sort_key LIMIT ${offset + limit}
+        )`,
+    )
+    .join(' UNION ALL ');
+  const points = await selectRankedPoints(
+    executor,
+    `${union} LIMIT ${limit} OFFSET ${offset}`,
+    ranks.flatMap(({parameters}) => parameters),
+  );
+
+  const isOnlyPage = offset === 0 && points.length < limit;
+  return {
+    points,
+    totalCount: isOnlyPage
+      ? points.length
+      : await countPoints(executor, filter),
+  };
+}
+
+export async function listPlaces(executor: SqlExecutor): Promise<PlaceLists> {
+  return createPlaceLists(
+    await executor.execute<PlaceSpelling>(
+      `SELECT province_key AS provinceKey, municipality_key AS municipalityKey,
+         province, municipality, point_count AS pointCount
+       FROM place_spellings`,
+    ),
+  );
+}
