@@ -1,2 +1,6 @@
+import {CREATE_POINT_TABLES} from './001-points';
+
 /** Entry n brings the schema to version n + 1. Never edit a released entry; append one. */
-export const MIGRATIONS: readonly (readonly string[])[] = [[]];
+export const MIGRATIONS: readonly (readonly string[])[] = [
+  [...CREATE_POINT_TABLES],
+];
