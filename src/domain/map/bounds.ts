@@ -1,0 +1,41 @@
+import type {GeographicPosition} from '@/domain/geodesy';
+
+import type {Bounds} from './messages';
+
+/** The islands from Tawi-Tawi to Batanes. */
+export const COUNTRY_BOUNDS: Bounds = {
+  south: 4.6,
+  west: 116.9,
+  north: 21.1,
+  east: 126.6,
+};
+
+export function createPositionBounds({
+  latitude,
+  longitude,
+}: GeographicPosition): Bounds {
+  return {south: latitude, west: longitude, north: latitude, east: longitude};
+}
+
+export function mergeBounds(first: Bounds, second: Bounds): Bounds {
+  return {
+    south: Math.min(first.south, second.south),
+    west: Math.min(first.west, second.west),
+    north: Math.max(first.north, second.north),
+    east: Math.max(first.east, second.east),
+  };
+}
+
+/** `positions` must not be empty. */
+export function computeBounds(
+  positions: readonly GeographicPosition[],
+): Bounds {
+  return positions.map(createPositionBounds).reduce(mergeBounds);
+}
+
+export function getBoundsCenter(bounds: Bounds): GeographicPosition {
+  return {
+    latitude: (bounds.south + bounds.north) / 2,
+    longitude: (bounds.west + bounds.east) / 2,
+  };
+}

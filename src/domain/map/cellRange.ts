@@ -1,0 +1,62 @@
+import type {Bounds} from './messages';
+
+export const MAX_CELL_COUNT = 2000;
+
+/** Smaller cells would only be merged again by the page. */
+const MIN_CELL_SIZE_PX = 24;
+/** Along a parallel, in Web Mercator at zoom 0. */
+const PIXELS_PER_DEGREE = 256 / 360;
+
+/**
+ * A rectangle of cells, limits included. At `level`, a degree has 2^level cells
+ * along each axis, so a cell is exactly four cells of the next level. Rows count
+ * north from the equator, and columns east from Greenwich.
+ */
+export interface CellRange {
+  level: number;
+  minRow: number;
+  maxRow: number;
+  minColumn: number;
+  maxColumn: number;
+}
+
+function createCellRange(bounds: Bounds, level: number): CellRange {
+  const cellsPerDegree = 2 ** level;
+  return {
+    level,
+    minRow: Math.floor(bounds.south * cellsPerDegree),
+    maxRow: Math.floor(bounds.north * cellsPerDegree),
+    minColumn: Math.floor(bounds.west * cellsPerDegree),
+    maxColumn: Math.floor(bounds.east * cellsPerDegree),
+  };
+}
+
+function countCells(range: CellRange): number {
+  return (
+    (range.maxRow - range.minRow + 1) * (range.maxColumn - range.minColumn + 1)
+  );
+}
+
+/** Returns the finest cells that cover `bounds` at `zoom` within the size and count limits. */
+export function selectCellRange(bounds: Bounds, zoom: number): CellRange {
+  const finestLevel = Math.floor(
+    zoom + Math.log2(PIXELS_PER_DEGREE / MIN_CELL_SIZE_PX),
+  );
+  let range = createCellRange(bounds, Math.max(finestLevel, 0));
+  // At level 0 the whole country has fewer than 250 cells.
+  while (range.level > 0 && countCells(range) > MAX_CELL_COUNT) {
+    range = createCellRange(bounds, range.level - 1);
+  }
+  return range;
+}
+
+/** The north and east limits are exclusive. */
+export function getCellRangeBounds(range: CellRange): Bounds {
+  const cellsPerDegree = 2 ** range.level;
+  return {
+    south: range.minRow / cellsPerDegree,
+    west: range.minColumn / cellsPerDegree,
+    north: (range.maxRow + 1) / cellsPerDegree,
+    east: (range.maxColumn + 1) / cellsPerDegree,
+  };
+}
