@@ -8,6 +8,7 @@ import {MAX_SQL_PARAMETER_COUNT, type SqlValue} from '@/services/SqlDatabase';
 
 import type {SqlExecutor} from './connection';
 import {insertRows} from './insertRows';
+import {rebuildPointCells} from './pointCells';
 
 export interface ImportProgress {
   completedCount: number;
@@ -193,4 +194,5 @@ export async function reconcilePoints(transaction: SqlExecutor): Promise<void> {
   ]) {
     await transaction.execute(statement);
   }
+  await rebuildPointCells(transaction);
 }
