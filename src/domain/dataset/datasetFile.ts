@@ -27,6 +27,9 @@ export class DatasetFileError extends Error {
   override name = 'DatasetFileError';
 }
 
+/** The file may be valid for another release of the app. */
+export class UnsupportedFormatError extends DatasetFileError {}
+
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
@@ -78,7 +81,7 @@ export function parseDatasetFile(text: string): Dataset {
   const json = parseJson(text);
   const {formatVersion} = parseWithSchema(formatSchema, json);
   if (formatVersion !== FORMAT_VERSION) {
-    throw new DatasetFileError(
+    throw new UnsupportedFormatError(
       `Unsupported formatVersion ${formatVersion}; expected ${FORMAT_VERSION}`,
     );
   }

@@ -1,10 +1,14 @@
+export {deriveFromGrid} from './coordinates';
 export {
   DatasetFileError,
   MAX_DATASET_BYTE_COUNT,
+  UnsupportedFormatError,
   parseDatasetFile,
   serializeDataset,
 } from './datasetFile';
 export {formatPlaceName} from './placeName';
 export {createPointId} from './pointId';
+export {findProvinceName} from './province';
+export {PROVINCE_NAMES} from './provinceNames';
 export * from './types';
 export {datasetVersionSchema, isHigherVersion} from './version';

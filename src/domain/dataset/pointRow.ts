@@ -1,15 +1,13 @@
-import type {Zone} from '@/domain/geodesy';
+import {type Zone, validateCoordinate} from '@/domain/geodesy';
 
+import {MAX_PAIR_DISCREPANCY, computePairDiscrepancy} from './coordinates';
+import {MAX_TEXT_LENGTH, normalizeToNfc} from './text';
 import type {PointRecord} from './types';
 
 // The checks are written out because a schema library is too slow for 150,000
 // rows in an interpreter.
 
 const FIELD_COUNT = 14;
-export const MAX_TEXT_LENGTH = 500;
-
-/** Characters below U+0300 are unchanged by NFC, and `normalize` is slow on Android. */
-const NORMALIZABLE_PATTERN = /[\u0300-\uffff]/;
 
 function throwInvalidField(name: keyof PointRecord, value: unknown): never {
   throw new TypeError(`Invalid ${name}: ${JSON.stringify(value).slice(0, 60)}`);
@@ -18,20 +16,26 @@ function throwInvalidField(name: keyof PointRecord, value: unknown): never {
 function readText(name: keyof PointRecord, value: unknown): string {
   if (
     typeof value !== 'string' ||
-    value.length === 0 ||
+    value.trim() === '' ||
     value.length > MAX_TEXT_LENGTH
   ) {
     throwInvalidField(name, value);
   }
-  return NORMALIZABLE_PATTERN.test(value) ? value.normalize('NFC') : value;
+  return normalizeToNfc(value);
 }
 
 function readOptionalText(name: keyof PointRecord, value: unknown) {
   return value === null ? null : readText(name, value);
 }
 
-function readNumber(name: keyof PointRecord, value: unknown): number {
-  return typeof value === 'number' ? value : throwInvalidField(name, value);
+function readNumber(
+  name: 'easting' | 'northing' | 'latitude' | 'longitude' | 'elevation',
+  value: unknown,
+): number {
+  const axis = name === 'elevation' ? 'height' : name;
+  return typeof value === 'number' && !validateCoordinate(axis, value)
+    ? value
+    : throwInvalidField(name, value);
 }
 
 function readDatum(value: unknown) {
@@ -51,7 +55,7 @@ export function decodePointRow(row: unknown): PointRecord {
   if (!Array.isArray(row) || row.length !== FIELD_COUNT) {
     throw new TypeError(`Expected an array of ${FIELD_COUNT} fields`);
   }
-  return {
+  const point: PointRecord = {
     monumentId: readText('monumentId', row[0]),
     surveyNumber: readOptionalText('surveyNumber', row[1]),
     province: readText('province', row[2]),
@@ -67,6 +71,13 @@ export function decodePointRow(row: unknown): PointRecord {
     order: readOptionalText('order', row[12]),
     remarks: readOptionalText('remarks', row[13]),
   };
+  const discrepancy = computePairDiscrepancy(point);
+  if (discrepancy > MAX_PAIR_DISCREPANCY) {
+    throw new RangeError(
+      `Grid and geographic coordinates are ${discrepancy.toFixed(3)} m apart`,
+    );
+  }
+  return point;
 }
 
 export function encodePointRow(point: PointRecord): (string | number | null)[] {
