@@ -1,7 +1,7 @@
 import initSqlJs from 'sql.js';
 
-import {type Connection, createConnection} from '@/database/connection';
-import {migrateDatabase} from '@/database/migrate';
+import type {Connection} from '@/database/connection';
+import {openDatabase} from '@/database/openDatabase';
 import type {SqlDatabase} from '@/services/SqlDatabase';
 
 import {createSqlJsDatabase} from '../services/sqlJsDatabase';
@@ -14,12 +14,8 @@ export function createMemoryDatabase(fileBytes?: Uint8Array): SqlDatabase {
   });
 }
 
-/** Opens and migrates `database`. */
-export async function openTestConnection(
+export function openTestConnection(
   database = createMemoryDatabase(),
 ): Promise<Connection> {
-  await database.open();
-  const connection = createConnection(database);
-  await migrateDatabase(connection);
-  return connection;
+  return openDatabase(database);
 }

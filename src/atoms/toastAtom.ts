@@ -1,0 +1,9 @@
+import {atom} from 'jotai';
+
+export interface ToastMessage {
+  tone: 'success' | 'danger';
+  text: string;
+}
+
+/** The latest message, which `ToastHost` shows. */
+export const toastAtom = atom<ToastMessage | null>(null);

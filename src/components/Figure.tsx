@@ -1,0 +1,30 @@
+import {Text as NativeText} from 'react-native';
+
+import {Text, type TextProps} from './Text';
+
+const DIGIT_GROUP_SEPARATOR = /(?<=\d)(\s)(?=\d{3})/;
+
+interface FigureProps extends Omit<TextProps, 'variant' | 'children'> {
+  children: string;
+}
+
+/** A coordinate, bearing or distance, in the monospaced font. */
+export function Figure({children, ...props}: FigureProps) {
+  // Geist Mono has no thin space, so separators use the proportional font.
+  // split() puts them at the odd indexes.
+  const parts = children.split(DIGIT_GROUP_SEPARATOR);
+
+  return (
+    <Text variant="figure" {...props}>
+      {parts.map((part, index) =>
+        index % 2 === 0 ? (
+          part
+        ) : (
+          <NativeText key={index} className="font-sans">
+            {part}
+          </NativeText>
+        ),
+      )}
+    </Text>
+  );
+}
