@@ -1,0 +1,15 @@
+import {type Page, test} from '@playwright/test';
+
+/** Longer than the sheet, toast and map animations. */
+const ANIMATION_DELAY_MS = 400;
+
+/** Writes screenshots/PROJECT/NAME-light.png and NAME-dark.png. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({colorScheme});
+    await page.waitForTimeout(ANIMATION_DELAY_MS);
+    await page.screenshot({
+      path: `screenshots/${test.info().project.name}/${name}-${colorScheme}.png`,
+    });
+  }
+}

@@ -1,0 +1,20 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+
+import {TabNavigator} from './TabNavigator';
+import type {StackRoutes} from './routes';
+import {useNavigationTheme} from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function RootNavigator() {
+  const theme = useNavigationTheme();
+
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

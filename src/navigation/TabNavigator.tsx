@@ -1,0 +1,24 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+
+import {useIsTablet} from '@/hooks/useIsTablet';
+import {ConverterScreen} from '@/screens/ConverterScreen';
+
+import {TabBar} from './TabBar';
+import type {TabRoutes} from './routes';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator() {
+  const isTablet = useIsTablet();
+
+  return (
+    <Tab.Navigator
+      tabBar={props => <TabBar {...props} />}
+      screenOptions={{
+        headerShown: false,
+        tabBarPosition: isTablet ? 'left' : 'bottom',
+      }}>
+      <Tab.Screen name="Converter" component={ConverterScreen} />
+    </Tab.Navigator>
+  );
+}
