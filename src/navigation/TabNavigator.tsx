@@ -1,7 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 
 import {useIsTablet} from '@/hooks/useIsTablet';
-import {ConverterScreen} from '@/screens/ConverterScreen';
 
 import {TabBar} from './TabBar';
 import type {TabRoutes} from './routes';
@@ -18,7 +17,7 @@ export function TabNavigator() {
         headerShown: false,
         tabBarPosition: isTablet ? 'left' : 'bottom',
       }}>
-      <Tab.Screen name="Converter" component={ConverterScreen} />
+      {null}
     </Tab.Navigator>
   );
 }
