@@ -1,0 +1,150 @@
+import {normalizeAzimuth} from '@/domain/geodesy';
+
+import {
+  type BearingResult,
+  convertAzimuthToQuadrant,
+  formatAngleFields,
+  parseBearing,
+  parseDistance,
+  reverseBearing,
+  roundBearing,
+} from '../traverse';
+import type {Course} from '../types';
+
+export type EntryField = 'degrees' | 'minutes' | 'seconds' | 'distance';
+
+export interface EntryMode {
+  notation: 'bearing' | 'azimuth';
+  azimuthOrigin: 'north' | 'south';
+}
+
+/** One course as typed on the keypad, complete or not. */
+export interface CourseEntry extends Record<EntryField, string> {
+  mode: EntryMode;
+  /** One letter without an angle is a cardinal direction. Azimuths ignore both letters. */
+  northSouth: 'N' | 'S' | '';
+  eastWest: 'E' | 'W' | '';
+  activeField: EntryField;
+  /** True until the first key in `activeField`: a digit then replaces its text. */
+  isFieldPristine: boolean;
+}
+
+export type EntryResult =
+  {course: Course} | {error: string; part: 'bearing' | 'distance'};
+
+export const DEFAULT_ENTRY_MODE: EntryMode = {
+  notation: 'bearing',
+  azimuthOrigin: 'north',
+};
+
+const EMPTY_BEARING = {
+  northSouth: '',
+  eastWest: '',
+  degrees: '',
+  minutes: '',
+  seconds: '',
+} as const;
+
+export const QUADRANT_LETTERS = {
+  NE: {northSouth: 'N', eastWest: 'E'},
+  SE: {northSouth: 'S', eastWest: 'E'},
+  SW: {northSouth: 'S', eastWest: 'W'},
+  NW: {northSouth: 'N', eastWest: 'W'},
+} as const;
+
+/** Writes `bearingDeg` into the fields of `entry`, in its notation. */
+export function setEntryBearing(
+  entry: CourseEntry,
+  bearingDeg: number,
+): CourseEntry {
+  const azimuthDeg = roundBearing(bearingDeg, 'centisecond');
+  const cleared = {...entry, ...EMPTY_BEARING};
+  if (entry.mode.notation === 'azimuth') {
+    const originDeg = entry.mode.azimuthOrigin === 'south' ? 180 : 0;
+    return {
+      ...cleared,
+      ...formatAngleFields(normalizeAzimuth(azimuthDeg - originDeg)),
+    };
+  }
+  const {quadrant, angleDeg} = convertAzimuthToQuadrant(azimuthDeg);
+  const {northSouth, eastWest} = QUADRANT_LETTERS[quadrant];
+  if (angleDeg === 0) {
+    return {...cleared, northSouth};
+  }
+  return angleDeg === 90
+    ? {...cleared, eastWest}
+    : {...cleared, northSouth, eastWest, ...formatAngleFields(angleDeg)};
+}
+
+export function createCourseEntry(
+  mode: EntryMode,
+  course: Course | null = null,
+): CourseEntry {
+  const entry: CourseEntry = {
+    ...EMPTY_BEARING,
+    mode,
+    distance: '',
+    activeField: 'degrees',
+    isFieldPristine: true,
+  };
+  return course
+    ? {
+        ...setEntryBearing(entry, course.bearingDeg),
+        distance: course.distance.toFixed(3).replace(/0$/, ''),
+      }
+    : entry;
+}
+
+export function hasDecimalDegrees(entry: CourseEntry): boolean {
+  return entry.degrees.includes('.');
+}
+
+export function hasSameBearingText(
+  first: CourseEntry,
+  second: CourseEntry,
+): boolean {
+  return (
+    ['northSouth', 'eastWest', 'degrees', 'minutes', 'seconds'] as const
+  ).every(key => first[key] === second[key]);
+}
+
+export function parseEntryBearing(entry: CourseEntry): BearingResult {
+  const {mode, northSouth, eastWest, degrees, minutes, seconds} = entry;
+  const isQuadrant = mode.notation === 'bearing';
+  const letters = northSouth + eastWest;
+  if (isQuadrant && letters.length === 1 && !(degrees + minutes + seconds)) {
+    return parseBearing(letters);
+  }
+  if (isQuadrant && letters.length < 2) {
+    return {error: 'Choose NE, SE, SW or NW'};
+  }
+  if (!degrees) {
+    return {error: 'Enter the degrees'};
+  }
+
+  const angleText = (
+    hasDecimalDegrees(entry) ? [degrees] : [degrees, minutes, seconds]
+  )
+    .map(Number)
+    .join(' ');
+  if (isQuadrant) {
+    return parseBearing(`${northSouth} ${angleText} ${eastWest}`);
+  }
+  const azimuth = parseBearing(angleText);
+  return 'error' in azimuth || mode.azimuthOrigin === 'north'
+    ? azimuth
+    : {bearingDeg: reverseBearing(azimuth.bearingDeg)};
+}
+
+export function parseCourseEntry(entry: CourseEntry): EntryResult {
+  const bearing = parseEntryBearing(entry);
+  if ('error' in bearing) {
+    return {...bearing, part: 'bearing'};
+  }
+  const distance = entry.distance
+    ? parseDistance(entry.distance)
+    : {error: 'Enter the distance'};
+  return 'error' in distance
+    ? {...distance, part: 'distance'}
+    : {course: {...bearing, ...distance}};
+}

@@ -1,0 +1,7 @@
+export * from './courseEdits';
+export * from './courseEntry';
+export * from './editorState';
+export * from './hardwareKeys';
+export * from './keypad';
+export * from './keypadSession';
+export * from './pendingCourse';

@@ -1,0 +1,165 @@
+import fc from 'fast-check';
+
+import {formatCourse} from '../traverse';
+import {
+  type CourseEntry,
+  DEFAULT_ENTRY_MODE,
+  createCourseEntry,
+  parseCourseEntry,
+} from './courseEntry';
+import {convertTextChangeToKeys} from './hardwareKeys';
+import {type KeypadKey, applyKey} from './keypad';
+
+const EMPTY_ENTRY = createCourseEntry(DEFAULT_ENTRY_MODE);
+
+const NAMED_KEYS: Record<string, KeypadKey> = {
+  NE: {kind: 'quadrant', quadrant: 'NE'},
+  SW: {kind: 'quadrant', quadrant: 'SW'},
+  '.': {kind: 'decimalPoint'},
+  previous: {kind: 'previousField'},
+  next: {kind: 'nextField'},
+  backspace: {kind: 'backspace'},
+  dueWest: {kind: 'cardinal', bearingDeg: 270},
+  azimuth: {kind: 'notation', notation: 'azimuth'},
+  fromSouth: {kind: 'azimuthOrigin', azimuthOrigin: 'south'},
+};
+
+function tapKeys(keyNames: string, entry = EMPTY_ENTRY): CourseEntry {
+  return keyNames
+    .split(' ')
+    .map((name): KeypadKey => NAMED_KEYS[name] ?? {kind: 'digit', digit: name})
+    .reduce(applyKey, entry);
+}
+
+function typeText(text: string): CourseEntry {
+  return text
+    .split('')
+    .flatMap((_, index) =>
+      convertTextChangeToKeys(text.slice(0, index), text.slice(0, index + 1)),
+    )
+    .reduce(applyKey, EMPTY_ENTRY);
+}
+
+function formatEntry(entry: CourseEntry): string {
+  const result = parseCourseEntry(entry);
+  return 'error' in result ? result.error : formatCourse(result.course);
+}
+
+describe('keypad', () => {
+  it.each([
+    [
+      'advances when a field is full',
+      'NE 7 5 1 0 1 0 6 . 6 5',
+      'N 75°10′ E, 106.65 m',
+    ],
+    ['takes the quadrant at any time', '7 5 1 0 9 SW', 'S 75°10′ W, 9.00 m'],
+    ['advances from short fields', 'NE 4 next 5 next 9', 'N 04°05′ E, 9.00 m'],
+    [
+      'takes seconds on request',
+      'NE 4 5 3 0 previous 1 5 9',
+      'N 45°30′15″ E, 9.00 m',
+    ],
+    [
+      'takes decimal seconds',
+      'NE 4 5 3 0 previous 1 5 . 5 next 9',
+      'N 45°30′15.5″ E, 9.00 m',
+    ],
+    ['takes decimal degrees', 'NE 4 5 . 5 next 9', 'N 45°30′ E, 9.00 m'],
+    ['takes a cardinal direction', 'dueWest . 5', 'Due West, 0.50 m'],
+    [
+      'takes an azimuth from north',
+      'azimuth 1 3 5 3 0 9',
+      'S 44°30′ E, 9.00 m',
+    ],
+    [
+      'takes an azimuth from south',
+      'azimuth fromSouth 1 3 5 3 0 9',
+      'N 44°30′ W, 9.00 m',
+    ],
+    [
+      'keeps the digits when the origin changes',
+      'azimuth 1 3 5 3 0 9 fromSouth',
+      'N 44°30′ W, 9.00 m',
+    ],
+    [
+      'keeps the direction when the notation changes',
+      'SW 7 5 1 0 9 azimuth',
+      'S 75°10′ W, 9.00 m',
+    ],
+    [
+      'keeps a cardinal direction under a south origin',
+      'azimuth fromSouth dueWest 9',
+      'Due West, 9.00 m',
+    ],
+    ['deletes across fields', 'NE 7 5 1 0 backspace 2 9', 'N 75°12′ E, 9.00 m'],
+    ['ignores a second decimal point', 'dueWest 1 . . 5', 'Due West, 1.50 m'],
+    ['requires a quadrant', '7 5 1 0 9', 'Choose NE, SE, SW or NW'],
+    ['requires a distance', 'NE 7 5 1 0', 'Enter the distance'],
+    ['rejects more than 90°', 'NE 9 0 0 1 9', 'A bearing must be at most 90°'],
+    ['rejects 60 minutes', 'NE 1 0 6 0 9', 'Minutes must be below 60'],
+    ['rejects a zero distance', 'dueWest 0', 'Distance must be above 0'],
+  ])('%s', (_description, keyNames, expectedText) => {
+    expect(formatEntry(tapKeys(keyNames))).toBe(expectedText);
+  });
+
+  it('replaces only the retyped field of an existing course', () => {
+    const entry = createCourseEntry(DEFAULT_ENTRY_MODE, {
+      bearingDeg: 75.5,
+      distance: 106.65,
+    });
+    expect(formatEntry(tapKeys('5 7', entry))).toBe('N 57°30′ E, 106.65 m');
+  });
+
+  it('loads any course unchanged, in every mode', () => {
+    fc.assert(
+      fc.property(
+        fc.record({
+          notation: fc.constantFrom('bearing', 'azimuth'),
+          azimuthOrigin: fc.constantFrom('north', 'south'),
+        }),
+        fc.oneof(
+          fc.constantFrom(0, 90, 180, 270),
+          fc.nat(360 * 3600 - 1).map(seconds => seconds / 3600),
+        ),
+        fc.integer({min: 1, max: 100_000_000}),
+        (mode, bearingDeg, millimetres) => {
+          const course = {bearingDeg, distance: millimetres / 1000};
+          expect(formatEntry(createCourseEntry(mode, course))).toBe(
+            formatCourse(course),
+          );
+        },
+      ),
+      {seed: 3, numRuns: 500},
+    );
+  });
+});
+
+describe('hardware keyboard', () => {
+  it.each([
+    ['ne7510106.65', 'N 75°10′ E, 106.65 m'],
+    ['N 75 10 E 106.65', 'N 75°10′ E, 106.65 m'],
+    ['s4-5w25,50', 'S 04°05′ W, 25.50 m'],
+    [`N 45°30'15" W, 1,250.50 m.`, 'N 45°30′15″ W, 1,250.50 m'],
+    ['n 45 30 15 e 9', 'N 45°30′15″ E, 9.00 m'],
+    ["North 45 deg. 30' East 9", 'N 45°30′ E, 9.00 m'],
+    ['N 45.5 E 9', 'N 45°30′ E, 9.00 m'],
+    ['N 4 E 9', 'N 04°00′ E, 9.00 m'],
+    ['due west, 30', 'Due West, 30.00 m'],
+    ['n 20', 'Choose NE, SE, SW or NW'],
+  ])('reads %j', (text, expectedText) => {
+    expect(formatEntry(typeText(text))).toBe(expectedText);
+  });
+
+  it('maps a deleted character to backspace', () => {
+    expect(convertTextChangeToKeys('  n7', '  n')).toEqual([
+      {kind: 'backspace'},
+    ]);
+  });
+
+  it('replaces the entry with a pasted course', () => {
+    const keys = convertTextChangeToKeys(' ', ' Due South 20.00 m');
+    expect(formatEntry(keys.reduce(applyKey, tapKeys('NE 7 5')))).toBe(
+      'Due South, 20.00 m',
+    );
+  });
+});
