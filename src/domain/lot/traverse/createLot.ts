@@ -4,6 +4,7 @@ import type {ControlPoint} from '@/domain/dataset/types';
 
 import type {Course, Lot, LotCourse, TiePoint} from '../types';
 import {formatBearing} from './formatBearing';
+import {formatLotName} from './lotText';
 
 export function createLot(id: string, tiePoint: TiePoint | null = null): Lot {
   return {
@@ -44,5 +45,16 @@ export function createTiePoint(point: ControlPoint): TiePoint {
     easting: point.easting,
     northing: point.northing,
     isSample: point.origin === 'sample',
+  };
+}
+
+export function copyLot(lot: Lot): Lot {
+  const copyCourse = (course: LotCourse) => ({...course, id: createUuid()});
+  return {
+    ...lot,
+    id: createUuid(),
+    name: `${formatLotName(lot)} (copy)`,
+    tieLine: lot.tieLine && copyCourse(lot.tieLine),
+    courses: lot.courses.map(copyCourse),
   };
 }

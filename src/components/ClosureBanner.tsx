@@ -1,0 +1,48 @@
+import {
+  SELF_CROSSING_MESSAGE,
+  describeAreaDifference,
+  describeVerdict,
+} from '@/domain/lot/traverse';
+import type {LotComputation} from '@/domain/lot/types';
+
+import {Notice} from './Notice';
+import {VERDICT_TONES} from './verdictTones';
+
+interface ClosureBannerProps {
+  computation: LotComputation;
+  onPress?: () => void;
+}
+
+/** The verdict, the declared-area check and any self-crossing. Renders nothing without a verdict. */
+export function ClosureBanner({computation, onPress}: ClosureBannerProps) {
+  const {verdict, areaComparison, isSelfCrossing, isAreaUnreliable} =
+    computation;
+  if (!verdict) {
+    return null;
+  }
+  const areaStatus =
+    areaComparison &&
+    !isAreaUnreliable &&
+    (areaComparison.isInAgreement
+      ? 'area matches the title'
+      : 'area differs from the title');
+  const details = [
+    isSelfCrossing && `${SELF_CROSSING_MESSAGE}.`,
+    areaComparison && `Area is ${describeAreaDifference(areaComparison)}.`,
+  ];
+  const reliableTone =
+    areaComparison?.isInAgreement === false
+      ? 'warning'
+      : VERDICT_TONES[verdict];
+
+  return (
+    <Notice
+      tone={isAreaUnreliable ? 'danger' : reliableTone}
+      title={[describeVerdict(computation), areaStatus]
+        .filter(Boolean)
+        .join(' · ')}
+      message={details.filter(Boolean).join(' ')}
+      onPress={onPress}
+    />
+  );
+}
