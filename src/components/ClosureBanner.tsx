@@ -6,7 +6,7 @@ import {
 import type {LotComputation} from '@/domain/lot/types';
 
 import {Notice} from './Notice';
-import {VERDICT_TONES} from './verdictTones';
+import {VERDICT_STYLES} from './verdictStyles';
 
 interface ClosureBannerProps {
   computation: LotComputation;
@@ -33,7 +33,7 @@ export function ClosureBanner({computation, onPress}: ClosureBannerProps) {
   const reliableTone =
     areaComparison?.isInAgreement === false
       ? 'warning'
-      : VERDICT_TONES[verdict];
+      : VERDICT_STYLES[verdict].tone;
 
   return (
     <Notice
