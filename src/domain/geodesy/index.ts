@@ -1,11 +1,14 @@
 export {RADIANS_PER_DEGREE, normalizeAzimuth} from './angles';
+export * from './coordinateText/formatCoordinateText';
+export * from './coordinateText/parseCoordinateText';
 export {parseDatum} from './datums';
 export * from './datumTransformation';
 export * from './formatAngle';
-export * from './formatCoordinateText';
 export * from './formatNumber';
+export {convertGeodeticToGeocentric} from './geocentric';
 export * from './geodesic';
 export * from './normalizeSymbols';
+export {WGS84_ELLIPSOID} from './parameters';
 export * from './parseAngle';
 export * from './parseCoordinate';
 export {NOT_A_NUMBER, parseLength, parseNumber} from './parseNumber';

@@ -2,10 +2,10 @@ import {
   formatConvergence,
   formatLatitude,
   formatLongitude,
-} from './formatAngle';
-import {formatNumber, formatPointScale} from './formatNumber';
-import type {AngleFormat, CoordinateSet, Datum, GridFactors} from './types';
-import {formatZoneNumeral} from './zones';
+} from '../formatAngle';
+import {formatNumber, formatPointScale} from '../formatNumber';
+import type {AngleFormat, CoordinateSet, Datum, GridFactors} from '../types';
+import {formatZoneNumeral} from '../zones';
 
 // Copied text ignores the decimals setting, so that a pasted round trip holds 1 mm.
 const GRID_DECIMALS = 3;
