@@ -11,11 +11,10 @@ export interface GeocentricPosition {
 
 export function convertGeodeticToGeocentric(
   position: GeodeticPosition,
-  {semiMajorAxis, flattening}: Ellipsoid,
+  {semiMajorAxis, eccentricitySquared}: Ellipsoid,
 ): GeocentricPosition {
   const latitude = position.latitude * RADIANS_PER_DEGREE;
   const longitude = position.longitude * RADIANS_PER_DEGREE;
-  const eccentricitySquared = flattening * (2 - flattening);
   const sinLatitude = Math.sin(latitude);
   const normalRadius =
     semiMajorAxis /
@@ -36,25 +35,30 @@ export function convertGeodeticToGeocentric(
  */
 export function convertGeocentricToGeodetic(
   {x, y, z}: GeocentricPosition,
-  {semiMajorAxis, flattening}: Ellipsoid,
+  {semiMajorAxis, flattening, eccentricitySquared}: Ellipsoid,
 ): GeodeticPosition {
   const axisRatio = 1 - flattening;
-  const evoluteRadius = semiMajorAxis * flattening * (2 - flattening);
   const axisDistance = Math.sqrt(x * x + y * y);
   const tanReduced = z / (axisDistance * axisRatio);
-  const cosReduced = 1 / Math.sqrt(1 + tanReduced * tanReduced);
-  const sinReduced = tanReduced * cosReduced;
-  const tanLatitude =
-    (z + (evoluteRadius / axisRatio) * sinReduced * sinReduced * sinReduced) /
-    (axisDistance - evoluteRadius * cosReduced * cosReduced * cosReduced);
+  const tanReducedSquared = tanReduced * tanReduced;
+  const secReducedSquared = 1 + tanReducedSquared;
+  // The normal passes through the meridian's centre of curvature.
+  const centreAxisDistance =
+    (semiMajorAxis * eccentricitySquared) /
+    (secReducedSquared * Math.sqrt(secReducedSquared));
+  const centreDepth =
+    (centreAxisDistance * tanReducedSquared * tanReduced) / axisRatio;
+  const tanLatitude = (z + centreDepth) / (axisDistance - centreAxisDistance);
   const tanSquared = tanLatitude * tanLatitude;
+  const secSquared = 1 + tanSquared;
   return {
     latitude: Math.atan(tanLatitude) / RADIANS_PER_DEGREE,
     longitude: Math.atan2(y, x) / RADIANS_PER_DEGREE,
     height:
       (axisDistance +
         z * tanLatitude -
-        semiMajorAxis * Math.sqrt(1 + axisRatio * axisRatio * tanSquared)) /
-      Math.sqrt(1 + tanSquared),
+        semiMajorAxis *
+          Math.sqrt(secSquared - eccentricitySquared * tanSquared)) /
+      Math.sqrt(secSquared),
   };
 }

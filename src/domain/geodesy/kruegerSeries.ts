@@ -1,105 +1,129 @@
 import {PTM} from './parameters';
 
-// Equation numbers refer to C. F. F. Karney, "Transverse Mercator with an
-// accuracy of a few nanometers", Journal of Geodesy 85 (2011).
+// Krüger's series (1912) to the fourth power of the third flattening, n. The
+// omitted terms are below 0.005 mm within 10° of the central meridian.
 
 const {semiMajorAxis, flattening} = PTM.ellipsoid;
-const THIRD_FLATTENING = flattening / (2 - flattening);
+const n = flattening / (2 - flattening);
 
-/** Each row lists the factors of n, n², … n⁵, where n is the third flattening. */
-function evaluateCoefficients(rows: number[][]): number[] {
-  return rows.map(factors =>
-    factors.reduceRight((sum, factor) => (sum + factor) * THIRD_FLATTENING, 0),
-  );
+interface Complex {
+  real: number;
+  imaginary: number;
 }
 
-/** Metres of meridian per radian of rectifying latitude (equation 14). */
+/** p0 + p1 x + p2 x² + p3 x³ */
+type Cubic = Record<'p0' | 'p1' | 'p2' | 'p3', number>;
+
+/** ζ + Σ cⱼ sin 2jζ, as ζ + sin 2ζ · `sum`(cos 2ζ), with its derivative in cos 2ζ. */
+interface Series {
+  sum: Cubic;
+  derivative: Cubic;
+}
+
+/** Applies the multiple-angle identities, so that a sum needs one sine and one cosine. */
+function createSeries({
+  c1,
+  c2,
+  c3,
+  c4,
+}: Record<'c1' | 'c2' | 'c3' | 'c4', number>): Series {
+  return {
+    sum: {p0: c1 - c3, p1: 2 * c2 - 4 * c4, p2: 4 * c3, p3: 8 * c4},
+    // The term in c4 is below 1e-10.
+    derivative: {p0: 1 - 4 * c2, p1: 2 * c1 - 18 * c3, p2: 8 * c2, p3: 24 * c3},
+  };
+}
+
+/** Metres of meridian per radian of rectifying latitude. */
 export const RECTIFYING_RADIUS =
-  (semiMajorAxis / (1 + THIRD_FLATTENING)) *
-  (1 + THIRD_FLATTENING ** 2 / 4 + THIRD_FLATTENING ** 4 / 64);
+  (semiMajorAxis / (1 + n)) * (1 + n ** 2 / 4 + n ** 4 / 64);
 
-/** α: from the spherical projection to the ellipsoidal one (equation 35). */
-export const FORWARD_COEFFICIENTS = evaluateCoefficients([
-  [1 / 2, -2 / 3, 5 / 16, 41 / 180, -127 / 288],
-  [0, 13 / 48, -3 / 5, 557 / 1440, 281 / 630],
-  [0, 0, 61 / 240, -103 / 140, 15061 / 26880],
-  [0, 0, 0, 49561 / 161280, -179 / 168],
-  [0, 0, 0, 0, 34729 / 80640],
-]);
+/** α: from the spherical projection to the ellipsoidal one. */
+export const FORWARD_SERIES = createSeries({
+  c1: n / 2 - (2 / 3) * n ** 2 + (5 / 16) * n ** 3 + (41 / 180) * n ** 4,
+  c2: (13 / 48) * n ** 2 - (3 / 5) * n ** 3 + (557 / 1440) * n ** 4,
+  c3: (61 / 240) * n ** 3 - (103 / 140) * n ** 4,
+  c4: (49561 / 161280) * n ** 4,
+});
 
-/** −β: from the ellipsoidal projection to the spherical one (equation 36). */
-export const INVERSE_COEFFICIENTS = evaluateCoefficients([
-  [-1 / 2, 2 / 3, -37 / 96, 1 / 360, 81 / 512],
-  [0, -1 / 48, -1 / 15, 437 / 1440, -46 / 105],
-  [0, 0, -17 / 480, 37 / 840, 209 / 4480],
-  [0, 0, 0, -4397 / 161280, 11 / 504],
-  [0, 0, 0, 0, -4583 / 161280],
-]);
+/** −β: from the ellipsoidal projection to the spherical one. */
+export const INVERSE_SERIES = createSeries({
+  c1: -n / 2 + (2 / 3) * n ** 2 - (37 / 96) * n ** 3 + n ** 4 / 360,
+  c2: -(n ** 2) / 48 - n ** 3 / 15 + (437 / 1440) * n ** 4,
+  c3: -(17 / 480) * n ** 3 + (37 / 840) * n ** 4,
+  c4: -(4397 / 161280) * n ** 4,
+});
 
-/** From conformal latitude to geodetic latitude; replaces Newton's iteration. */
-const LATITUDE_COEFFICIENTS = evaluateCoefficients([
-  [2, -2 / 3, -2, 116 / 45, 26 / 45],
-  [0, 7 / 3, -8 / 5, -227 / 45, 2704 / 315],
-  [0, 0, 56 / 15, -136 / 35, -1262 / 105],
-  [0, 0, 0, 4279 / 630, -332 / 35],
-  [0, 0, 0, 0, 4174 / 315],
-]);
+/** δ: from conformal latitude to geodetic latitude, in place of an iteration. */
+const LATITUDE_SERIES = createSeries({
+  c1: 2 * n - (2 / 3) * n ** 2 - 2 * n ** 3 + (116 / 45) * n ** 4,
+  c2: (7 / 3) * n ** 2 - (8 / 5) * n ** 3 - (227 / 45) * n ** 4,
+  c3: (56 / 15) * n ** 3 - (136 / 35) * n ** 4,
+  c4: (4279 / 630) * n ** 4,
+});
+
+function evaluateCubic(
+  {p0, p1, p2, p3}: Cubic,
+  real: number,
+  imaginary: number,
+): Complex {
+  const linearReal = p3 * real + p2;
+  const linearImaginary = p3 * imaginary;
+  const quadraticReal = linearReal * real - linearImaginary * imaginary + p1;
+  const quadraticImaginary = linearReal * imaginary + linearImaginary * real;
+  return {
+    real: quadraticReal * real - quadraticImaginary * imaginary + p0,
+    imaginary: quadraticReal * imaginary + quadraticImaginary * real,
+  };
+}
 
 interface SeriesValue {
   xi: number;
   eta: number;
-  derivativeReal: number;
-  derivativeImaginary: number;
+  /** cos 2ζ of the argument, which `evaluateDerivative` reuses. */
+  cosReal: number;
+  cosImaginary: number;
 }
 
-/**
- * Evaluates ζ + Σ cⱼ sin 2jζ and its derivative, for ζ = `xi` + i `eta`
- * (north and east, in radians). Angle addition gives each further term, so the
- * sum needs four transcendental calls.
- */
+/** Evaluates `series` at ζ = `xi` + i `eta`: north and east, in radians. */
 export function evaluateSeries(
-  coefficients: readonly number[],
+  series: Series,
   xi: number,
   eta: number,
 ): SeriesValue {
-  const sinStep = Math.sin(2 * xi);
-  const cosStep = Math.cos(2 * xi);
-  const sinhStep = Math.sinh(2 * eta);
-  const coshStep = Math.cosh(2 * eta);
-  const sum = {xi, eta, derivativeReal: 1, derivativeImaginary: 0};
-  let sin = sinStep;
-  let cos = cosStep;
-  let sinh = sinhStep;
-  let cosh = coshStep;
-  let multiple = 2;
-  for (const coefficient of coefficients) {
-    sum.xi += coefficient * sin * cosh;
-    sum.eta += coefficient * cos * sinh;
-    sum.derivativeReal += multiple * coefficient * cos * cosh;
-    sum.derivativeImaginary -= multiple * coefficient * sin * sinh;
-
-    const nextSin = sin * cosStep + cos * sinStep;
-    const nextSinh = sinh * coshStep + cosh * sinhStep;
-    cos = cos * cosStep - sin * sinStep;
-    cosh = cosh * coshStep + sinh * sinhStep;
-    sin = nextSin;
-    sinh = nextSinh;
-    multiple += 2;
-  }
-  return sum;
+  const sin = Math.sin(2 * xi);
+  const cos = Math.cos(2 * xi);
+  const exponential = Math.exp(2 * eta);
+  const sinh = (exponential - 1 / exponential) / 2;
+  const cosh = exponential - sinh;
+  const sinReal = sin * cosh;
+  const sinImaginary = cos * sinh;
+  const cosReal = cos * cosh;
+  const cosImaginary = -sin * sinh;
+  const {real, imaginary} = evaluateCubic(series.sum, cosReal, cosImaginary);
+  return {
+    xi: xi + sinReal * real - sinImaginary * imaginary,
+    eta: eta + sinReal * imaginary + sinImaginary * real,
+    cosReal,
+    cosImaginary,
+  };
 }
 
-/** Both latitudes are in radians. */
-export function convertConformalToGeodetic(conformalLatitude: number): number {
-  const twiceCos = 2 * Math.cos(2 * conformalLatitude);
-  let latitude = conformalLatitude;
-  let previousSin = 0;
-  let sin = Math.sin(2 * conformalLatitude);
-  for (const coefficient of LATITUDE_COEFFICIENTS) {
-    latitude += coefficient * sin;
-    const nextSin = twiceCos * sin - previousSin;
-    previousSin = sin;
-    sin = nextSin;
-  }
-  return latitude;
+/** The derivative of `series` at the argument that gave `value`. */
+export function evaluateDerivative(
+  series: Series,
+  value: SeriesValue,
+): Complex {
+  return evaluateCubic(series.derivative, value.cosReal, value.cosImaginary);
+}
+
+/** Returns the geodetic latitude in radians, given the sine of the conformal latitude. */
+export function computeGeodeticLatitude(sinConformal: number): number {
+  const {p0, p1, p2, p3} = LATITUDE_SERIES.sum;
+  const conformalLatitude = Math.asin(sinConformal);
+  const cos = 1 - 2 * sinConformal * sinConformal;
+  return (
+    conformalLatitude +
+    Math.sin(2 * conformalLatitude) * (p0 + cos * (p1 + cos * (p2 + cos * p3)))
+  );
 }

@@ -4,19 +4,25 @@ export interface Ellipsoid {
   /** Metres. */
   semiMajorAxis: number;
   flattening: number;
+  eccentricitySquared: number;
+}
+
+function createEllipsoid(semiMajorAxis: number, flattening: number): Ellipsoid {
+  return {
+    semiMajorAxis,
+    flattening,
+    eccentricitySquared: flattening * (2 - flattening),
+  };
 }
 
 /** The ellipsoid of PRS92 and Luzon 1911 (EPSG:7008), defined by its two axes. */
-export const CLARKE_1866: Ellipsoid = {
-  semiMajorAxis: 6378206.4,
-  flattening: (6378206.4 - 6356583.8) / 6378206.4,
-};
+export const CLARKE_1866 = createEllipsoid(
+  6378206.4,
+  (6378206.4 - 6356583.8) / 6378206.4,
+);
 
 /** EPSG:7030. */
-export const WGS84_ELLIPSOID: Ellipsoid = {
-  semiMajorAxis: 6378137,
-  flattening: 1 / 298.257223563,
-};
+export const WGS84_ELLIPSOID = createEllipsoid(6378137, 1 / 298.257223563);
 
 /** Philippine Transverse Mercator (EPSG:3121–3125). The latitude of origin is 0°. */
 export const PTM = {

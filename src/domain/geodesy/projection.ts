@@ -1,9 +1,10 @@
 import {RADIANS_PER_DEGREE} from './angles';
 import {
-  FORWARD_COEFFICIENTS,
-  INVERSE_COEFFICIENTS,
+  FORWARD_SERIES,
+  INVERSE_SERIES,
   RECTIFYING_RADIUS,
-  convertConformalToGeodetic,
+  computeGeodeticLatitude,
+  evaluateDerivative,
   evaluateSeries,
 } from './kruegerSeries';
 import {CENTRAL_MERIDIANS, PTM} from './parameters';
@@ -14,89 +15,101 @@ import type {
   Zone,
 } from './types';
 
-const {semiMajorAxis, flattening} = PTM.ellipsoid;
-const ECCENTRICITY_SQUARED = flattening * (2 - flattening);
-const ECCENTRICITY = Math.sqrt(ECCENTRICITY_SQUARED);
+// Transverse Mercator in three conformal steps: from the ellipsoid to a sphere,
+// from the sphere to a plane, and through Krüger's series to the grid.
+
+const {semiMajorAxis, eccentricitySquared} = PTM.ellipsoid;
+const ECCENTRICITY = Math.sqrt(eccentricitySquared);
 /** Grid metres per radian of ξ or η. */
 const GRID_RADIUS = PTM.scaleFactor * RECTIFYING_RADIUS;
 
 /**
- * Combines the factors of the spherical projection at (`xi`, `eta`) with the
- * rotation and scale that the series adds. Angles are in radians.
+ * Combines the rotation and scale of the first two steps with those of the
+ * series, whose derivative toward the grid is `real` + i `imaginary`.
  */
 function computeGridFactors(
-  latitude: number,
-  {xi, eta}: {xi: number; eta: number},
-  seriesRotation: number,
-  seriesScale: number,
+  sinLatitude: number,
+  sinConformal: number,
+  tanLongitudeOffset: number,
+  real: number,
+  imaginary: number,
 ): GridFactors {
-  const tanLatitude = Math.tan(latitude);
-  const cosXi = Math.cos(xi);
-  const sinhEta = Math.sinh(eta);
-  const sphericalRotation = Math.atan2(Math.sin(xi) * Math.tanh(eta), cosXi);
-  const sphericalScale = Math.sqrt(
-    (1 + (1 - ECCENTRICITY_SQUARED) * tanLatitude * tanLatitude) *
-      (sinhEta * sinhEta + cosXi * cosXi),
-  );
+  const tanRotation = sinConformal * tanLongitudeOffset;
+  const sinSquared = sinLatitude * sinLatitude;
+  const sphereScaleSquared =
+    ((1 - eccentricitySquared * sinSquared) *
+      (1 - sinConformal * sinConformal)) /
+    (1 - sinSquared);
+  const planeScaleSquared =
+    (1 + tanLongitudeOffset * tanLongitudeOffset) /
+    (1 + tanRotation * tanRotation);
+  const seriesScaleSquared = real * real + imaginary * imaginary;
   return {
-    convergenceDeg: (sphericalRotation + seriesRotation) / RADIANS_PER_DEGREE,
-    pointScale: (GRID_RADIUS / semiMajorAxis) * sphericalScale * seriesScale,
+    convergenceDeg:
+      Math.atan2(
+        real * tanRotation - imaginary,
+        real + imaginary * tanRotation,
+      ) / RADIANS_PER_DEGREE,
+    pointScale:
+      (GRID_RADIUS / semiMajorAxis) *
+      Math.sqrt(sphereScaleSquared * planeScaleSquared * seriesScaleSquared),
   };
 }
 
 /** Projects a PRS92 or Luzon 1911 position. The datum does not change. */
 export function convertGeographicToGrid(
-  position: GeographicPosition,
+  {latitude, longitude}: GeographicPosition,
   zone: Zone,
 ): GridPosition & GridFactors {
-  const latitude = position.latitude * RADIANS_PER_DEGREE;
-  const longitudeOffset =
-    (position.longitude - CENTRAL_MERIDIANS[zone]) * RADIANS_PER_DEGREE;
-  const sinLatitude = Math.sin(latitude);
-  const isometricLatitude =
-    Math.atanh(sinLatitude) -
-    ECCENTRICITY * Math.atanh(ECCENTRICITY * sinLatitude);
-  const spherical = {
-    xi: Math.atan2(Math.sinh(isometricLatitude), Math.cos(longitudeOffset)),
-    eta: Math.atanh(Math.sin(longitudeOffset) / Math.cosh(isometricLatitude)),
-  };
-  const {xi, eta, derivativeReal, derivativeImaginary} = evaluateSeries(
-    FORWARD_COEFFICIENTS,
-    spherical.xi,
-    spherical.eta,
+  const sinLatitude = Math.sin(latitude * RADIANS_PER_DEGREE);
+  const correction = Math.tanh(
+    ECCENTRICITY * Math.atanh(ECCENTRICITY * sinLatitude),
   );
+  const sinConformal =
+    (sinLatitude - correction) / (1 - sinLatitude * correction);
+  const cosConformal = Math.sqrt(1 - sinConformal * sinConformal);
+  const longitudeOffset =
+    (longitude - CENTRAL_MERIDIANS[zone]) * RADIANS_PER_DEGREE;
+  const sinOffset = Math.sin(longitudeOffset);
+  const cosOffset = Math.cos(longitudeOffset);
+
+  const value = evaluateSeries(
+    FORWARD_SERIES,
+    Math.atan2(sinConformal, cosConformal * cosOffset),
+    Math.atanh(cosConformal * sinOffset),
+  );
+  const {real, imaginary} = evaluateDerivative(FORWARD_SERIES, value);
   const {convergenceDeg, pointScale} = computeGridFactors(
-    latitude,
-    spherical,
-    -Math.atan2(derivativeImaginary, derivativeReal),
-    Math.hypot(derivativeReal, derivativeImaginary),
+    sinLatitude,
+    sinConformal,
+    sinOffset / cosOffset,
+    real,
+    imaginary,
   );
   return {
-    easting: PTM.falseEasting + GRID_RADIUS * eta,
-    northing: PTM.falseNorthing + GRID_RADIUS * xi,
+    easting: PTM.falseEasting + GRID_RADIUS * value.eta,
+    northing: PTM.falseNorthing + GRID_RADIUS * value.xi,
     convergenceDeg,
     pointScale,
   };
 }
 
-function convertGridToSpherical({easting, northing}: GridPosition) {
-  return evaluateSeries(
-    INVERSE_COEFFICIENTS,
+function invertProjection({easting, northing}: GridPosition, zone: Zone) {
+  const value = evaluateSeries(
+    INVERSE_SERIES,
     (northing - PTM.falseNorthing) / GRID_RADIUS,
     (easting - PTM.falseEasting) / GRID_RADIUS,
   );
-}
-
-function convertSphericalToGeographic(
-  {xi, eta}: {xi: number; eta: number},
-  zone: Zone,
-): GeographicPosition {
-  const conformalLatitude = Math.asin(Math.sin(xi) / Math.cosh(eta));
-  const longitudeOffset = Math.atan2(Math.sinh(eta), Math.cos(xi));
+  const sinConformal = Math.sin(value.xi) / Math.cosh(value.eta);
+  const tanLongitudeOffset = Math.sinh(value.eta) / Math.cos(value.xi);
   return {
-    latitude:
-      convertConformalToGeodetic(conformalLatitude) / RADIANS_PER_DEGREE,
-    longitude: CENTRAL_MERIDIANS[zone] + longitudeOffset / RADIANS_PER_DEGREE,
+    latitude: computeGeodeticLatitude(sinConformal) / RADIANS_PER_DEGREE,
+    longitude:
+      CENTRAL_MERIDIANS[zone] +
+      Math.atan(tanLongitudeOffset) / RADIANS_PER_DEGREE,
+    sinConformal,
+    tanLongitudeOffset,
+    value,
   };
 }
 
@@ -105,7 +118,8 @@ export function unprojectGridPosition(
   position: GridPosition,
   zone: Zone,
 ): GeographicPosition {
-  return convertSphericalToGeographic(convertGridToSpherical(position), zone);
+  const {latitude, longitude} = invertProjection(position, zone);
+  return {latitude, longitude};
 }
 
 /** The inverse of `convertGeographicToGrid`. */
@@ -113,14 +127,17 @@ export function convertGridToGeographic(
   position: GridPosition,
   zone: Zone,
 ): GeographicPosition & GridFactors {
-  const spherical = convertGridToSpherical(position);
-  const {derivativeReal, derivativeImaginary} = spherical;
-  const {latitude, longitude} = convertSphericalToGeographic(spherical, zone);
+  const {latitude, longitude, sinConformal, tanLongitudeOffset, value} =
+    invertProjection(position, zone);
+  const {real, imaginary} = evaluateDerivative(INVERSE_SERIES, value);
+  // The derivative toward the grid is the complex reciprocal.
+  const magnitudeSquared = real * real + imaginary * imaginary;
   const {convergenceDeg, pointScale} = computeGridFactors(
-    latitude * RADIANS_PER_DEGREE,
-    spherical,
-    Math.atan2(derivativeImaginary, derivativeReal),
-    1 / Math.hypot(derivativeReal, derivativeImaginary),
+    Math.sin(latitude * RADIANS_PER_DEGREE),
+    sinConformal,
+    tanLongitudeOffset,
+    real / magnitudeSquared,
+    -imaginary / magnitudeSquared,
   );
   return {latitude, longitude, convergenceDeg, pointScale};
 }
