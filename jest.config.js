@@ -1,19 +1,28 @@
-const shared = {
-  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],
-  transform: {'\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest'},
+const NATIVE_TESTS = ['<rootDir>/src/services/native/', '\\.test\\.tsx$'];
+
+const sharedConfig = {
+  modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/build/'],
+  testMatch: ['**/*.test.{js,ts,tsx}'],
+  transform: {'\\.(js|mjs|ts|tsx)$': 'babel-jest'},
+  // These packages ship only ES modules, JSX or Flow.
+  transformIgnorePatterns: [
+    'node_modules/(?!(@react-native|@react-navigation|@shopify|react-native|lucide-react-native|kdbush|supercluster|uuid))',
+  ],
 };
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
     {
-      ...shared,
+      ...sharedConfig,
       displayName: 'logic',
-      roots: ['<rootDir>'],
-      modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/build'],
-      testMatch: ['**/*.test.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '/src/services/native/'],
-      transformIgnorePatterns: ['node_modules/(?!(uuid|supercluster|kdbush)/)'],
+      testPathIgnorePatterns: ['/node_modules/', ...NATIVE_TESTS],
+    },
+    {
+      ...sharedConfig,
+      displayName: 'native',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/src/services/native/*.test.ts', '**/*.test.tsx'],
     },
   ],
 };

@@ -1,0 +1,73 @@
+import Geolocation from '@react-native-community/geolocation';
+import {Linking, PermissionsAndroid, Platform} from 'react-native';
+
+import type {LocationPermission, LocationProvider} from '../LocationProvider';
+
+/** W3C geolocation error codes. Any other code means that no position is available. */
+const STATUS_BY_ERROR_CODE: Record<number, 'denied' | 'timeout'> = {
+  1: 'denied',
+  3: 'timeout',
+};
+
+async function requestAndroidPermission(): Promise<LocationPermission> {
+  const {ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION} =
+    PermissionsAndroid.PERMISSIONS;
+  const results = await PermissionsAndroid.requestMultiple([
+    ACCESS_FINE_LOCATION,
+    ACCESS_COARSE_LOCATION,
+  ]);
+  if (results[ACCESS_FINE_LOCATION] === 'granted') {
+    return 'precise';
+  }
+  return results[ACCESS_COARSE_LOCATION] === 'granted'
+    ? 'approximate'
+    : 'denied';
+}
+
+export function createLocationProvider(): LocationProvider {
+  Geolocation.setRNConfiguration({
+    skipPermissionRequests: true,
+    authorizationLevel: 'whenInUse',
+    enableBackgroundLocationUpdates: false,
+  });
+
+  // On iOS the library answers only the first authorization request of a
+  // launch, and the user may change the answer in Settings afterwards. So the
+  // prompt is awaited once, and requestFix() reports a denial.
+  let iosPrompt: Promise<unknown> | undefined;
+  async function requestIosPermission(): Promise<LocationPermission> {
+    iosPrompt ??= new Promise<unknown>(resolve =>
+      Geolocation.requestAuthorization(() => resolve(null), resolve),
+    );
+    await iosPrompt;
+    return 'precise';
+  }
+
+  return {
+    requestPermission:
+      Platform.OS === 'android'
+        ? requestAndroidPermission
+        : requestIosPermission,
+
+    requestFix: ({isHighAccuracy, timeoutMs}) =>
+      new Promise(resolve =>
+        Geolocation.getCurrentPosition(
+          ({coords: {latitude, longitude, accuracy}, timestamp}) =>
+            resolve({
+              status: 'success',
+              fix: {latitude, longitude, accuracy, timestamp},
+            }),
+          ({code}) =>
+            resolve({status: STATUS_BY_ERROR_CODE[code] ?? 'unavailable'}),
+          // Android's default maximumAge is infinite.
+          {
+            enableHighAccuracy: isHighAccuracy,
+            timeout: timeoutMs,
+            maximumAge: 0,
+          },
+        ),
+      ),
+
+    openSystemSettings: () => Linking.openSettings(),
+  };
+}
