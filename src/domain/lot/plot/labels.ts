@@ -1,0 +1,122 @@
+import {RADIANS_PER_DEGREE} from '@/domain/geodesy';
+
+import type {Capsule, CollisionIndex} from './CollisionIndex';
+import {type Point, getLeftNormal, movePoint} from './geometry';
+import type {PlotLabel, PlotLabelRole} from './types';
+
+export const LABEL_FONT_SIZE = 12;
+
+/** Metrics of Pretendard Std SemiBold, in em. */
+const CAP_HEIGHT = 0.707;
+const DEFAULT_GLYPH_WIDTH = 1;
+
+/** Advance widths, rounded up. SVG text cannot be measured synchronously on a phone. */
+const GLYPH_WIDTHS = new Map(
+  Object.entries({
+    ' .,:·′Iijl': 0.28,
+    '1°″²-/()frt': 0.46,
+    EFJLabcdeghknñopqsuvxyz: 0.61,
+    '023456789BPRS': 0.65,
+    ACDGHKNÑOQTUVXYZ: 0.76,
+    Mmw: 0.88,
+  }).flatMap(([glyphs, width]) =>
+    [...glyphs].map(glyph => [glyph, width] as const),
+  ),
+);
+
+/** Returns an upper bound of the width of `text`, in the unit of `fontSize`. */
+export function estimateTextWidth(text: string, fontSize: number): number {
+  let width = 0;
+  for (let index = 0; index < text.length; index++) {
+    width += GLYPH_WIDTHS.get(text.charAt(index)) ?? DEFAULT_GLYPH_WIDTH;
+  }
+  return width * fontSize;
+}
+
+export function truncateText(text: string, maxLength: number): string {
+  const characters = [...text];
+  return characters.length > maxLength
+    ? `${characters
+        .slice(0, maxLength - 1)
+        .join('')
+        .trimEnd()}…`
+    : text;
+}
+
+/** Returns the angle, in [-90, 90), of upright text parallel to `direction`. */
+export function computeUprightAngle({x, y}: Point): number {
+  const angleDeg =
+    Math.round((Math.atan2(y, x) / RADIANS_PER_DEGREE) * 100) / 100;
+  return ((angleDeg + 270) % 180) - 90;
+}
+
+function getTextDirection({angleDeg}: PlotLabel): Point {
+  const angleRad = angleDeg * RADIANS_PER_DEGREE;
+  return {x: Math.cos(angleRad), y: Math.sin(angleRad)};
+}
+
+/** Returns the point of the baseline that is `offset` after the middle of the text. */
+export function getBaselinePoint(label: PlotLabel, offset = 0): Point {
+  const direction = getTextDirection(label);
+  return movePoint(
+    movePoint(label.center, direction, offset),
+    getLeftNormal(direction),
+    (-CAP_HEIGHT * label.fontSize) / 2,
+  );
+}
+
+export function createLabel(
+  role: PlotLabelRole,
+  text: string,
+  center: Point,
+  fontSize = LABEL_FONT_SIZE,
+): PlotLabel {
+  return {role, text, fontSize, center, angleDeg: 0};
+}
+
+export function createLabelCapsule(label: PlotLabel): Capsule {
+  const {center, fontSize, text} = label;
+  const direction = getTextDirection(label);
+  // Caps of radius 0.5 em cover the last 0.35 em of text of CAP_HEIGHT.
+  const halfLength = Math.max(
+    0,
+    estimateTextWidth(text, fontSize) / 2 - 0.3 * fontSize,
+  );
+  return {
+    start: movePoint(center, direction, -halfLength),
+    end: movePoint(center, direction, halfLength),
+    radius: fontSize / 2,
+  };
+}
+
+/** Adds the first of `candidates` that is free to `collisions` and returns it. Returns no labels if none is. */
+export function placeFirstFree(
+  candidates: readonly PlotLabel[][],
+  collisions: CollisionIndex,
+): PlotLabel[] {
+  return (
+    candidates.find(labels =>
+      collisions.tryAddCapsules(labels.map(createLabelCapsule)),
+    ) ?? []
+  );
+}
+
+/** Returns horizontal positions of `label` below, above and beside a circle of `radius` around its centre. */
+export function listPointCandidates(
+  label: PlotLabel,
+  radius: number,
+): PlotLabel[][] {
+  const halfWidth = estimateTextWidth(label.text, label.fontSize) / 2;
+  const rowOffset = radius + label.fontSize / 2 + 1;
+  const offsets = [
+    ...[0, 0.4, -0.4, 0.8, -0.8].flatMap(shift => [
+      {x: shift * halfWidth, y: rowOffset},
+      {x: shift * halfWidth, y: -rowOffset},
+    ]),
+    {x: halfWidth + rowOffset, y: 0},
+    {x: -halfWidth - rowOffset, y: 0},
+  ];
+  return offsets.map(offset => [
+    {...label, center: movePoint(label.center, offset, 1)},
+  ]);
+}
