@@ -45,7 +45,7 @@ export const LINE_CLEARANCE = 2;
 const GAP_END_RADIUS = 4;
 
 /** An adjusted lot keeps its verdict, but its `endPoint` is corner 1. */
-function hasGap({verdict, endPoint}: LotShape): boolean {
+export function hasGap({verdict, endPoint}: LotShape): boolean {
   return (
     verdict === 'doesNotClose' &&
     (endPoint.easting !== 0 || endPoint.northing !== 0)

@@ -1,9 +1,17 @@
-export type {LotShape} from './boundary';
+export {type LotShape, hasGap} from './boundary';
 export {fitLot} from './fitLot';
 export type {Point, Rect, Size} from './geometry';
-export {getBaselinePoint} from './labels';
+export {type GridLine, computeGridLines} from './grid';
+export {computeUprightAngle, getBaselinePoint, truncateText} from './labels';
 export {layoutPlot} from './layoutPlot';
 export * from './navigation';
 export {formatThumbnailPath} from './thumbnail';
 export * from './types';
-export {type Viewport, panViewport, zoomViewport} from './viewport';
+export {
+  type Bounds,
+  type Viewport,
+  computeBounds,
+  getExtent,
+  panViewport,
+  zoomViewport,
+} from './viewport';

@@ -55,12 +55,11 @@ function getTextDirection({angleDeg}: PlotLabel): Point {
   return {x: Math.cos(angleRad), y: Math.sin(angleRad)};
 }
 
-/** Returns the point of the baseline that is `offset` after the middle of the text. */
-export function getBaselinePoint(label: PlotLabel, offset = 0): Point {
-  const direction = getTextDirection(label);
+/** Returns the middle of the label's baseline. */
+export function getBaselinePoint(label: PlotLabel): Point {
   return movePoint(
-    movePoint(label.center, direction, offset),
-    getLeftNormal(direction),
+    label.center,
+    getLeftNormal(getTextDirection(label)),
     (-CAP_HEIGHT * label.fontSize) / 2,
   );
 }

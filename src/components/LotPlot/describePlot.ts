@@ -1,0 +1,19 @@
+import {
+  type LotComputation,
+  SELF_CROSSING_MESSAGE,
+  describeArea,
+  describeVerdict,
+} from '@/domain/lot';
+
+/** Returns the plot's text alternative. The course list gives a screen reader each line. */
+export function describePlot(computation: LotComputation): string {
+  const courseCount = computation.courses.length;
+  return [
+    `Plot of the lot, ${courseCount} ${courseCount === 1 ? 'course' : 'courses'}`,
+    describeArea(computation),
+    describeVerdict(computation),
+    computation.isSelfCrossing && SELF_CROSSING_MESSAGE,
+  ]
+    .filter(Boolean)
+    .join('. ');
+}

@@ -1,0 +1,1 @@
+export {LotPlot} from './LotPlot';
