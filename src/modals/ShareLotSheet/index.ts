@@ -1,0 +1,1 @@
+export {ShareLotSheet} from './ShareLotSheet';
