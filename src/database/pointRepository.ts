@@ -31,25 +31,41 @@ export async function getPointById(
 }
 
 /**
- * Returns the records that have the monument ID, survey number and municipality
- * of `point`, in any spelling, but other coordinates or another datum.
+ * Two records conflict when they share a monument ID, survey number and
+ * municipality, in any spelling, but not their coordinates or datum.
  */
-export async function findConflictingPoints(
+const CONFLICT_CONDITION = `
+  other.sort_key = subject.sort_key AND (
+    other.easting <> subject.easting OR other.northing <> subject.northing
+    OR other.zone <> subject.zone OR other.datum <> subject.datum
+  )`;
+
+export function findConflictingPoints(
   executor: SqlExecutor,
-  point: ControlPoint,
+  pointId: string,
 ): Promise<ControlPoint[]> {
-  const records = await selectPoints(
+  return selectPoints(
     executor,
-    'WHERE sort_key = (SELECT sort_key FROM points WHERE id = ?)',
-    [point.id],
+    `WHERE rowid IN (
+       SELECT other.rowid FROM points AS subject, points AS other
+       WHERE subject.id = ? AND ${CONFLICT_CONDITION}
+     )`,
+    [pointId],
   );
-  return records.filter(
-    record =>
-      record.easting !== point.easting ||
-      record.northing !== point.northing ||
-      record.zone !== point.zone ||
-      record.datum !== point.datum,
+}
+
+/** Returns the members of `pointIds` that conflict with another record. */
+export async function findIdsWithConflicts(
+  executor: SqlExecutor,
+  pointIds: string[],
+): Promise<Set<string>> {
+  const rows = await executor.execute<{id: string}>(
+    `SELECT id FROM points AS subject
+     WHERE id IN (${pointIds.map(() => '?').join(',')})
+       AND EXISTS (SELECT 1 FROM points AS other WHERE ${CONFLICT_CONDITION})`,
+    pointIds,
   );
+  return new Set(rows.map(({id}) => id));
 }
 
 export async function countPoints(

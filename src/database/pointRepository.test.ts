@@ -1,0 +1,216 @@
+import {type PointRecord, createPointId} from '@/domain/dataset';
+import {convertGridToWgs84} from '@/domain/geodesy';
+import {EMPTY_POINT_FILTER, type PointFilter} from '@/domain/search';
+
+import {
+  createPointRecord,
+  generatePoints,
+} from '../../dev/testing/generatePoints';
+import {openConnectionWithPoints} from '../../dev/testing/pointDatabase';
+import type {Connection} from './connection';
+import {
+  findConflictingPoints,
+  getPointById,
+  listPlaces,
+  searchPoints,
+} from './pointRepository';
+
+const RECORDS = (
+  [
+    ['BLLM 10', 'MCadm 592-D', 'Las Piñas', 'Metro Manila'],
+    ['BLLM 2', 'MCadm 592-D', 'Las Pinas', 'Metro Manila'],
+    ['BLLM 1', 'MCadm 592-D', 'Las Piñas', 'Metro Manila'],
+    ['BLLM 1', 'CAD 118', 'Capas', 'Tarlac'],
+    ['BLLM 5', 'CAD 118', 'Capas', 'Tarlac'],
+    ['BLLM 1', 'Cad No. 11', 'Tarlac', 'Tarlac'],
+    ['BBM 7', 'CAD-355', 'Sto. Domingo', 'Nueva Ecija'],
+    ['MBM 3', null, 'Lal-lo', 'Cagayan'],
+    ['P1 1', null, 'Floridablanca', 'Pampanga'],
+    ['P 11', null, 'Bay', 'Laguna'],
+    ['BBM 4', null, 'Bayombong', 'Nueva Vizcaya'],
+  ] as const
+).map(([monumentId, surveyNumber, municipality, province]) =>
+  createPointRecord({monumentId, surveyNumber, municipality, province}),
+);
+
+let connection: Connection;
+
+beforeAll(async () => {
+  connection = await openConnectionWithPoints(RECORDS);
+});
+
+async function searchLabels(filter: Partial<PointFilter>): Promise<string[]> {
+  const {points} = await searchPoints(
+    connection,
+    {...EMPTY_POINT_FILTER, ...filter},
+    {offset: 0, limit: 50},
+  );
+  return points.map(point => `${point.monumentId}, ${point.municipality}`);
+}
+
+describe('searchPoints', () => {
+  test.each([
+    'bllm no. 1 pinas',
+    'B.L.L.M. No. 1, Las Piñas City',
+    'bllm#1 PIÑAS',
+    'pinas BLLM-1',
+    'bllm 1 pin',
+    'bllm 1 las pinas ci',
+    'bllm 1 592',
+    'bllm 1, Cad. 592-D',
+    'laspinas 1',
+  ])('puts BLLM 1 of Las Piñas first for "%s"', async text => {
+    expect((await searchLabels({text}))[0]).toBe('BLLM 1, Las Piñas');
+  });
+
+  test.each([
+    ['bllm 1 capas', ['BLLM 1, Capas']],
+    ['BLLM No. 1, Capas Cadastre', ['BLLM 1, Capas']],
+    ['capas 118', ['BLLM 1, Capas', 'BLLM 5, Capas']],
+    ['cad355', ['BBM 7, Sto. Domingo']],
+    ['santo domingo', ['BBM 7, Sto. Domingo']],
+    ['lallo', ['MBM 3, Lal-lo']],
+    ['florida blanca', ['P1 1, Floridablanca']],
+    ['P1 1', ['P1 1, Floridablanca']],
+    ['P 11', ['P 11, Bay']],
+    ['mbm no', ['MBM 3, Lal-lo']],
+    ['cebu', []],
+  ])('finds only the matches of "%s"', async (text, expectedLabels) => {
+    expect(await searchLabels({text})).toEqual(expectedLabels);
+  });
+
+  test('matches the last number as a prefix, after the exact IDs', async () => {
+    expect(await searchLabels({text: 'bllm 1'})).toEqual([
+      'BLLM 1, Capas',
+      'BLLM 1, Las Piñas',
+      'BLLM 1, Tarlac',
+      'BLLM 10, Las Piñas',
+    ]);
+  });
+
+  test.each([
+    ['an exact survey number', 'cad 11', 'BLLM 1, Tarlac'],
+    ['an exact town', 'bay', 'P 11, Bay'],
+    [
+      'a town that shares its name with the province',
+      'bllm 1 tarlac',
+      'BLLM 1, Tarlac',
+    ],
+    ['an ID that starts with the text', 'p', 'P1 1, Floridablanca'],
+  ])('ranks %s first', async (_, text, expectedLabel) => {
+    const labels = await searchLabels({text});
+    expect(labels.length).toBeGreaterThan(1);
+    expect(labels[0]).toBe(expectedLabel);
+  });
+
+  test('filters by every spelling of a town, in natural order', async () => {
+    expect(
+      await searchLabels({province: 'Metro Manila', municipality: 'LAS PIÑAS'}),
+    ).toEqual(['BLLM 1, Las Piñas', 'BLLM 2, Las Pinas', 'BLLM 10, Las Piñas']);
+  });
+
+  test('filters by any part of the monument ID', async () => {
+    expect(await searchLabels({monumentId: 'lm-5'})).toEqual(['BLLM 5, Capas']);
+  });
+
+  test.each(['*?[', '%_', `"'`])(
+    'ignores the punctuation in %s',
+    async text => {
+      expect(
+        await searchLabels({text: `${text} lallo`, monumentId: text}),
+      ).toEqual(['MBM 3, Lal-lo']);
+    },
+  );
+
+  test('keeps a long text within the parameter limit', async () => {
+    expect(await searchLabels({text: 'ab 1 '.repeat(5000)})).toEqual([]);
+  });
+
+  test.each(['', 'b', 'bbm 1', 'cad 2', 'san'])(
+    'returns each match of "%s" on exactly one page',
+    async text => {
+      const generated = await openConnectionWithPoints(generatePoints(2000));
+      const filter = {...EMPTY_POINT_FILTER, text};
+      const all = await searchPoints(generated, filter, {
+        offset: 0,
+        limit: 2001,
+      });
+      const pagedIds: string[] = [];
+      for (let offset = 0; offset < all.totalCount; offset += 37) {
+        const page = await searchPoints(generated, filter, {offset, limit: 37});
+        expect(page.totalCount).toBe(all.totalCount);
+        pagedIds.push(...page.points.map(({id}) => id));
+      }
+      expect(new Set(pagedIds).size).toBeGreaterThan(37);
+      expect(pagedIds).toEqual(all.points.map(({id}) => id));
+    },
+  );
+});
+
+describe('getPointById', () => {
+  test('returns every field, with the WGS84 position and the dataset version', async () => {
+    const record = createPointRecord({
+      barangay: 'Talon',
+      elevation: 12.5,
+      order: '3rd',
+      remarks: 'For new data see Cad No. 7',
+    });
+    const wgs84 = convertGridToWgs84(record, record.zone);
+    const id = createPointId(record);
+    expect(
+      await getPointById(await openConnectionWithPoints([record]), id),
+    ).toEqual({
+      ...record,
+      id,
+      origin: 'dataset',
+      datasetVersion: '1.0.0',
+      importedFileName: null,
+      wgs84: {
+        latitude: expect.closeTo(wgs84.latitude, 8),
+        longitude: expect.closeTo(wgs84.longitude, 8),
+      },
+    });
+  });
+
+  test('returns null for an unknown ID', async () => {
+    expect(await getPointById(connection, 'unknown')).toBeNull();
+  });
+});
+
+describe('findConflictingPoints', () => {
+  async function findConflicts(overrides: Partial<PointRecord>) {
+    const record = createPointRecord();
+    const pair = await openConnectionWithPoints([
+      record,
+      createPointRecord(overrides),
+    ]);
+    return findConflictingPoints(pair, createPointId(record));
+  }
+
+  test('finds the same monument at another position, in any spelling', async () => {
+    expect(
+      await findConflicts({
+        monumentId: 'BLLM No. 1',
+        surveyNumber: 'MCADM-592-D',
+        easting: 499000,
+      }),
+    ).toMatchObject([{easting: 499000}]);
+  });
+
+  test('ignores the same ID in another survey', async () => {
+    expect(
+      await findConflicts({surveyNumber: 'CAD 7', easting: 499000}),
+    ).toEqual([]);
+  });
+
+  test('ignores another spelling at the same position', async () => {
+    expect(await findConflicts({monumentId: 'BLLM-1'})).toEqual([]);
+  });
+});
+
+test('listPlaces counts the points of each town once', async () => {
+  const {municipalities} = await listPlaces(connection);
+  expect(
+    municipalities.filter(({province}) => province === 'Metro Manila'),
+  ).toMatchObject([{name: 'Las Piñas', pointCount: 3}]);
+});
