@@ -1,3 +1,5 @@
+import type {Place} from './places';
+
 /** A point matches when it meets every criterion that is not empty or null. */
 export interface PointFilter {
   /** Matches the monument ID, survey number, barangay, municipality and province. */
@@ -24,4 +26,26 @@ export function isFilterEmpty(filter: PointFilter): boolean {
     filter.municipality === null &&
     filter.monumentId.trim() === ''
   );
+}
+
+/** Changing the province clears the municipality, which belongs to the previous one. */
+export function selectProvince(
+  filter: PointFilter,
+  province: string | null,
+): PointFilter {
+  return province === filter.province
+    ? filter
+    : {...filter, province, municipality: null};
+}
+
+/** Also selects the town's province, because many provinces have a town of the same name. */
+export function selectMunicipality(
+  filter: PointFilter,
+  municipality: Place | null,
+): PointFilter {
+  return {
+    ...filter,
+    province: municipality?.province ?? filter.province,
+    municipality: municipality?.name ?? null,
+  };
 }

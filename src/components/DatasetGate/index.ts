@@ -1,0 +1,1 @@
+export {DatasetGate} from './DatasetGate';
