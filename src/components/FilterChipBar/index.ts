@@ -1,0 +1,1 @@
+export {FilterChipBar} from './FilterChipBar';

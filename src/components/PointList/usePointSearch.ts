@@ -1,0 +1,71 @@
+import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
+
+import type {Connection} from '@/database/connection';
+import {findNearestPoints} from '@/database/nearestPoints';
+import {
+  type PageRange,
+  countPoints,
+  findIdsWithConflicts,
+  searchPoints,
+} from '@/database/pointRepository';
+import type {PointFilter} from '@/domain/search';
+import {useConnection} from '@/hooks/useConnection';
+import type {LocationFix} from '@/services/LocationProvider';
+
+const PAGE_SIZE = 50;
+/** Each keystroke caches a result, so unused ones are released early. */
+const CACHE_TIME_MS = 30_000;
+
+async function searchNearestPoints(
+  connection: Connection,
+  filter: PointFilter,
+  fix: LocationFix,
+  range: PageRange,
+) {
+  const nearest = await findNearestPoints(connection, filter, fix, range);
+  return {
+    points: nearest.map(({point}) => point),
+    totalCount: await countPoints(connection, filter),
+  };
+}
+
+async function loadPage(
+  connection: Connection,
+  filter: PointFilter,
+  fix: LocationFix | null,
+  offset: number,
+) {
+  const range = {offset, limit: PAGE_SIZE};
+  const {points, totalCount} = fix
+    ? await searchNearestPoints(connection, filter, fix, range)
+    : await searchPoints(connection, filter, range);
+  const conflictIds = await findIdsWithConflicts(
+    connection,
+    points.map(({id}) => id),
+  );
+  return {
+    items: points.map(point => ({
+      point,
+      hasConflict: conflictIds.has(point.id),
+    })),
+    totalCount,
+  };
+}
+
+/** Pages through the matches of `filter`: nearest first if `fix` is given, otherwise best first. */
+export function usePointSearch(filter: PointFilter, fix: LocationFix | null) {
+  const connection = useConnection();
+  return useInfiniteQuery({
+    queryKey: ['points', 'search', filter, fix],
+    queryFn: ({pageParam}) => loadPage(connection, filter, fix, pageParam),
+    initialPageParam: 0,
+    getNextPageParam: ({totalCount}, _pages, offset) =>
+      offset + PAGE_SIZE < totalCount ? offset + PAGE_SIZE : undefined,
+    select: ({pages}) => ({
+      items: pages.flatMap(page => page.items),
+      totalCount: pages[0]?.totalCount ?? 0,
+    }),
+    placeholderData: keepPreviousData,
+    gcTime: CACHE_TIME_MS,
+  });
+}

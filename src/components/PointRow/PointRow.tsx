@@ -1,0 +1,73 @@
+import {Pressable, View} from 'react-native';
+
+import type {ControlPoint} from '@/domain/dataset';
+import {formatZone} from '@/domain/geodesy';
+import {formatPointPlace} from '@/domain/search';
+import type {LocationFix} from '@/services/LocationProvider';
+import {mergeClasses} from '@/utils/mergeClasses';
+
+import {ControlSymbol} from '../ControlSymbol';
+import {PointOriginBadge} from '../PointOriginBadge';
+import {Text} from '../Text';
+import {PointRowDistance} from './PointRowDistance';
+import {PointRowWarning} from './PointRowWarning';
+
+interface PointRowProps {
+  point: ControlPoint;
+  onPress: (point: ControlPoint) => void;
+  /** Adds the distance and direction from this fix. */
+  fix?: LocationFix | null;
+  /** Another record of the monument has other coordinates. */
+  hasConflict?: boolean;
+  isSelected?: boolean;
+  className?: string;
+}
+
+export function PointRow({
+  point,
+  onPress,
+  fix,
+  hasConflict = false,
+  isSelected = false,
+  className,
+}: PointRowProps) {
+  return (
+    <Pressable
+      role="button"
+      testID="point-row"
+      aria-selected={isSelected}
+      onPress={() => onPress(point)}
+      className={mergeClasses(
+        'min-h-[68px] flex-row items-center gap-3 py-3 active:bg-muted',
+        isSelected ? 'bg-primary-tint' : 'bg-surface',
+        className,
+      )}>
+      <View
+        aria-hidden
+        className={mergeClasses(
+          'h-10 w-10 items-center justify-center rounded-segment',
+          isSelected ? 'bg-primary' : 'bg-primary-tint',
+        )}>
+        <ControlSymbol color={isSelected ? 'on-primary' : 'primary'} />
+      </View>
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="headline" className="max-w-full">
+            {point.monumentId}{' '}
+            <Text variant="caption">{point.surveyNumber}</Text>
+          </Text>
+          <PointOriginBadge origin={point.origin} />
+        </View>
+        <Text variant="caption">
+          {formatPointPlace(point)} ·{' '}
+          {formatZone(point.zone).replace(' ', '\u00A0')}
+        </Text>
+        {point.remarks ? <PointRowWarning text={point.remarks} /> : null}
+        {hasConflict && (
+          <PointRowWarning text="Another record has other coordinates" />
+        )}
+      </View>
+      {fix && <PointRowDistance fix={fix} position={point.wgs84} />}
+    </Pressable>
+  );
+}

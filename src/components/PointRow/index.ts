@@ -1,0 +1,1 @@
+export {PointRow} from './PointRow';
