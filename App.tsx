@@ -11,6 +11,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {keyValueStoreAtom} from '@/atoms/createPersistedAtom';
 import {DatabaseGate} from '@/components/DatabaseGate';
+import {DatasetGate} from '@/components/DatasetGate';
 import {ErrorBoundary} from '@/components/ErrorBoundary';
 import {ToastHost} from '@/components/ToastHost';
 import {useThemeName} from '@/hooks/useTheme';
@@ -55,7 +56,9 @@ export function App({services}: {services: Services}) {
                   />
                   <DatabaseGate>
                     <ErrorBoundary>
-                      <RootNavigator />
+                      <DatasetGate>
+                        <RootNavigator />
+                      </DatasetGate>
                     </ErrorBoundary>
                   </DatabaseGate>
                   <ToastHost />
