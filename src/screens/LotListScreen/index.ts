@@ -1,0 +1,1 @@
+export {LotListScreen} from './LotListScreen';
