@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 
 import {useIsTablet} from '@/hooks/useIsTablet';
+import {LotListScreen} from '@/screens/LotListScreen';
 
 import {TabBar} from './TabBar';
 import type {TabRoutes} from './routes';
@@ -18,6 +19,7 @@ export function TabNavigator() {
         tabBarPosition: isTablet ? 'left' : 'bottom',
       }}>
       {null}
+      <Tab.Screen name="Lots" component={LotListScreen} />
     </Tab.Navigator>
   );
 }
