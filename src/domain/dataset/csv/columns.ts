@@ -90,7 +90,7 @@ export function matchColumns(headers: string[]): ColumnLayout {
     const previous = chosen.get(match.field);
     if (!previous) {
       chosen.set(match.field, match);
-    } else if (previous.rank === match.rank) {
+    } else if (previous.rank === match.rank && match.field !== 'remarks') {
       ambiguousHeaders.push(previous.header, match.header);
     }
   }

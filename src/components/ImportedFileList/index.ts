@@ -1,0 +1,1 @@
+export {ImportedFileList} from './ImportedFileList';

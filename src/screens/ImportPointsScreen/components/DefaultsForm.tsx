@@ -1,0 +1,106 @@
+import {useMemo} from 'react';
+
+import {ActionBar} from '@/components/ActionBar';
+import {Button} from '@/components/Button';
+import {Notice} from '@/components/Notice';
+import {ScrollBody} from '@/components/ScrollBody';
+import {TextField} from '@/components/TextField';
+import {
+  type PointDefaults,
+  type PointTable,
+  hasValues,
+} from '@/domain/dataset/csv';
+import {ZONES, type Zone, formatZoneNumeral} from '@/domain/geodesy';
+
+import {ChoiceField} from './ChoiceField';
+import {ProvinceField} from './ProvinceField';
+
+const DATUM_SEGMENTS = [
+  {value: 'PRS92', label: 'PRS92'},
+  {value: 'Luzon 1911', label: 'Luzon 1911'},
+] as const;
+const ZONE_SEGMENTS = ZONES.map(value => ({
+  value,
+  label: formatZoneNumeral(value),
+}));
+const AUTO_SEGMENT = {value: 'auto', label: 'Auto'} as const;
+
+interface DefaultsFormProps {
+  table: PointTable;
+  fields: (keyof PointDefaults)[];
+  defaults: PointDefaults;
+  onChange: (changes: PointDefaults) => void;
+  onSubmit: () => void;
+  onChangeFile: () => void;
+}
+
+/** Nothing is preselected: a wrong datum or zone gives plausible wrong positions. */
+export function DefaultsForm({
+  table,
+  fields,
+  defaults,
+  onChange,
+  onSubmit,
+  onChangeFile,
+}: DefaultsFormProps) {
+  const hasGridValues = useMemo(() => hasValues(table, 'easting'), [table]);
+
+  return (
+    <>
+      <ScrollBody className="w-full max-w-[600px] self-center pt-2">
+        <Notice
+          tone="primary"
+          title="The file leaves this open"
+          message="Take it from the certificate or the survey plan. Each answer applies to every point in the file."
+        />
+        {fields.includes('datum') && (
+          <ChoiceField
+            label="Datum"
+            hint="A monument’s values differ by 2–20 m between the two. Convert WGS84 (GPS) positions to PRS92 first."
+            segments={DATUM_SEGMENTS}
+            value={defaults.datum ?? null}
+            onChange={datum => onChange({datum})}
+          />
+        )}
+        {fields.includes('zone') && (
+          <ChoiceField<Zone | 'auto'>
+            label="Zone"
+            hint={
+              hasGridValues
+                ? 'The PTM zone of the eastings and northings. The next zone is over 200 km away.'
+                : 'Eastings and northings are computed in this zone. Auto takes the nearest to each point.'
+            }
+            segments={
+              hasGridValues ? ZONE_SEGMENTS : [AUTO_SEGMENT, ...ZONE_SEGMENTS]
+            }
+            value={defaults.zone ?? null}
+            onChange={zone => onChange({zone})}
+          />
+        )}
+        {fields.includes('province') && (
+          <ProvinceField
+            value={defaults.province}
+            onChange={province => onChange({province})}
+          />
+        )}
+        {fields.includes('municipality') && (
+          <TextField
+            label="Municipality"
+            autoCapitalize="words"
+            value={defaults.municipality ?? ''}
+            onChangeText={text => onChange({municipality: text.trimStart()})}
+          />
+        )}
+      </ScrollBody>
+      <ActionBar>
+        <Button label="Previous" variant="tonal" onPress={onChangeFile} />
+        <Button
+          label="Check rows"
+          isDisabled={fields.some(field => !defaults[field])}
+          onPress={onSubmit}
+          className="flex-1"
+        />
+      </ActionBar>
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import {View} from 'react-native';
+
+import {Card} from '@/components/Card';
+import {PointCoordinateRows} from '@/components/PointCoordinateRows';
+import {RowGroup} from '@/components/RowGroup';
+import {SectionHeader} from '@/components/SectionHeader';
+import {Text} from '@/components/Text';
+import {ValueRow} from '@/components/ValueRow';
+import type {PointRecord} from '@/domain/dataset';
+import {formatZone} from '@/domain/geodesy';
+import {formatPointPlace} from '@/domain/search';
+
+/** Lets the user confirm that the columns were understood. */
+export function FirstPointCard({point}: {point: PointRecord}) {
+  return (
+    <View className="max-w-[600px] px-5 pb-5 pt-2">
+      <SectionHeader title="First point, as read" />
+      <Card className="pb-1">
+        <Text variant="headline">{point.monumentId}</Text>
+        <Text variant="caption" className="pb-1">
+          {[point.surveyNumber, formatPointPlace(point)]
+            .filter(Boolean)
+            .join(' · ')}
+        </Text>
+        <RowGroup>
+          <ValueRow
+            label="Datum and zone"
+            value={`${point.datum} · ${formatZone(point.zone)}`}
+            isText
+          />
+          <PointCoordinateRows point={point} />
+        </RowGroup>
+      </Card>
+    </View>
+  );
+}

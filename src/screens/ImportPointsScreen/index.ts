@@ -1,0 +1,1 @@
+export {ImportPointsScreen} from './ImportPointsScreen';
