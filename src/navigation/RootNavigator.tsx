@@ -1,6 +1,8 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
+import {ImportPointsScreen} from '@/screens/ImportPointsScreen';
+
 import {TabNavigator} from './TabNavigator';
 import type {StackRoutes} from './routes';
 import {useNavigationTheme} from './useNavigationTheme';
@@ -14,6 +16,7 @@ export function RootNavigator() {
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="ImportPoints" component={ImportPointsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );
