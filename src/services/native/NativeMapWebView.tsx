@@ -35,6 +35,7 @@ export function NativeMapWebView({
       onRenderProcessGone={onProcessTerminated}
       allowsLinkPreview={false}
       bounces={false}
+      contentInsetAdjustmentBehavior="never"
       overScrollMode="never"
       scrollEnabled={false}
       setBuiltInZoomControls={false}
