@@ -77,7 +77,7 @@ function evaluateCubic(
   };
 }
 
-interface SeriesValue {
+export interface SeriesValue {
   xi: number;
   eta: number;
   /** cos 2ζ of the argument, which `evaluateDerivative` reuses. */

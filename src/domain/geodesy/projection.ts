@@ -3,6 +3,7 @@ import {
   FORWARD_SERIES,
   INVERSE_SERIES,
   RECTIFYING_RADIUS,
+  type SeriesValue,
   computeGeodeticLatitude,
   evaluateDerivative,
   evaluateSeries,
@@ -94,23 +95,22 @@ export function convertGeographicToGrid(
   };
 }
 
-function invertProjection({easting, northing}: GridPosition, zone: Zone) {
-  const value = evaluateSeries(
+function convertGridToPlane({easting, northing}: GridPosition): SeriesValue {
+  return evaluateSeries(
     INVERSE_SERIES,
     (northing - PTM.falseNorthing) / GRID_RADIUS,
     (easting - PTM.falseEasting) / GRID_RADIUS,
   );
-  const sinConformal = Math.sin(value.xi) / Math.cosh(value.eta);
-  const tanLongitudeOffset = Math.sinh(value.eta) / Math.cos(value.xi);
-  return {
-    latitude: computeGeodeticLatitude(sinConformal) / RADIANS_PER_DEGREE,
-    longitude:
-      CENTRAL_MERIDIANS[zone] +
-      Math.atan(tanLongitudeOffset) / RADIANS_PER_DEGREE,
-    sinConformal,
-    tanLongitudeOffset,
-    value,
-  };
+}
+
+function computeLatitude(sinConformal: number): number {
+  return computeGeodeticLatitude(sinConformal) / RADIANS_PER_DEGREE;
+}
+
+function computeLongitude(tanLongitudeOffset: number, zone: Zone): number {
+  return (
+    CENTRAL_MERIDIANS[zone] + Math.atan(tanLongitudeOffset) / RADIANS_PER_DEGREE
+  );
 }
 
 /** `convertGridToGeographic` without the cost of convergence and point scale. */
@@ -118,8 +118,11 @@ export function unprojectGridPosition(
   position: GridPosition,
   zone: Zone,
 ): GeographicPosition {
-  const {latitude, longitude} = invertProjection(position, zone);
-  return {latitude, longitude};
+  const {xi, eta} = convertGridToPlane(position);
+  return {
+    latitude: computeLatitude(Math.sin(xi) / Math.cosh(eta)),
+    longitude: computeLongitude(Math.sinh(eta) / Math.cos(xi), zone),
+  };
 }
 
 /** The inverse of `convertGeographicToGrid`. */
@@ -127,8 +130,10 @@ export function convertGridToGeographic(
   position: GridPosition,
   zone: Zone,
 ): GeographicPosition & GridFactors {
-  const {latitude, longitude, sinConformal, tanLongitudeOffset, value} =
-    invertProjection(position, zone);
+  const value = convertGridToPlane(position);
+  const sinConformal = Math.sin(value.xi) / Math.cosh(value.eta);
+  const tanLongitudeOffset = Math.sinh(value.eta) / Math.cos(value.xi);
+  const latitude = computeLatitude(sinConformal);
   const {real, imaginary} = evaluateDerivative(INVERSE_SERIES, value);
   // The derivative toward the grid is the complex reciprocal.
   const magnitudeSquared = real * real + imaginary * imaginary;
@@ -139,5 +144,10 @@ export function convertGridToGeographic(
     real / magnitudeSquared,
     -imaginary / magnitudeSquared,
   );
-  return {latitude, longitude, convergenceDeg, pointScale};
+  return {
+    latitude,
+    longitude: computeLongitude(tanLongitudeOffset, zone),
+    convergenceDeg,
+    pointScale,
+  };
 }
