@@ -64,3 +64,18 @@ export function formatCoordinateText(
   }
   return lines.join('\n');
 }
+
+/** One entry of a copied list, whose heading names the datum: `E 497089.237, N 1562246.031, 14°…`. */
+export function formatCoordinateLine(
+  {grid, geographic}: Pick<CoordinateSet, 'grid' | 'geographic'>,
+  angleFormat: AngleFormat,
+): string {
+  return [
+    grid && `E ${formatNumber(grid.easting, GRID_DECIMALS)}`,
+    grid && `N ${formatNumber(grid.northing, GRID_DECIMALS)}`,
+    geographic && formatLatitude(geographic.latitude, angleFormat),
+    geographic && formatLongitude(geographic.longitude, angleFormat),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}

@@ -1,0 +1,1 @@
+export {CornerTable} from './CornerTable';
