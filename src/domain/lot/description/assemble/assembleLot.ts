@@ -1,0 +1,104 @@
+import {
+  COURSE_LIMIT_MESSAGE,
+  MAX_COURSE_COUNT,
+  classifyClosure,
+  computeClosure,
+} from '../../traverse';
+import type {Course} from '../../types';
+import type {DescriptionText} from '../details/excerpts';
+import {readArea} from '../details/readArea';
+import {readBearingBasis} from '../details/readBearingBasis';
+import {readLocation, readLotName} from '../details/readLotName';
+import {readTies} from '../details/readTies';
+import {getSpan} from '../tokenize/token';
+import type {DescriptionWarning, ParsedCourse, ParsedLot} from '../types';
+import {getEndCorner} from './clause';
+import {createBoundary} from './createBoundary';
+import {isReadableCourse} from './createCourse';
+import type {LotSection} from './locateSections';
+
+function getVerdict(courses: readonly Course[]) {
+  return classifyClosure(courses, computeClosure(courses));
+}
+
+/** Returns whether the first of a list of unlabelled courses is a tie line: the lot closes only without it. */
+function hasUnlabelledTieLine(
+  {ties, boundary}: LotSection,
+  courses: readonly ParsedCourse[],
+): boolean {
+  return (
+    ties.length === 0 &&
+    boundary.every(clause => getEndCorner(clause) === null) &&
+    courses.every(isReadableCourse) &&
+    // A first course that is written twice is a blunder.
+    courses[0]?.distance !== courses[1]?.distance &&
+    getVerdict(courses) === 'doesNotClose' &&
+    getVerdict(courses.slice(1)) === 'closes'
+  );
+}
+
+export function assembleLot(
+  section: LotSection,
+  text: DescriptionText,
+): ParsedLot {
+  const courses = createBoundary(section.boundary, text.source);
+  const [firstClause] = section.boundary;
+  if (firstClause && hasUnlabelledTieLine(section, courses)) {
+    const lot = assembleLot(
+      {
+        ...section,
+        ties: [firstClause],
+        boundary: section.boundary
+          .slice(1)
+          .map(clause => ({...clause, label: undefined})),
+      },
+      text,
+    );
+    lot.warnings.unshift({
+      kind: 'doubtfulTieLine',
+      message:
+        'The first course was taken as the tie line, because the lot closes without it',
+      span: getSpan(firstClause),
+    });
+    return lot;
+  }
+
+  const {ties, warnings: tieWarnings} = readTies(section, text);
+  const line = ties[0]?.line;
+  const area = readArea(section);
+  const bearingBasis = readBearingBasis(section.span, text);
+  const warnings: DescriptionWarning[] = [
+    ...tieWarnings,
+    ...courses.flatMap((course, courseIndex) =>
+      course.warnings.map(warning => ({...warning, courseIndex})),
+    ),
+    ...section.unused.map(clause => ({
+      kind: 'unusedCourse' as const,
+      message:
+        'This line is outside the boundary and was left out. If it is a leg of the tie line, correct the tie line',
+      span: getSpan(clause),
+    })),
+    ...area.warnings,
+    ...bearingBasis.warnings,
+  ];
+  const firstExcessCourse = courses[MAX_COURSE_COUNT];
+  if (firstExcessCourse) {
+    warnings.push({
+      kind: 'tooManyCourses',
+      message: COURSE_LIMIT_MESSAGE,
+      span: firstExcessCourse.span,
+    });
+  }
+
+  return {
+    name: readLotName(section, text),
+    locationText: readLocation(section.span, text),
+    ties,
+    tieLine: line && isReadableCourse(line) ? line : null,
+    tiePointText: ties[0]?.pointText ?? null,
+    courses,
+    declaredArea: area.value,
+    bearingBasis: bearingBasis.value,
+    warnings,
+  };
+}

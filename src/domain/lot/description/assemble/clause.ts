@@ -1,0 +1,59 @@
+import type {
+  BearingPhrase,
+  DestinationPhrase,
+  DistancePhrase,
+  LabelPhrase,
+  MarkerPhrase,
+} from '../phrases/phrase';
+import type {TokenRange} from '../tokenize/token';
+
+/** The phrases that describe one line. Damage can remove any of them. */
+export interface Clause extends TokenRange {
+  /** The "Beginning at" between the previous clause and this one. */
+  beginning?: MarkerPhrase;
+  tie?: MarkerPhrase;
+  thence?: MarkerPhrase;
+  label?: LabelPhrase;
+  bearing?: BearingPhrase;
+  distance?: DistancePhrase;
+  /** A further distance before the destination, which makes `distance` doubtful. */
+  extraDistance?: DistancePhrase;
+  from?: MarkerPhrase;
+  destination?: DestinationPhrase;
+}
+
+/** The clauses of one lot. */
+export interface LotClauses {
+  ties: Clause[];
+  boundary: Clause[];
+  /** Courses near the lot that are not part of its boundary. */
+  unused: Clause[];
+}
+
+export function getEndCorner({label, destination}: Clause): number | null {
+  return label?.toCorner ?? destination?.corner ?? null;
+}
+
+/** Prose names only the end corner, so the start is inferred. It is unknown for a line to corner 1. */
+export function getStartCorner({label, destination}: Clause): number | null {
+  if (label && (label.toCorner !== null || !destination)) {
+    return label.fromCorner;
+  }
+  const corner = destination?.corner ?? 0;
+  return corner > 1 && !destination?.isBeginning ? corner - 1 : null;
+}
+
+export function endsAtBeginning(clause: Clause): boolean {
+  return getEndCorner(clause) === 1 || clause.destination?.isBeginning === true;
+}
+
+/** Returns whether the wording of `clause` makes it a tie line. */
+export function isTieClause(clause: Clause): boolean {
+  const {tie, from, thence, label, destination} = clause;
+  const isFromMonument =
+    from !== undefined &&
+    !thence &&
+    !label?.toCorner &&
+    (destination?.corner ?? 1) === 1;
+  return tie !== undefined || isFromMonument || label?.fromCorner === 0;
+}

@@ -1,0 +1,80 @@
+import {formatDistance} from '../../traverse';
+import type {Course} from '../../types';
+import {getSpan} from '../tokenize/token';
+import type {DescriptionWarning, ParsedCourse, TextSpan} from '../types';
+import type {Clause} from './clause';
+
+/** Longest stretch of unrecognised text that is shown as part of a damaged course. */
+const MAX_REMAINDER_LENGTH = 80;
+
+export function isReadableCourse(
+  course: ParsedCourse,
+): course is ParsedCourse & Course {
+  return course.bearingDeg !== null && course.distance !== null;
+}
+
+/** A clause that breaks off is extended over the rest of its row or sentence. */
+function getCourseSpan(clause: Clause, source: string): TextSpan {
+  const span = getSpan(clause);
+  const remainder = source.slice(span.end, span.end + MAX_REMAINDER_LENGTH);
+  const isBrokenOff = !clause.distance && !clause.destination && !clause.from;
+  span.end +=
+    (isBrokenOff ? /^[^;\r\n]*/ : /^["'”’]?/).exec(remainder)?.[0].length ?? 0;
+  return span;
+}
+
+export function createCourse(clause: Clause, source: string): ParsedCourse {
+  const {bearing, distance, extraDistance} = clause;
+  const span = getCourseSpan(clause, source);
+  const course: ParsedCourse = {
+    bearingDeg: bearing?.value ?? null,
+    distance: distance?.value ?? null,
+    bearingText: bearing
+      ? source.slice(bearing.first.start, bearing.last.end)
+      : '',
+    span,
+    warnings: (bearing?.warnings ?? []).concat(distance?.warnings ?? []),
+  };
+  if (course.bearingDeg === null) {
+    course.warnings.unshift({
+      kind: 'unreadableBearing',
+      message: 'The bearing could not be read',
+      span: bearing ? getSpan(bearing) : span,
+    });
+  }
+  if (course.distance === null) {
+    course.warnings.push({
+      kind: 'unreadableDistance',
+      message: 'The distance could not be read',
+      span: distance ? getSpan(distance) : span,
+    });
+  } else if (
+    extraDistance &&
+    extraDistance.last.kind === 'metres' &&
+    (clause.destination || clause.from || !distance?.hasUnit)
+  ) {
+    course.warnings.push({
+      kind: 'doubtfulDistance',
+      message: `There is a second distance. The first, ${formatDistance(course.distance)}, was used`,
+      span: getSpan(extraDistance),
+    });
+  }
+  return course;
+}
+
+/** Warns of a distance such as `25,500` that is too long for the lot unless its comma is a decimal point. */
+export function checkAmbiguousComma(
+  {distance}: Clause,
+  /** Metres: the sum of the boundary distances that have no such comma. */
+  unambiguousLength: number,
+): DescriptionWarning | null {
+  return distance?.hasAmbiguousComma &&
+    distance.value &&
+    distance.value > unambiguousLength
+    ? {
+        kind: 'doubtfulDistance',
+        message: `The comma may be a decimal point. It was read as ${formatDistance(distance.value)}`,
+        span: getSpan(distance),
+      }
+    : null;
+}

@@ -1,0 +1,160 @@
+import type {MarkerPhrase, Phrase} from '../phrases/phrase';
+import type {Clause} from './clause';
+
+/** Characters of other text that may lie between two phrases of a clause. */
+const MAX_GAP_LENGTH = 300;
+/** Room for ", more or less, " between a distance and its "from". */
+const MAX_FROM_GAP_LENGTH = 24;
+
+function hasValues({bearing, distance}: Clause): boolean {
+  return bearing !== undefined || distance !== undefined;
+}
+
+/** A destination ends its clause, except where it leads: "To corner 1: N 45° E, 20 m". */
+function isComplete({destination, last}: Clause): boolean {
+  return destination?.last === last;
+}
+
+function hasLeadingDistance({bearing, distance}: Clause): boolean {
+  return !!bearing && !!distance && distance.first.start < bearing.first.start;
+}
+
+/** Recognises "from point 2", "from said corner" and "from there". */
+function startsNextCourse({last: {next}}: Phrase): boolean {
+  return (
+    next.kind === 'point' ||
+    next.next.kind === 'point' ||
+    /^t?here$/.test(next.lowerText)
+  );
+}
+
+/** Returns whether `phrase` belongs to `clause`. `gap` is the text between them. */
+function continuesClause(clause: Clause, phrase: Phrase, gap: string): boolean {
+  switch (phrase.kind) {
+    case 'thence':
+      return (
+        !hasValues(clause) &&
+        !clause.destination &&
+        !clause.tie &&
+        !/\w/.test(gap)
+      );
+    case 'tie':
+      return !hasValues(clause) && !clause.label?.toCorner;
+    case 'label':
+      return (
+        !hasValues(clause) &&
+        !clause.label &&
+        !clause.destination &&
+        (!clause.tie || phrase.toCorner === 1)
+      );
+    case 'bearing':
+      if (clause.bearing) {
+        return false;
+      }
+      if (clause.destination) {
+        return (
+          !clause.distance &&
+          !clause.destination.isBeginning &&
+          !/[;\w]/.test(gap)
+        );
+      }
+      if (clause.distance) {
+        return !(clause.thence ? /;/ : /[;\n]/).test(gap);
+      }
+      return !clause.label || !/\w[^]*\n/.test(gap);
+    case 'distance':
+      if (!clause.distance) {
+        return !isComplete(clause);
+      }
+      return (
+        !isComplete(clause) &&
+        !clause.from &&
+        !(
+          clause.bearing && !hasLeadingDistance(clause) ? /;\s|\n/ : /[;\n]/
+        ).test(gap)
+      );
+    case 'from':
+      return (
+        hasValues(clause) &&
+        !clause.from &&
+        !clause.destination &&
+        !(gap.includes(';') && startsNextCourse(phrase)) &&
+        gap.replace(/\s+/g, ' ').length <= MAX_FROM_GAP_LENGTH
+      );
+    case 'destination':
+      // "to point 1, the point of beginning" is one destination.
+      return (
+        !clause.destination ||
+        (phrase.isBeginning &&
+          (phrase.first.kind !== 'to' ||
+            (clause.destination.corner ?? 1) === 1 ||
+            !/\w/.test(gap)))
+      );
+    default:
+      return false;
+  }
+}
+
+function addPhrase(clause: Clause, phrase: Phrase): void {
+  switch (phrase.kind) {
+    case 'label':
+      clause.label = phrase;
+      break;
+    case 'bearing':
+      clause.bearing = phrase;
+      break;
+    case 'distance':
+      // A number before the bearing is the distance only if none follows the bearing.
+      if (clause.bearing && clause.distance && !hasLeadingDistance(clause)) {
+        clause.extraDistance = phrase;
+        return;
+      }
+      clause.distance = phrase;
+      break;
+    case 'destination':
+      clause.destination = clause.destination
+        ? {...clause.destination, last: phrase.last, isBeginning: true}
+        : phrase;
+      break;
+    case 'tie':
+    case 'thence':
+    case 'from':
+      clause[phrase.kind] = phrase;
+      break;
+    default:
+      return;
+  }
+  clause.last = phrase.last;
+}
+
+/** Groups consecutive phrases of the normalized `text` into one clause per line of the survey. */
+export function groupClauses(
+  phrases: readonly Phrase[],
+  text: string,
+): Clause[] {
+  const clauses: Clause[] = [];
+  let clause: Clause | undefined;
+  let beginning: MarkerPhrase | undefined;
+
+  for (const phrase of phrases) {
+    if (phrase.kind === 'beginning' || phrase.kind === 'containing') {
+      beginning = phrase.kind === 'beginning' ? phrase : beginning;
+      clause = undefined;
+      continue;
+    }
+    const {first, last} = phrase;
+    if (
+      clause &&
+      first.start - clause.last.end <= MAX_GAP_LENGTH &&
+      continuesClause(clause, phrase, text.slice(clause.last.end, first.start))
+    ) {
+      addPhrase(clause, phrase);
+    } else if (phrase.kind !== 'from') {
+      clause = {first, last, beginning};
+      beginning = undefined;
+      addPhrase(clause, phrase);
+      clauses.push(clause);
+    }
+  }
+  return clauses;
+}

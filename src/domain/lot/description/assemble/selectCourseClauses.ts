@@ -1,0 +1,98 @@
+import type {MarkerPhrase} from '../phrases/phrase';
+import {
+  type Clause,
+  endsAtBeginning,
+  getEndCorner,
+  getStartCorner,
+  isTieClause,
+} from './clause';
+
+/** Returns whether `clause` has enough of a course's parts to be one wherever it stands. */
+function isDefiniteCourse(clause: Clause): boolean {
+  const {beginning, tie, thence, label, bearing, distance, from, destination} =
+    clause;
+  if (bearing && distance) {
+    const isRow = label !== undefined || bearing.first.startsLine;
+    if (bearing.value !== null || distance.hasUnit || isRow) {
+      return true;
+    }
+  }
+  if (bearing || distance) {
+    return Boolean(
+      tie || thence || destination || (from && (bearing || beginning)),
+    );
+  }
+  return Boolean(thence && destination);
+}
+
+/**
+ * Returns whether `fragment` is the remains of a course, judging by the courses
+ * around it. Other fragments are stray numbers or lists of adjoining lots.
+ */
+function isDamagedCourse(
+  fragment: Clause,
+  previous: Clause | undefined,
+  next: Clause | undefined,
+): boolean {
+  const {label, thence, bearing, distance, destination} = fragment;
+  const followsTie = previous !== undefined && isTieClause(previous);
+  const isBoundaryOpen =
+    followsTie || (previous !== undefined && !endsAtBeginning(previous));
+  const reachedCorner = followsTie ? 1 : previous && getEndCorner(previous);
+  const nextCorner = next && getStartCorner(next);
+
+  if (label?.toCorner === null) {
+    return true;
+  }
+  if (label) {
+    const continuesPrevious =
+      isBoundaryOpen &&
+      label.fromCorner === reachedCorner &&
+      label.fromCorner !== nextCorner;
+    const leadsToNext =
+      label.toCorner === nextCorner &&
+      nextCorner !== 1 &&
+      nextCorner !== reachedCorner;
+    return continuesPrevious || leadsToNext;
+  }
+  if (bearing?.first.startsLine && bearing.value !== null) {
+    return true;
+  }
+  if (!isBoundaryOpen || fragment.beginning) {
+    return false;
+  }
+  if (reachedCorner && nextCorner) {
+    return reachedCorner < nextCorner;
+  }
+  if (thence || destination?.isBeginning) {
+    return !followsTie;
+  }
+  const isBetweenCourses =
+    !followsTie && next !== undefined && !next.beginning && !isTieClause(next);
+  return isBetweenCourses && Boolean(bearing || (distance && !reachedCorner));
+}
+
+/** Keeps the clauses that are courses, readable or not. */
+export function selectCourseClauses(clauses: readonly Clause[]): Clause[] {
+  const definiteClauses = clauses.filter(isDefiniteCourse);
+  const selected: Clause[] = [];
+  let nextIndex = 0;
+  let beginning: MarkerPhrase | undefined;
+
+  for (const clause of clauses) {
+    // A "Beginning at" before a discarded fragment passes to the next clause.
+    clause.beginning ??= beginning;
+    const next = definiteClauses[nextIndex];
+    const isCourse =
+      clause === next ||
+      isDamagedCourse(clause, selected[selected.length - 1], next);
+    if (clause === next) {
+      nextIndex++;
+    }
+    if (isCourse) {
+      selected.push(clause);
+    }
+    beginning = isCourse ? undefined : clause.beginning;
+  }
+  return selected;
+}

@@ -1,0 +1,107 @@
+import {reverseBearing} from '../../traverse';
+import type {Clause} from '../assemble/clause';
+import {createCourse} from '../assemble/createCourse';
+import type {LotSection} from '../assemble/locateSections';
+import type {
+  DescriptionWarning,
+  ParsedCourse,
+  ParsedTie,
+  TextSpan,
+} from '../types';
+import {type DescriptionText, findMatch} from './excerpts';
+import {readLabelledPointText, readPointText} from './readPointText';
+import {readTieCoordinates} from './readTieCoordinates';
+
+/** Titles have at most three ties. Each tie searches its section, so the limit keeps the time linear. */
+const MAX_TIE_COUNT = 5;
+const TIE_LINE_MENTION =
+  /(?<!\bno )\btie[ -]?line\b(?!\W{0,30}no(?:t|ne)\b)[^\n;]{0,120}/i;
+const MONUMENT_MENTION =
+  /\b(?:being|is|m|meters)\b[^;]{0,80}?\bfrom\s([^;]{1,120}?)(?=;|\bthence\b|$)/i;
+
+function createTieLine(
+  clause: Clause,
+  {source}: DescriptionText,
+): ParsedCourse {
+  const line = createCourse(clause, source);
+  // "from which BLLM 1 bears N 45° E" runs from corner 1 to the monument.
+  if (clause.tie?.first.kind === 'bears' && line.bearingDeg !== null) {
+    line.bearingDeg = reverseBearing(line.bearingDeg);
+    line.warnings.push({
+      kind: 'doubtfulTieLine',
+      message:
+        'This line is written from corner 1 to the tie point, so it was reversed',
+      span: line.span,
+    });
+  }
+  return line;
+}
+
+/** Handles a lot without a tie clause, whose text may still mention a tie line or a monument. */
+function readTieMention(
+  {span, courseSpan, boundary}: LotSection,
+  text: DescriptionText,
+) {
+  const beginningEnd = boundary[0]?.beginning?.last.end ?? courseSpan.start;
+  const monument = findMatch(
+    MONUMENT_MENTION,
+    {start: beginningEnd, end: courseSpan.start},
+    text,
+  );
+  const point = readLabelledPointText(span, text, monument?.valueSpan);
+  const mentionSpan: TextSpan | undefined =
+    findMatch(TIE_LINE_MENTION, span, text)?.span ??
+    (monument ? {start: beginningEnd, end: monument.span.end} : point?.span);
+  return {pointText: point?.excerpt ?? null, mentionSpan};
+}
+
+/** Reads each tie of a lot. The warnings are those of the first tie. */
+export function readTies(
+  section: LotSection,
+  text: DescriptionText,
+): {ties: ParsedTie[]; warnings: DescriptionWarning[]} {
+  if (section.ties.length === 0) {
+    const {pointText, mentionSpan} = readTieMention(section, text);
+    const coordinates = readTieCoordinates(section, undefined, text);
+    const warnings = coordinates.warnings;
+    if (mentionSpan) {
+      warnings.unshift({
+        kind: 'unreadTieLine',
+        message: 'The tie line could not be read',
+        span: mentionSpan,
+      });
+    }
+    const hasTie = pointText !== null || coordinates.value !== null;
+    return {
+      ties: hasTie
+        ? [{line: null, pointText, coordinates: coordinates.value}]
+        : [],
+      warnings,
+    };
+  }
+
+  const warnings: DescriptionWarning[] = [];
+  const ties = section.ties.slice(0, MAX_TIE_COUNT).map((clause, index) => {
+    const nextStart =
+      (section.ties[index + 1] ?? section.boundary[0])?.first.start ?? 0;
+    const followingSpan = {
+      start: clause.from?.last.end ?? clause.last.end,
+      end: nextStart > clause.last.end ? nextStart : section.span.end,
+    };
+    const line = createTieLine(clause, text);
+    const coordinates = readTieCoordinates(
+      section,
+      {clause, followingSpan},
+      text,
+    );
+    if (index === 0) {
+      warnings.push(...line.warnings, ...coordinates.warnings);
+    }
+    return {
+      line,
+      pointText: readPointText(clause, followingSpan, section.span, text),
+      coordinates: coordinates.value,
+    };
+  });
+  return {ties, warnings};
+}

@@ -1,0 +1,10 @@
+export {isReadableCourse} from './assemble/createCourse';
+export * from './parseTechnicalDescription';
+export type {
+  DescriptionWarning,
+  ParsedCourse,
+  ParsedDescription,
+  ParsedLot,
+  ParsedTie,
+  TextSpan,
+} from './types';

@@ -1,0 +1,20 @@
+/** Letters that OCR and typewriters put in place of digits. */
+const DIGITS_BY_LETTER: Record<string, string> = {
+  o: '0',
+  i: '1',
+  l: '1',
+  z: '2',
+  s: '5',
+  b: '8',
+};
+
+export function isDigitLookalike(word: string): boolean {
+  return word.length <= 3 && /^[oilzsb]+$/i.test(word);
+}
+
+export function restoreDigits(text: string): string {
+  return text.replace(
+    /[a-z]/gi,
+    letter => DIGITS_BY_LETTER[letter.toLowerCase()] ?? letter,
+  );
+}

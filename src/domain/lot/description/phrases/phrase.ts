@@ -1,0 +1,41 @@
+import type {TokenRange} from '../tokenize/token';
+import type {Reading} from '../types';
+
+/** `N. 45 deg. 30' E.`; the value is an azimuth from north, in degrees. */
+export interface BearingPhrase extends TokenRange, Reading {
+  kind: 'bearing';
+}
+
+/** `25.00 m.`; the value is in metres. */
+export interface DistancePhrase extends TokenRange, Reading {
+  kind: 'distance';
+  hasUnit: boolean;
+  /** True for `25,500`, which is read as thousands but may have a decimal comma. */
+  hasAmbiguousComma: boolean;
+}
+
+/** `3-4` before a table row. A plain row number has no `toCorner`. */
+export interface LabelPhrase extends TokenRange {
+  kind: 'label';
+  fromCorner: number;
+  toCorner: number | null;
+}
+
+/** `to point 4`, `to the point of beginning`. */
+export interface DestinationPhrase extends TokenRange {
+  kind: 'destination';
+  corner: number | null;
+  isBeginning: boolean;
+}
+
+/** A word that gives the text its structure. `tie` introduces a tie line. */
+export interface MarkerPhrase extends TokenRange {
+  kind: 'beginning' | 'tie' | 'from' | 'thence' | 'containing';
+}
+
+export type Phrase =
+  | BearingPhrase
+  | DistancePhrase
+  | LabelPhrase
+  | DestinationPhrase
+  | MarkerPhrase;

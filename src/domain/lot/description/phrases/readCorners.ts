@@ -1,0 +1,148 @@
+import {
+  type Token,
+  isLengthUnit,
+  isNumber,
+  joinTokens,
+  skipOptional,
+  startsCell,
+} from '../tokenize/token';
+import {restoreDigits} from './digitLookalikes';
+import type {DestinationPhrase, LabelPhrase} from './phrase';
+
+const MAX_CORNER_LENGTH = 5;
+
+function isCornerPart({kind, text}: Token): boolean {
+  return kind === 'integer' || (kind === 'word' && /^[lIO]{1,2}$/.test(text));
+}
+
+/** Reads `12`, `No. 12` or the misread `l2`. */
+function readCornerNumber(token: Token): {corner: number; last: Token} | null {
+  const first = token.lowerText === 'no' ? token.next : token;
+  if (!isCornerPart(first)) {
+    return null;
+  }
+  const last =
+    first.next.separator === '' && isCornerPart(first.next)
+      ? first.next
+      : first;
+  const text = joinTokens(first, last);
+  // A lone I or O is a corner named by a letter.
+  if (text.length > MAX_CORNER_LENGTH || text === 'I' || text === 'O') {
+    return null;
+  }
+  return {corner: Number(text) || Number(restoreDigits(text)), last};
+}
+
+/** Returns the last token of "point of beginning", "starting point" or "POB". */
+export function findBeginningEnd(first: Token): Token | null {
+  if (first.lowerText === 'pob' || first.kind === 'beginning') {
+    return first.next.kind === 'point' ? first.next : first;
+  }
+  if (first.kind !== 'point' && first.next.kind !== 'of') {
+    return null;
+  }
+  // Any short word is accepted in place of "of", which is often mistyped.
+  const last = skipOptional(
+    first.next.text.length <= 2 && !isNumber(first.next)
+      ? first.next.next
+      : first.next,
+    'article',
+  );
+  return last.kind === 'beginning' ? last : null;
+}
+
+/** Reads "to point 4", "to corner F", "to 4" or "to the point of beginning". "To" may be missing after a unit. */
+export function readDestination(first: Token): DestinationPhrase | null {
+  const noun = skipOptional(skipOptional(first, 'to'), 'article');
+  const beginningEnd = findBeginningEnd(noun);
+  if (beginningEnd) {
+    return {
+      kind: 'destination',
+      first,
+      last: beginningEnd,
+      corner: null,
+      isBeginning: true,
+    };
+  }
+  const hasNoun = noun.kind === 'point';
+  const isComplete = hasNoun && first.kind === 'to';
+  const number = readCornerNumber(hasNoun ? noun.next : noun);
+  const followsUnit =
+    isLengthUnit(first.previous) &&
+    !first.startsLine &&
+    !first.separator.includes(';');
+  if (!isComplete && !(number && followsUnit)) {
+    return null;
+  }
+  // `4-A` is an extra corner, outside the sequence.
+  const suffix = number?.last.next;
+  const hasSuffix =
+    suffix?.kind !== 'boundary' &&
+    /^-?[a-d]$/i.test(`${suffix?.separator}${suffix?.text}`);
+  return {
+    kind: 'destination',
+    first,
+    last: number?.last ?? noun,
+    corner: number && !hasSuffix ? number.corner : null,
+    isBeginning: false,
+  };
+}
+
+/** Reads `3-4`, `3 | 4` or `From corner 3 to corner 4`. */
+function readCornerPair(first: Token): LabelPhrase | null {
+  const from = readCornerNumber(
+    skipOptional(skipOptional(first, 'from'), 'point'),
+  );
+  const to =
+    from &&
+    readCornerNumber(skipOptional(skipOptional(from.last.next, 'to'), 'point'));
+  return to &&
+    !isLengthUnit(to.last.next) &&
+    !/[°']/.test(from.last.next.separator)
+    ? {
+        kind: 'label',
+        first,
+        last: to.last,
+        fromCorner: from.corner,
+        toCorner: to.corner,
+      }
+    : null;
+}
+
+/** Reads the corner numbers or the row number before a course. */
+export function readLabel(
+  first: Token,
+  startsBearing: (token: Token) => boolean,
+): LabelPhrase | null {
+  const pair = readCornerPair(first);
+  if (pair) {
+    const isSequential =
+      pair.toCorner === pair.fromCorner + 1 || pair.toCorner === 1;
+    const isOnOneLine = !pair.last.startsLine || pair.last.next.startsLine;
+    // Two of the three signs suffice, so that a row with one defect keeps its label.
+    const isLabel = isSequential
+      ? startsCell(first) || startsBearing(pair.last.next)
+      : first.startsLine &&
+        !isNumber(pair.last.next) &&
+        startsBearing(pair.last.next);
+    if (isLabel && isOnOneLine) {
+      return pair;
+    }
+  }
+  const isRowNumber =
+    first.startsLine &&
+    first.kind === 'integer' &&
+    first.text.length <= MAX_CORNER_LENGTH &&
+    !first.next.startsLine &&
+    (!isNumber(first.next) || /[\t,;.)]/.test(first.next.separator)) &&
+    startsBearing(first.next);
+  return isRowNumber
+    ? {
+        kind: 'label',
+        first,
+        last: first,
+        fromCorner: Number(first.text),
+        toCorner: null,
+      }
+    : null;
+}

@@ -1,0 +1,116 @@
+import {formatDistance, validateDistance} from '../../traverse';
+import {
+  type Token,
+  getSpan,
+  isLengthUnit,
+  joinTokens,
+  skipOptional,
+} from '../tokenize/token';
+import type {DistancePhrase} from './phrase';
+import {type Figure, readFigure} from './readFigure';
+
+const METRES_PER_FOOT = 0.3048;
+/** Symbols that stand for an illegible digit. */
+const LOST_DIGIT_BEFORE = /[?#%&@$!_\uFFFD][.,]?$/;
+const LOST_DIGIT_AFTER = /^[.,]?[?#%&@$!_\uFFFD]/;
+
+/** Returns the metres in one `unit`, or null for a unit whose length varies by source. */
+function getUnitLength(unit: Token | undefined): number | null {
+  // No boundary is measured in centimetres or millimetres: they are misprints of "m".
+  if (unit?.kind !== 'otherUnit' || /^[cm]m/.test(unit.lowerText)) {
+    return 1;
+  }
+  if (unit.lowerText.startsWith('k')) {
+    return 1000;
+  }
+  return unit.lowerText.startsWith('f') ? METRES_PER_FOOT : null;
+}
+
+/** Skips words such as "for a distance of" between a bearing and its distance. */
+export function skipDistanceIntroduction(token: Token): Token {
+  const keyword = skipOptional(skipOptional(token, 'word'), 'article');
+  return keyword.kind === 'distance' ? skipOptional(keyword.next, 'of') : token;
+}
+
+/** Returns whether an unreadable character touches the digits, as in `2?.50` or `2x.50`. */
+function hasLostDigit({first, last}: Figure): boolean {
+  const {previous} = first;
+  const {next} = last;
+  return (
+    LOST_DIGIT_BEFORE.test(first.separator.slice(-2)) ||
+    LOST_DIGIT_AFTER.test(next.separator) ||
+    (next.kind === 'word' &&
+      next.text.length <= 2 &&
+      /^\.?$/.test(next.separator)) ||
+    (previous.kind === 'word' &&
+      previous.text.length <= 2 &&
+      /^\.?$/.test(first.separator))
+  );
+}
+
+/** Rules out an angle, an area in `m2` and the width of a road. */
+function isOtherQuantity({last: {next}}: Figure): boolean {
+  if (!isLengthUnit(next)) {
+    return (
+      next.kind === 'degrees' ||
+      next.kind === 'square' ||
+      next.kind === 'hectares' ||
+      next.separator.startsWith('°')
+    );
+  }
+  const {text, lowerText, separator} = next.next;
+  return lowerText === 'wide' || (text === '2' && separator === '');
+}
+
+/**
+ * Reads a figure and its unit, if it has one, starting at `first`.
+ * `columnUnit` is the unit in the table's heading.
+ */
+export function readDistance(
+  first: Token,
+  columnUnit?: Token,
+): DistancePhrase | null {
+  const figure = readFigure(first);
+  if (!figure || isOtherQuantity(figure)) {
+    return null;
+  }
+  const hasUnit = isLengthUnit(figure.last.next);
+  const unit = hasUnit ? figure.last.next : columnUnit;
+  const phrase: DistancePhrase = {
+    kind: 'distance',
+    first,
+    last: hasUnit ? figure.last.next : figure.last,
+    value: null,
+    warnings: [],
+    hasUnit,
+    hasAmbiguousComma:
+      first !== figure.last &&
+      /^\d+,\d{3}$/.test(joinTokens(first, figure.last)),
+  };
+  const unitLength = getUnitLength(unit);
+  if (unitLength === null || hasLostDigit(figure)) {
+    return phrase;
+  }
+
+  const hasLeadingPoint =
+    first.kind === 'integer' &&
+    first === figure.last &&
+    /[\s,]\.$/.test(first.separator.slice(-2));
+  phrase.value =
+    (hasLeadingPoint ? Number(`.${first.text}`) : figure.value) * unitLength;
+  const rangeError = validateDistance(phrase.value);
+  const hasOtherUnit = hasUnit && unit?.kind === 'otherUnit';
+  if (rangeError || hasOtherUnit || figure.isDoubtful || hasLeadingPoint) {
+    const cause = hasOtherUnit
+      ? `The unit is “${unit.text}”`
+      : 'The distance is unclear';
+    phrase.warnings.push({
+      kind: rangeError ? 'distanceOutOfRange' : 'doubtfulDistance',
+      message:
+        rangeError ??
+        `${cause}. It was read as ${formatDistance(phrase.value)}`,
+      span: getSpan(phrase),
+    });
+  }
+  return phrase;
+}

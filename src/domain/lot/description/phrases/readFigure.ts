@@ -1,0 +1,121 @@
+import {parseNumber} from '@/domain/geodesy';
+
+import {
+  type Token,
+  type TokenRange,
+  isLengthUnit,
+  isNumber,
+  joinTokens,
+  startsCell,
+} from '../tokenize/token';
+import {isDigitLookalike, restoreDigits} from './digitLookalikes';
+
+/** A number in digits, which punctuation or damage may spread over several tokens. */
+export interface Figure extends TokenRange {
+  value: number;
+  /** True if the value comes from a repair. */
+  isDoubtful: boolean;
+}
+
+const MAX_TOKEN_COUNT = 6;
+const MAX_LENGTH = 24;
+/** Titles group thousands with commas, so `7,071` is not 7.071. */
+const GROUPED_RANGE = {min: 1000, max: Infinity};
+/** Square brackets mark a court's own insertion: `20[,]692`. */
+const INNER_SEPARATOR = /^(?: ?[-.,':]{1,2}\s?| ?|\[[.,]\])$/;
+
+function isFigurePart(token: Token): boolean {
+  return isNumber(token) || isDigitLookalike(token.text);
+}
+
+/** Returns whether a figure can start at `token`: a number, or a misread digit attached to one. */
+export function startsFigure(token: Token): boolean {
+  const {next} = token;
+  return (
+    isNumber(token) ||
+    (isNumber(next) &&
+      isDigitLookalike(token.text) &&
+      (next.separator === '' ||
+        (token.kind === 'word' && /^[.,]$/.test(next.separator))))
+  );
+}
+
+function continuesFigure(token: Token, hasDecimals: boolean): boolean {
+  if (!isFigurePart(token) || !INNER_SEPARATOR.test(token.separator)) {
+    return false;
+  }
+  return isNumber(token)
+    ? !(hasDecimals && token.kind === 'decimal')
+    : /^[.,]?$/.test(token.separator);
+}
+
+/** Returns whether `token` shows that everything before it belongs to one figure. */
+function endsFigure(token: Token): boolean {
+  return (
+    isLengthUnit(token) ||
+    ['to', 'square', 'hectares'].includes(token.kind) ||
+    token.lowerText === 'sqm' ||
+    token.separator.trimStart().startsWith(')')
+  );
+}
+
+function parseFigure(text: string): number | null {
+  const result = parseNumber(text.replace(/[[\]]/g, ''), GROUPED_RANGE);
+  return 'value' in result ? result.value : null;
+}
+
+/** Reads `1278. 70`, `12-97`, `1.234.56` and `1, 234`: the last separator is the decimal point unless it groups thousands. */
+function repairFigure(text: string): number {
+  const compact = /[^\d\s]/.test(text) ? text.replace(/\s/g, '') : text;
+  const groups = compact.split(/\D+/);
+  const decimals =
+    groups.length > 1 && !/[, ]\d{3}$/.test(compact) ? groups.pop() : '';
+  return Number(`${groups.join('')}.${decimals}`);
+}
+
+function findRunEnd(first: Token): Token {
+  let last = first;
+  let hasDecimals = first.kind === 'decimal';
+  for (
+    let count = 1;
+    count < MAX_TOKEN_COUNT && continuesFigure(last.next, hasDecimals);
+    count++
+  ) {
+    last = last.next;
+    hasDecimals ||= last.kind === 'decimal';
+  }
+  return last;
+}
+
+/** Reads the figure that starts at `first`, or returns null if none does. */
+export function readFigure(first: Token): Figure | null {
+  if (!startsFigure(first) || first.text.length > MAX_LENGTH) {
+    return null;
+  }
+  // The run may include the next columns of a table, so shorten it until it is one number.
+  for (let last = findRunEnd(first); last !== first; last = last.previous) {
+    const text = joinTokens(first, last);
+    if (text.length > MAX_LENGTH) {
+      continue;
+    }
+    const value = parseFigure(text);
+    if (value !== null) {
+      return {first, last, value, isDoubtful: false};
+    }
+    const isWholeCell =
+      (startsCell(last.next) || last.next.separator.includes(';')) &&
+      !/\.\d+[ ,]/.test(text);
+    const isUnbroken = isNumber(last) && /^[\d.oil]+$/i.test(text);
+    if (endsFigure(last.next) || isWholeCell || isUnbroken) {
+      return {
+        first,
+        last,
+        value: repairFigure(restoreDigits(text)),
+        isDoubtful: true,
+      };
+    }
+  }
+  return isNumber(first)
+    ? {first, last: first, value: Number(first.text), isDoubtful: false}
+    : null;
+}

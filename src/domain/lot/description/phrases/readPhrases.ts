@@ -1,0 +1,134 @@
+import {
+  type Token,
+  isDirection,
+  isLengthUnit,
+  isNumber,
+  skipOptional,
+} from '../tokenize/token';
+import type {BearingPhrase, Phrase} from './phrase';
+import {readDamagedBearing} from './readBearing';
+import {readDestination, readLabel} from './readCorners';
+import {readDistance, skipDistanceIntroduction} from './readDistance';
+import {readMarker} from './readMarker';
+
+export type BearingReader = (first: Token) => BearingPhrase | null;
+
+interface ScanState {
+  readBearing: BearingReader;
+  startsBearing: (token: Token) => boolean;
+  previousPhrase?: Phrase;
+  /** The unit in a heading such as "Distance (ft)". */
+  columnUnit?: Token;
+  /** True from the start of a row until its distance is read. */
+  isDistancePending: boolean;
+}
+
+/** Reads a distance that no bearing introduces. Without a unit, it must look like a table cell. */
+function readDetachedDistance(token: Token, state: ScanState): Phrase | null {
+  const distance = readDistance(token, state.columnUnit);
+  if (!distance || distance.hasUnit) {
+    return distance;
+  }
+  const followsLabel =
+    state.previousPhrase?.kind === 'label' &&
+    state.previousPhrase.last.next === token;
+  const isCell =
+    distance.last.kind === 'decimal' ||
+    (followsLabel && state.startsBearing(distance.last.next));
+  return state.isDistancePending && isCell ? distance : null;
+}
+
+function readNumericPhrase(token: Token, state: ScanState): Phrase | null {
+  const {previousPhrase, startsBearing} = state;
+  const followsBearing =
+    previousPhrase?.kind === 'bearing' &&
+    skipDistanceIntroduction(previousPhrase.last.next) === token;
+  const followsLabel =
+    (previousPhrase?.kind === 'label' || previousPhrase?.kind === 'tie') &&
+    previousPhrase.last.next === token &&
+    !token.startsLine;
+  const label = followsLabel ? null : readLabel(token, startsBearing);
+  if (followsBearing) {
+    // A row without a distance must not take the next row's label for one.
+    const isNextRow =
+      label && (token.startsLine || startsBearing(label.last.next));
+    return isNextRow && label.last.next.separator.trim() !== '-'
+      ? label
+      : readDistance(token, state.columnUnit);
+  }
+  return (
+    label ??
+    state.readBearing(token) ??
+    readDamagedBearing(token) ??
+    readDetachedDistance(token, state)
+  );
+}
+
+function readPhrase(token: Token, state: ScanState): Phrase | null {
+  if (isDirection(token) || token.kind === 'due') {
+    return (
+      state.readBearing(token) ??
+      readDamagedBearing(token) ??
+      readDetachedDistance(token, state)
+    );
+  }
+  switch (token.kind) {
+    case 'integer':
+    case 'decimal':
+      return readNumericPhrase(token, state);
+    case 'word':
+      return isNumber(token.next) ? readNumericPhrase(token, state) : null;
+    case 'to':
+      return readDestination(token);
+    case 'point':
+      return readLabel(token, state.startsBearing) ?? readDestination(token);
+    case 'from':
+      return readLabel(token, state.startsBearing) ?? readMarker(token);
+    default:
+      return readMarker(token);
+  }
+}
+
+/** Returns the last token of a declination, or of a superseded course after "as written". */
+function skipRemark(token: Token, {readBearing}: ScanState): Token {
+  if (token.kind !== 'declination' && token.lowerText !== 'written') {
+    return token;
+  }
+  const start = skipOptional(token.next, 'of');
+  const bearing = start.startsLine
+    ? null
+    : (readBearing(start) ?? readDamagedBearing(start));
+  const distance =
+    token.kind === 'word' && bearing ? readDistance(bearing.last.next) : null;
+  return distance?.last ?? bearing?.last ?? token;
+}
+
+/** Lists the phrases from `firstToken` on. Every reader looks a bounded number of tokens ahead. */
+export function readPhrases(
+  firstToken: Token,
+  readBearing: BearingReader,
+): Phrase[] {
+  const phrases: Phrase[] = [];
+  const state: ScanState = {
+    readBearing,
+    startsBearing: token => readBearing(token) !== null,
+    isDistancePending: true,
+  };
+  for (let token = firstToken; token.kind !== 'boundary'; token = token.next) {
+    state.isDistancePending ||= token.startsLine;
+    const phrase = readPhrase(token, state);
+    if (phrase) {
+      phrases.push(phrase);
+      state.previousPhrase = phrase;
+      state.isDistancePending =
+        phrase.kind === 'label' || phrase.kind === 'bearing';
+      token = phrase.last;
+    } else if (token.kind === 'distance') {
+      const unit = skipOptional(token.next, 'word');
+      state.columnUnit = isLengthUnit(unit) ? unit : undefined;
+    } else {
+      token = skipRemark(token, state);
+    }
+  }
+  return phrases;
+}

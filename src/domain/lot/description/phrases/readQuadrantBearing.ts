@@ -1,0 +1,172 @@
+import {type Quadrant, convertQuadrantToAzimuth} from '../../traverse';
+import {
+  type Token,
+  type TokenRange,
+  isAngleUnit,
+  isLengthUnit,
+  isNumber,
+  joinTokens,
+} from '../tokenize/token';
+import {createAnglePhrase} from './createBearingPhrase';
+import {findAngleEnd} from './findAngleEnd';
+import type {BearingPhrase} from './phrase';
+import {splitAngle} from './splitAngle';
+
+const MAX_ANGLE_TOKEN_COUNT = 8;
+const MAX_ANGLE_LENGTH = 200;
+/** Longest unknown word inside an angle, such as a misspelt "deg". */
+const MAX_STRAY_WORD_LENGTH = 4;
+
+/** Characters that OCR puts in place of compass letters. */
+const MERIDIAN_LOOKALIKES = new Map([
+  ['5', 'south'],
+  ['8', 'south'],
+  ['H', 'north'],
+]);
+const SIDE_LOOKALIKES = new Map([
+  ['F', 'east'],
+  ['VV', 'west'],
+]);
+
+function createQuadrantPhrase(
+  range: TokenRange,
+  quadrant: Quadrant,
+  angleText: string,
+  hasDoubtfulLetter = false,
+): BearingPhrase {
+  const angle =
+    angleText.length > MAX_ANGLE_LENGTH ? null : splitAngle(angleText);
+  if (angle && hasDoubtfulLetter) {
+    angle.isDoubtful = true;
+  }
+  return createAnglePhrase(range, angle, 90, angleDeg =>
+    convertQuadrantToAzimuth({quadrant, angleDeg}),
+  );
+}
+
+function getQuadrant(isNorth: boolean, isEast: boolean): Quadrant {
+  return `${isNorth ? 'N' : 'S'}${isEast ? 'E' : 'W'}`;
+}
+
+function getMeridian({kind, text, previous, next}: Token): string | undefined {
+  if (kind === 'north' || kind === 'south') {
+    return kind;
+  }
+  const isInLetterPosition =
+    (previous.kind === 'thence' || previous.kind === 'being') &&
+    next.separator.startsWith('.') &&
+    isNumber(next);
+  return isInLetterPosition ? MERIDIAN_LOOKALIKES.get(text) : undefined;
+}
+
+function getSide({kind, text}: Token): string | undefined {
+  if (kind === 'east' || kind === 'west') {
+    return kind;
+  }
+  return kind === 'word' ? SIDE_LOOKALIKES.get(text) : undefined;
+}
+
+function isAnglePart(token: Token): boolean {
+  switch (token.kind) {
+    case 'word':
+    case 'article':
+      return token.text.length <= MAX_STRAY_WORD_LENGTH;
+    // A misread 5, or the seconds of `45d30m15s`.
+    case 'south':
+      return token.separator === '' || token.next.separator === '';
+    case 'metres':
+      return token.previous.previous.lowerText === 'd';
+    default:
+      return isNumber(token) || isAngleUnit(token);
+  }
+}
+
+/** `N 100` above `E 50` is two cardinal courses. */
+function isCardinalList(first: Token, last: Token): boolean {
+  return (
+    first.startsLine &&
+    last.startsLine &&
+    first.next.next === last &&
+    !first.next.startsLine &&
+    !/[°']/.test(last.separator)
+  );
+}
+
+/** Reads the usual order, with the angle between the letters: `N 45°30' E`. */
+function readEnclosedAngle(first: Token): BearingPhrase | null {
+  const meridian = getMeridian(first);
+  if (!meridian) {
+    return null;
+  }
+  let angleText = '';
+  let hasNumber = false;
+  let last = first.next;
+  for (let count = 0; count <= MAX_ANGLE_TOKEN_COUNT; count++) {
+    const side = getSide(last);
+    if (side && hasNumber && !isCardinalList(first, last)) {
+      return createQuadrantPhrase(
+        {first, last},
+        getQuadrant(meridian === 'north', side === 'east'),
+        angleText + last.separator,
+        meridian !== first.kind || side !== last.kind,
+      );
+    }
+    if (!isAnglePart(last)) {
+      break;
+    }
+    hasNumber ||= isNumber(last);
+    angleText += last.separator + last.text;
+    last = last.next;
+  }
+  return null;
+}
+
+/** Reads `NE`, `northeast` or `N.E.` */
+function readQuadrantName(
+  first: Token,
+): {quadrant: Quadrant; last: Token} | null {
+  const {kind, lowerText, next} = first;
+  if (kind === 'quadrant') {
+    return {
+      quadrant: getQuadrant(
+        lowerText.startsWith('n'),
+        !lowerText.includes('w'),
+      ),
+      last: first,
+    };
+  }
+  return (kind === 'north' || kind === 'south') &&
+    (next.kind === 'east' || next.kind === 'west')
+    ? {
+        quadrant: getQuadrant(kind === 'north', next.kind === 'east'),
+        last: next,
+      }
+    : null;
+}
+
+/** Reads `NE 45°30'` and `45°30' NE`. A distance must follow, since adjoining lots are listed as `1-2 NE`. */
+function readNamedQuadrant(first: Token): BearingPhrase | null {
+  const prefix = readQuadrantName(first);
+  const angleStart = prefix ? prefix.last.next : first;
+  const angleEnd = findAngleEnd(angleStart);
+  const name = angleEnd && (prefix ?? readQuadrantName(angleEnd.next));
+  if (!name) {
+    return null;
+  }
+  const last = prefix ? angleEnd : name.last;
+  const isDistanceNext =
+    isNumber(last.next) &&
+    (!last.next.startsLine || isLengthUnit(last.next.next));
+  return isDistanceNext
+    ? createQuadrantPhrase(
+        {first, last},
+        name.quadrant,
+        joinTokens(angleStart, angleEnd) + angleEnd.next.separator,
+      )
+    : null;
+}
+
+/** Reads a bearing that has both of its letters, starting at `first`. */
+export function readQuadrantBearing(first: Token): BearingPhrase | null {
+  return readEnclosedAngle(first) ?? readNamedQuadrant(first);
+}

@@ -1,0 +1,141 @@
+import {isDigitLookalike, restoreDigits} from './digitLookalikes';
+
+export interface AngleFields {
+  /** Degrees, then minutes and seconds if written. Values are not range-checked. */
+  fields: string[];
+  /** True if the text is damaged or has a second reading. */
+  isDoubtful: boolean;
+}
+
+/** Whole degrees, two-digit minutes and optional seconds: the form of nearly every bearing. */
+const PLAIN_ANGLE =
+  /^[\s.,]*(\d\d?)(?:°|\s?deg\.?|[\s-])\s*(\d\d)(?:['\s-]\s?(\d\d)"?|'?)\s*$/;
+const UNKNOWN_CHARACTER = /[^\d\s°'".,:;()[\]>-]/;
+
+/** Reduces unit words and their substitutes to `°`, `'` and `"`. */
+function replaceUnits(text: string): string {
+  return text
+    .replace(/(m\s?[\d.]+)s/i, '$1"')
+    .replace(/sec[a-z]*\.?|''/i, '"')
+    .replace(/min[a-z]*\.?|(?<=\d)m/i, "'")
+    .replace(/d(?:eg[a-z]*|gs|(?![a-z]))\.?/i, '°')
+    .replace(/^([\s.,-]*(?:\d\d ?[oO*^]|\d ?[o*^]))(?![^°]*°)/, degrees =>
+      degrees.replace(/.$/, '°'),
+    );
+}
+
+/** Reads an angle that is written as a single number. */
+function splitSingleNumber(digits: string, text: string): AngleFields | null {
+  if (text.includes('°')) {
+    // A minute mark without minutes means that digits were lost.
+    return {fields: [digits], isDoubtful: /°\s*'/.test(text)};
+  }
+  // In titles `11.08` is 11°08′; in a spreadsheet it may be decimal degrees.
+  if (/^\d+\.[0-5]\d$/.test(digits) || /\.\d\d\s*'/.test(text)) {
+    return {fields: digits.split('.'), isDoubtful: !text.includes("'")};
+  }
+  if (digits.includes('.') || digits.length <= 2) {
+    return {fields: [digits], isDoubtful: text.includes("'")};
+  }
+  // The degree mark was dropped: `3250′`. An odd digit count can be split in two ways.
+  const isOdd = digits.length % 2 === 1;
+  const fields = (isOdd ? `0${digits}` : digits).match(/../g) ?? [];
+  return fields.length > 3 ? null : {fields, isDoubtful: isOdd};
+}
+
+function splitNumbers(text: string): AngleFields | null {
+  // Only the last field can have decimals; any other point is a separator.
+  const fields = /^\D*\d+\.\d+\.\d+\D*$/.test(text)
+    ? text.match(/\d+/g)
+    : text.match(/\d+(?:\.\d+(?=\D*$))?/g);
+  const [degrees, ...rest] = fields ?? [];
+  if (degrees === undefined || rest.length > 2 || /^\D*°/.test(text)) {
+    return null;
+  }
+  if (rest.length === 0) {
+    return splitSingleNumber(degrees, text);
+  }
+  if (degrees.length === 4 && rest.length === 1 && !text.includes('°')) {
+    return {
+      fields: [degrees.slice(0, 2), degrees.slice(2), ...rest],
+      isDoubtful: !text.includes('"'),
+    };
+  }
+  // A raised zero used as the degree mark falls onto the line: `450 30′`.
+  if (/^\d\d0$/.test(degrees) && !text.includes('°')) {
+    return {fields: [degrees.slice(0, 2), ...rest], isDoubtful: true};
+  }
+  return {fields: [degrees, ...rest], isDoubtful: false};
+}
+
+/** Restores digits that were misread as letters or split by a space, and marks that were misread as digits. */
+function repairDigits(text: string): string {
+  return text
+    .replace(/[a-z]+/gi, word =>
+      isDigitLookalike(word) ? restoreDigits(word) : word,
+    )
+    .replace(/^(\D*\d) (\d\s*°)/, '$1$2')
+    .replace(/(°\D*\d) (\d\s*')/, '$1$2')
+    .replace(/^(\D*\d\d)0(\d\d\s*'\D*)$/, '$1°$2')
+    .replace(/(°\D*[0-5]\d)1([\s.,]*)$/, "$1'$2");
+}
+
+/** An unknown character is harmless only where a mark belongs: after two digits, with minutes present. */
+function hasLostDigit(text: string): boolean {
+  const shape = text.replace(new RegExp(UNKNOWN_CHARACTER, 'g'), '?');
+  const fieldCount = shape.match(/\d+/g)?.length ?? 0;
+  return (
+    shape.includes('?') &&
+    (fieldCount < 2 || /(?:^|\D)\d\?|\?\d(?!\d)/.test(shape))
+  );
+}
+
+/**
+ * Splits the text between a bearing's letters into its fields, or returns null
+ * if it is unreadable. Unlike a form field, a description keeps damaged and
+ * out-of-range values for the user to review.
+ */
+export function splitAngle(text: string): AngleFields | null {
+  const plain = PLAIN_ANGLE.exec(text);
+  if (plain) {
+    return {fields: plain.slice(1, plain[3] ? 4 : 3), isDoubtful: false};
+  }
+  const marked = replaceUnits(text.replace(/\s+/g, ' ')).replace(
+    /(\d),(\d+ ?[°"]\D*)$/,
+    '$1.$2',
+  );
+  const repaired = repairDigits(marked);
+  const angle = hasLostDigit(repaired) ? null : splitNumbers(repaired);
+  return (
+    angle && {
+      fields: angle.fields,
+      isDoubtful:
+        angle.isDoubtful ||
+        repaired !== marked ||
+        UNKNOWN_CHARACTER.test(repaired),
+    }
+  );
+}
+
+export function sumAngleFields(fields: readonly string[]): number {
+  return fields.reduce(
+    (sum, field, index) => sum + Number(field) / 60 ** index,
+    0,
+  );
+}
+
+/** Returns the message for the user if a field or the whole angle is out of range. */
+export function findRangeError(
+  fields: readonly string[],
+  maxDeg: number,
+): string | null {
+  if (Number(fields[1]) >= 60) {
+    return 'The minutes are 60 or more';
+  }
+  if (Number(fields[2]) >= 60) {
+    return 'The seconds are 60 or more';
+  }
+  return sumAngleFields(fields) > maxDeg
+    ? `The angle is over ${maxDeg}°`
+    : null;
+}
