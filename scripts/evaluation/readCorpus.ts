@@ -21,8 +21,6 @@ const entrySchema = z.object({
   }),
   /** `edit` is the inferred correction of a published error, or null if none is known. */
   blunder: z.object({edit: editSchema.nullable()}).nullish(),
-  /** Locates the course that `expected.courses` omits. */
-  recovery: editSchema.nullish(),
 });
 
 export type CorpusEntry = z.infer<typeof entrySchema>;
