@@ -1,2 +1,3 @@
+export * from './description';
 export * from './traverse';
 export * from './types';
