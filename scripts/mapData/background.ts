@@ -3,6 +3,8 @@ import {featureCollection, multiLineString, multiPolygon} from '@turf/helpers';
 import {simplify} from '@turf/simplify';
 import type {BBox, FeatureCollection, Geometry} from 'geojson';
 
+import {REGION_BOUNDS} from '@/domain/map';
+
 import {
   getAttribute,
   getLines,
@@ -12,8 +14,12 @@ import {
 } from './naturalEarth';
 
 const PHILIPPINES_BBOX: BBox = [116, 4, 127, 21];
-/** Covers a landscape tablet at the minimum zoom, so that no clipped edge shows. */
-const REGION_BBOX: BBox = [85, -15, 158, 38];
+const REGION_BBOX: BBox = [
+  REGION_BOUNDS.west,
+  REGION_BOUNDS.south,
+  REGION_BOUNDS.east,
+  REGION_BOUNDS.north,
+];
 const NEIGHBOR_TOLERANCE_DEG = 0.05;
 const MIN_NEIGHBOR_VERTEX_COUNT = 8;
 const ROAD_TOLERANCE_DEG = 0.002;

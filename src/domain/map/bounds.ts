@@ -10,6 +10,14 @@ export const COUNTRY_BOUNDS: Bounds = {
   east: 126.6,
 };
 
+/** The extent of the bundled land. The map cannot be moved beyond it. */
+export const REGION_BOUNDS: Bounds = {
+  south: -8,
+  west: 100,
+  north: 32,
+  east: 144,
+};
+
 export function createPositionBounds({
   latitude,
   longitude,
@@ -38,4 +46,25 @@ export function getBoundsCenter(bounds: Bounds): GeographicPosition {
     latitude: (bounds.south + bounds.north) / 2,
     longitude: (bounds.west + bounds.east) / 2,
   };
+}
+
+export function padBounds(bounds: Bounds, marginDeg: number): Bounds {
+  return {
+    south: bounds.south - marginDeg,
+    west: bounds.west - marginDeg,
+    north: bounds.north + marginDeg,
+    east: bounds.east + marginDeg,
+  };
+}
+
+export function isInBounds(
+  {latitude, longitude}: GeographicPosition,
+  {south, west, north, east}: Bounds,
+): boolean {
+  return (
+    latitude >= south &&
+    latitude <= north &&
+    longitude >= west &&
+    longitude <= east
+  );
 }

@@ -1,3 +1,5 @@
 export * from './bounds';
 export * from './cellRange';
+export * from './contentSecurity';
 export * from './messages';
+export * from './zoom';

@@ -33,6 +33,11 @@ const cellSchema = z.extend(boundsSchema, {
   ),
 });
 
+const viewportCellsSchema = z.object({
+  viewportId: z.int(),
+  cells: z.array(cellSchema),
+});
+
 /** CSS pixels at each edge that the app covers with its own controls. */
 const insetsSchema = z.object({
   top: z.number(),
@@ -56,11 +61,14 @@ const selectionSchema = z.object({
   position: positionSchema,
 });
 
+/** `accuracy` is a radius in metres. */
+const fixSchema = z.extend(positionSchema, {accuracy: z.number()});
+
 const lotSceneSchema = z.object({
   monument: z.object({name: z.string(), position: positionSchema}),
   corners: z.array(positionSchema),
   /** Where the last course ends. It differs from corner 1 by the misclosure. */
-  endPoint: z.nullable(positionSchema),
+  endPoint: positionSchema,
   otherLots: z.array(
     z.object({name: z.string(), corners: z.array(positionSchema)}),
   ),
@@ -76,18 +84,14 @@ const appMessageSchema = z.discriminatedUnion('type', [
     ),
   }),
   z.object({type: z.literal('moveCamera'), move: cameraMoveSchema}),
-  z.object({
-    type: z.literal('setCells'),
-    viewportId: z.int(),
-    cells: z.array(cellSchema),
-  }),
+  z.extend(viewportCellsSchema, {type: z.literal('setCells')}),
   z.object({
     type: z.literal('setSelection'),
     selection: z.nullable(selectionSchema),
   }),
   z.object({
     type: z.literal('setFix'),
-    fix: z.nullable(z.extend(positionSchema, {accuracy: z.number()})),
+    fix: z.nullable(fixSchema),
   }),
   z.object({type: z.literal('setLotScene'), lotScene: lotSceneSchema}),
 ]);
@@ -106,8 +110,10 @@ export type Camera = z.infer<typeof cameraSchema>;
 export type CameraMove = z.infer<typeof cameraMoveSchema>;
 export type Viewport = z.infer<typeof viewportSchema>;
 export type PointCell = z.infer<typeof cellSchema>;
+export type ViewportCells = z.infer<typeof viewportCellsSchema>;
 export type MapInsets = z.infer<typeof insetsSchema>;
 export type MapSelection = z.infer<typeof selectionSchema>;
+export type MapFix = z.infer<typeof fixSchema>;
 export type LotScene = z.infer<typeof lotSceneSchema>;
 /** From the app to the page. */
 export type AppMessage = z.infer<typeof appMessageSchema>;

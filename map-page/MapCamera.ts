@@ -1,0 +1,136 @@
+import * as L from 'leaflet';
+
+import type {GeographicPosition} from '@/domain/geodesy';
+import {
+  type Bounds,
+  type CameraMove,
+  type MapInsets,
+  REGION_BOUNDS,
+  createPositionBounds,
+} from '@/domain/map';
+
+import {projectBounds, toLatLng, toLatLngBounds} from './coordinates';
+
+/** Between a framed position and the app's controls: room for a pin and its label. */
+const FRAME_PADDING_PX = 44;
+/** On a short screen the controls can cover everything. Framing then overlaps them. */
+const MIN_FRAME_SIZE_PX = 48;
+
+/** Moves the view within the part of the map that the app's controls leave uncovered. */
+export class MapCamera {
+  insets: MapInsets = {top: 0, bottom: 0, left: 0};
+  hasView = false;
+  /** Repeated after a layout change, until the user moves the map. */
+  private activeMove: CameraMove | null = null;
+  private selectedPosition: GeographicPosition | null = null;
+  private isZooming = false;
+  private readonly map: L.Map;
+
+  constructor(map: L.Map) {
+    this.map = map;
+    map.on('zoomanim', () => (this.isZooming = true));
+    map.on('zoomend', () => (this.isZooming = false));
+    for (const eventName of ['pointerdown', 'wheel', 'keydown']) {
+      window.addEventListener(eventName, () => (this.activeMove = null), {
+        capture: true,
+      });
+    }
+  }
+
+  applyMove(move: CameraMove): void {
+    this.activeMove = move.kind === 'restore' ? null : move;
+    this.runAfterZoom(() => {
+      if (move.kind === 'restore') {
+        this.map.setView(toLatLng(move.camera.center), move.camera.zoom);
+      } else if (move.kind === 'fit') {
+        this.fitBounds(move.bounds, move.maxZoom);
+      } else {
+        const currentZoom = this.hasView ? this.map.getZoom() : 0;
+        this.fitBounds(
+          createPositionBounds(move.position),
+          Math.max(move.minZoom, currentZoom),
+        );
+      }
+      this.hasView = true;
+    });
+  }
+
+  /** Uncovers `position` now and after each layout change. */
+  setSelectedPosition(position: GeographicPosition | null): void {
+    this.selectedPosition = position;
+    if (this.activeMove?.kind === 'fit' && position) {
+      this.activeMove = null;
+    }
+    if (!this.activeMove) {
+      this.revealSelection();
+    }
+  }
+
+  setInsets(insets: MapInsets): void {
+    const isMoreCovered =
+      insets.top > this.insets.top ||
+      insets.bottom > this.insets.bottom ||
+      insets.left > this.insets.left;
+    this.insets = insets;
+    if (isMoreCovered) {
+      this.followLayout();
+    }
+  }
+
+  updateSize(): void {
+    this.map.invalidateSize();
+    const regionSize = projectBounds(REGION_BOUNDS).getSize();
+    const {x, y} = L.point(innerWidth, innerHeight).unscaleBy(regionSize);
+    this.map.setMinZoom(Math.log2(Math.max(x, y)));
+    this.followLayout();
+  }
+
+  private followLayout(): void {
+    if (this.activeMove) {
+      this.applyMove(this.activeMove);
+    } else {
+      this.revealSelection();
+    }
+  }
+
+  private revealSelection(): void {
+    this.runAfterZoom(() => {
+      if (this.hasView && this.selectedPosition) {
+        this.map.panInside(toLatLng(this.selectedPosition), this.getPadding());
+      }
+    });
+  }
+
+  private fitBounds(bounds: Bounds, maxZoom: number): void {
+    this.map.fitBounds(toLatLngBounds(bounds), {...this.getPadding(), maxZoom});
+  }
+
+  private getPadding() {
+    const {x: width, y: height} = this.map.getSize();
+    const bottom = Math.min(
+      this.insets.bottom + FRAME_PADDING_PX,
+      height - MIN_FRAME_SIZE_PX,
+    );
+    const top = Math.min(
+      this.insets.top + FRAME_PADDING_PX,
+      height - bottom - MIN_FRAME_SIZE_PX,
+    );
+    const left = Math.min(
+      this.insets.left + FRAME_PADDING_PX,
+      width - FRAME_PADDING_PX - MIN_FRAME_SIZE_PX,
+    );
+    return {
+      paddingTopLeft: L.point(left, top),
+      paddingBottomRight: L.point(FRAME_PADDING_PX, bottom),
+    };
+  }
+
+  /** Leaflet ignores a change of view during a zoom animation. */
+  private runAfterZoom(operation: () => void): void {
+    if (this.isZooming) {
+      this.map.once('moveend', operation);
+    } else {
+      operation();
+    }
+  }
+}

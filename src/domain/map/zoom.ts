@@ -1,0 +1,5 @@
+/** About 7 cm per pixel: monuments 4 m apart get a pin each. */
+export const MAX_ZOOM = 21;
+
+/** About 2 m per pixel: a monument with its neighborhood. */
+export const STREET_ZOOM = 16;
