@@ -1,0 +1,1 @@
+export {LotMap} from './LotMap';

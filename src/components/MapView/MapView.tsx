@@ -1,0 +1,142 @@
+import {useEffect, useMemo, useRef, useState} from 'react';
+import {View} from 'react-native';
+
+import {
+  type AppMessage,
+  type Camera,
+  type CameraMove,
+  type LotScene,
+  type MapFix,
+  type MapInsets,
+  type MapSelection,
+  type PageMessage,
+  type ViewportCells,
+  allowTileRequests,
+  parsePageMessage,
+} from '@/domain/map';
+import {MAP_PAGE_HTML} from '@/generated/mapPage';
+import {useIsOnline} from '@/hooks/useIsOnline';
+import {useThemeName} from '@/hooks/useTheme';
+import type {MapWebViewHandle} from '@/services/MapWebView';
+import {useServices} from '@/services/ServicesContext';
+
+interface MapViewProps {
+  accessibilityLabel: string;
+  /** Applied once for each new object. */
+  cameraMove: CameraMove;
+  insets: MapInsets;
+  viewportCells?: ViewportCells;
+  selection?: MapSelection | null;
+  fix?: MapFix | null;
+  lotScene?: LotScene;
+  onMessage?: (message: PageMessage) => void;
+}
+
+/** One load of the page. */
+interface PageSession {
+  postMessage(text: string): void;
+}
+
+/** Sends `message` whenever its content changes, and again to each new session. */
+function usePageState(
+  session: PageSession | null,
+  message: AppMessage | undefined,
+): void {
+  const text = message && JSON.stringify(message);
+  useEffect(() => {
+    if (text) {
+      session?.postMessage(text);
+    }
+  }, [session, text]);
+}
+
+/** Hosts the map page and keeps it in step with the props. Fills its parent. */
+export function MapView({
+  accessibilityLabel,
+  cameraMove,
+  insets,
+  viewportCells,
+  selection = null,
+  fix = null,
+  lotScene,
+  onMessage,
+}: MapViewProps) {
+  const {MapWebView, tileSource} = useServices();
+  const theme = useThemeName();
+  const isOnline = useIsOnline();
+  const [session, setSession] = useState<PageSession | null>(null);
+  const [terminationCount, setTerminationCount] = useState(0);
+  const webViewRef = useRef<MapWebViewHandle>(null);
+  const sentMoveRef = useRef<CameraMove>(null);
+  /** Null until the page reports the outcome of the latest move. */
+  const cameraRef = useRef<Camera>(null);
+
+  const tileLayer = tileSource.getTileLayer();
+  const urlTemplate = tileLayer?.urlTemplate;
+  const html = useMemo(
+    () =>
+      urlTemplate
+        ? allowTileRequests(MAP_PAGE_HTML, urlTemplate)
+        : MAP_PAGE_HTML,
+    [urlTemplate],
+  );
+
+  usePageState(session, {type: 'setTheme', theme});
+  usePageState(session, {type: 'setInsets', insets});
+  useEffect(() => {
+    if (!session) {
+      return;
+    }
+    if (sentMoveRef.current !== cameraMove) {
+      sentMoveRef.current = cameraMove;
+      cameraRef.current = null;
+    }
+    const camera = cameraRef.current;
+    const message: AppMessage = {
+      type: 'moveCamera',
+      move: camera ? {kind: 'restore', camera} : cameraMove,
+    };
+    session.postMessage(JSON.stringify(message));
+  }, [session, cameraMove]);
+  usePageState(session, {
+    type: 'setTileLayer',
+    tileLayer: isOnline ? tileLayer : null,
+  });
+  usePageState(session, {type: 'setSelection', selection});
+  usePageState(session, {type: 'setFix', fix});
+  usePageState(session, lotScene && {type: 'setLotScene', lotScene});
+  usePageState(session, viewportCells && {type: 'setCells', ...viewportCells});
+
+  function handleMessage(text: string): void {
+    const message = parsePageMessage(text);
+    if (!message) {
+      return;
+    }
+    if (message.type === 'ready') {
+      setSession({postMessage: json => webViewRef.current?.postMessage(json)});
+    } else if (message.type === 'viewportChanged') {
+      cameraRef.current = message.viewport.camera;
+    }
+    onMessage?.(message);
+  }
+
+  function remountPage(): void {
+    setSession(null);
+    setTerminationCount(count => count + 1);
+  }
+
+  return (
+    <View className="flex-1 overflow-hidden bg-map-sea">
+      <MapWebView
+        key={terminationCount}
+        ref={webViewRef}
+        html={html}
+        accessibilityLabel={accessibilityLabel}
+        onMessage={handleMessage}
+        onProcessTerminated={remountPage}
+      />
+      {/* A web view is white until its page has drawn. */}
+      {!session && <View className="absolute inset-0 bg-map-sea" />}
+    </View>
+  );
+}
