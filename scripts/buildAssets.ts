@@ -1,8 +1,10 @@
 // Writes the generated files that the preview and the phone builds bundle.
 import {writeDatasetAssets} from './assets/writeDatasetAssets';
+import {writeMapPage} from './assets/writeMapPage';
 
 async function buildAssets(): Promise<void> {
   writeDatasetAssets('build/assets');
+  await writeMapPage();
 }
 
 buildAssets().catch((error: Error) => {
