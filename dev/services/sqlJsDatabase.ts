@@ -9,6 +9,16 @@ import {
 
 const TYPED_STATEMENT = /^(INSERT|UPDATE|DELETE)\b/i;
 
+/** Android binds every parameter as a string, unless the statement writes. */
+export function convertParametersLikeAndroid(
+  sql: string,
+  parameters: SqlValue[],
+): SqlValue[] {
+  return TYPED_STATEMENT.test(sql)
+    ? parameters
+    : parameters.map(value => String(value ?? ''));
+}
+
 /** Runs one statement with the parameter limit and the string binding of Android 7. */
 export function executeLikeAndroid(
   database: Database,
@@ -20,11 +30,7 @@ export function executeLikeAndroid(
   }
   const statement = database.prepare(sql);
   try {
-    statement.bind(
-      TYPED_STATEMENT.test(sql)
-        ? parameters
-        : parameters.map(value => String(value ?? '')),
-    );
+    statement.bind(convertParametersLikeAndroid(sql, parameters));
     const rows: SqlRow[] = [];
     while (statement.step()) {
       rows.push(statement.getAsObject() as SqlRow);

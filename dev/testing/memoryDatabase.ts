@@ -5,13 +5,14 @@ import {openDatabase} from '@/database/openDatabase';
 import type {SqlDatabase} from '@/services/SqlDatabase';
 
 import {createSqlJsDatabase} from '../services/sqlJsDatabase';
+import {createSharedLibraryDatabase} from './sharedLibraryDatabase';
 
-/** `fileBytes` is an existing SQLite file to start from. */
-export function createMemoryDatabase(fileBytes?: Uint8Array): SqlDatabase {
-  return createSqlJsDatabase(async () => {
-    const {Database} = await initSqlJs();
-    return new Database(fileBytes);
-  });
+/** Uses sql.js, or the shared library that SQLITE_LIBRARY names. */
+export function createMemoryDatabase(): SqlDatabase {
+  const libraryPath = process.env.SQLITE_LIBRARY;
+  return libraryPath
+    ? createSharedLibraryDatabase(libraryPath)
+    : createSqlJsDatabase(async () => new (await initSqlJs()).Database());
 }
 
 export function openTestConnection(
