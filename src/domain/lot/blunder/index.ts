@@ -1,0 +1,4 @@
+export * from './classifyCandidates';
+export * from './corrections';
+export * from './findBlunderCandidates';
+export type {BlunderCandidate, BlunderKind} from './types';
