@@ -1,0 +1,1 @@
+export {CheckClosureScreen} from './CheckClosureScreen';
