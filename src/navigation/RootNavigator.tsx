@@ -1,6 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
+import {CheckClosureScreen} from '@/screens/CheckClosureScreen';
 import {ImportPointsScreen} from '@/screens/ImportPointsScreen';
 
 import {TabNavigator} from './TabNavigator';
@@ -16,6 +17,7 @@ export function RootNavigator() {
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="CheckClosure" component={CheckClosureScreen} />
         <Stack.Screen name="ImportPoints" component={ImportPointsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

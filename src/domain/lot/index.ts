@@ -1,3 +1,4 @@
+export * from './blunder';
 export * from './description';
 export * from './traverse';
 export * from './types';
