@@ -27,8 +27,7 @@ export function checkCodegen(platform: string, outputDirectory: string): void {
   );
   for (const specName of listNativePackages().map(readSpecName)) {
     assert(
-      !specName ||
-        log.includes(`Generating Native Code for ${specName} - ${platform}`),
+      !specName || log.includes(`Processing ${specName}`),
       `Codegen skipped ${specName} on ${platform}`,
     );
   }
