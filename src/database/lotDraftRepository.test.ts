@@ -19,11 +19,13 @@ const firstKeyState = pressKeys(openState, [
 const secondKeyState = pressKeys(firstKeyState, [{kind: 'digit', digit: '7'}]);
 
 let connection: Connection;
+let errors: unknown[];
 let writeDraft: ReturnType<typeof createLotDraftWriter>;
 
 beforeEach(async () => {
   connection = await openTestConnection();
-  writeDraft = createLotDraftWriter(connection);
+  errors = [];
+  writeDraft = createLotDraftWriter(connection, error => errors.push(error));
 });
 
 describe('createLotDraftWriter', () => {
@@ -49,9 +51,16 @@ describe('createLotDraftWriter', () => {
     expect(await listLotDrafts(connection)).toEqual([]);
   });
 
+  it('reports consecutive failures once', async () => {
+    await connection.execute('PRAGMA query_only = 1');
+    await writeDraft(firstKeyState);
+    await writeDraft(secondKeyState);
+    expect(errors).toHaveLength(1);
+  });
+
   it('stores the whole draft after a failed write', async () => {
     await connection.execute('PRAGMA query_only = 1');
-    await expect(writeDraft(firstKeyState)).rejects.toThrow('readonly');
+    await writeDraft(firstKeyState);
     await connection.execute('PRAGMA query_only = 0');
     await writeDraft(secondKeyState);
     expect(await listLotDrafts(connection)).toHaveLength(1);

@@ -83,23 +83,40 @@ export async function deleteLotDraft(
 
 /**
  * Returns a function that stores each state of one editor as its draft, or
- * deletes the draft when nothing is unsaved.
+ * deletes the draft when nothing is unsaved. `onError` receives only the first
+ * of consecutive failures.
  */
-export function createLotDraftWriter(executor: SqlExecutor) {
-  let storedLot: Lot | null = null;
+export function createLotDraftWriter(
+  executor: SqlExecutor,
+  onError: (error: unknown) => void,
+) {
+  let storedState: EditorState | null = null;
+  let isFailing = false;
 
-  return async function writeDraft(state: EditorState): Promise<void> {
-    if (!hasUnsavedChanges(state)) {
-      storedLot = null;
+  function storeState(state: EditorState): Promise<void> {
+    // A save changes `baselineLot` and deletes the stored draft.
+    const isLotStored =
+      storedState?.lot === state.lot &&
+      storedState.baselineLot === state.baselineLot;
+    storedState = hasUnsavedChanges(state) ? state : null;
+    if (!storedState) {
       return deleteLotDraft(executor, state.lot.id);
     }
-    const save = state.lot === storedLot ? savePendingCourse : saveLotDraft;
-    storedLot = state.lot;
+    return isLotStored
+      ? savePendingCourse(executor, state)
+      : saveLotDraft(executor, state);
+  }
+
+  return async function writeDraft(state: EditorState): Promise<void> {
     try {
-      await save(executor, state);
+      await storeState(state);
+      isFailing = false;
     } catch (error) {
-      storedLot = null;
-      throw error;
+      storedState = null;
+      if (!isFailing) {
+        isFailing = true;
+        onError(error);
+      }
     }
   };
 }

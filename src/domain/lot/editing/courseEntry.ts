@@ -29,8 +29,13 @@ export interface CourseEntry extends Record<EntryField, string> {
   isFieldPristine: boolean;
 }
 
-export type EntryResult =
-  {course: Course} | {error: string; part: 'bearing' | 'distance'};
+export interface EntryError {
+  /** Text for the user. */
+  error: string;
+  part: 'bearing' | 'distance';
+  /** True when further keys can make the entry valid, so the error waits for a submit. */
+  isIncomplete: boolean;
+}
 
 export const DEFAULT_ENTRY_MODE: EntryMode = {
   notation: 'bearing',
@@ -108,7 +113,9 @@ export function hasSameBearingText(
   ).every(key => first[key] === second[key]);
 }
 
-export function parseEntryBearing(entry: CourseEntry): BearingResult {
+export function parseEntryBearing(
+  entry: CourseEntry,
+): BearingResult & {isIncomplete?: true} {
   const {mode, northSouth, eastWest, degrees, minutes, seconds} = entry;
   const isQuadrant = mode.notation === 'bearing';
   const letters = northSouth + eastWest;
@@ -116,10 +123,10 @@ export function parseEntryBearing(entry: CourseEntry): BearingResult {
     return parseBearing(letters);
   }
   if (isQuadrant && letters.length < 2) {
-    return {error: 'Choose NE, SE, SW or NW'};
+    return {error: 'Choose NE, SE, SW or NW', isIncomplete: true};
   }
   if (!degrees) {
-    return {error: 'Enter the degrees'};
+    return {error: 'Enter the degrees', isIncomplete: true};
   }
 
   const angleText = (
@@ -136,15 +143,21 @@ export function parseEntryBearing(entry: CourseEntry): BearingResult {
     : {bearingDeg: reverseBearing(azimuth.bearingDeg)};
 }
 
-export function parseCourseEntry(entry: CourseEntry): EntryResult {
+export function parseCourseEntry(
+  entry: CourseEntry,
+): {course: Course} | EntryError {
   const bearing = parseEntryBearing(entry);
   if ('error' in bearing) {
-    return {...bearing, part: 'bearing'};
+    return {isIncomplete: false, ...bearing, part: 'bearing'};
   }
   const distance = entry.distance
     ? parseDistance(entry.distance)
     : {error: 'Enter the distance'};
   return 'error' in distance
-    ? {...distance, part: 'distance'}
+    ? {
+        ...distance,
+        part: 'distance',
+        isIncomplete: !/[1-9]/.test(entry.distance),
+      }
     : {course: {...bearing, ...distance}};
 }

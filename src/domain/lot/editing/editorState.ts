@@ -121,3 +121,16 @@ export function redoEdit(state: EditorState): EditorState {
       }
     : state;
 }
+
+/** `savedLot` is `submitted` with its pending course. Edits made during the save stay unsaved. */
+export function markLotSaved(
+  state: EditorState,
+  submitted: LotDraft,
+  savedLot: Lot,
+): EditorState {
+  return {
+    ...(state === submitted ? commitLot(state, savedLot) : state),
+    baselineLot: savedLot,
+    lastMergeKey: null,
+  };
+}

@@ -1,0 +1,130 @@
+import {useAtomValue, useSetAtom} from 'jotai';
+import {useCallback} from 'react';
+import {View, useWindowDimensions} from 'react-native';
+
+import {updateEditorStateAtom} from '@/atoms/lotEditorAtoms';
+import {FieldError} from '@/components/FieldError';
+import {
+  type CourseEntry,
+  type CourseTarget,
+  type KeypadKey,
+  getTargetCourse,
+  parseCourseEntry,
+  pressKeys,
+} from '@/domain/lot/editing';
+import {useOpenLot} from '@/hooks/useOpenLot';
+import {mergeClasses} from '@/utils/mergeClasses';
+
+import {hasPendingChangesAtom, pendingCourseAtom} from '../../atoms';
+import type {CourseActions} from '../../useCourseActions';
+import {DigitKeys} from './DigitKeys';
+import {DirectionKeys} from './DirectionKeys';
+import {EntryFields} from './EntryFields';
+import {EntryStatus} from './EntryStatus';
+import {HardwareKeyInput} from './HardwareKeyInput';
+import {KeypadHeader} from './KeypadHeader';
+import {SubmitButtons} from './SubmitButtons';
+
+/** In a shorter window the keypad is compact, which keeps the plot in view. */
+const MIN_HEIGHT_FOR_FULL_SIZE = 740;
+
+interface CourseKeypadProps {
+  target: CourseTarget;
+  actions: CourseActions;
+  /** The entry of the latest failed submit. */
+  rejectedEntry: CourseEntry | null;
+  onOpenMenu: (target: CourseTarget) => void;
+}
+
+export function CourseKeypad({
+  target,
+  actions,
+  rejectedEntry,
+  onOpenMenu,
+}: CourseKeypadProps) {
+  const {lot} = useOpenLot();
+  const pendingCourse = useAtomValue(pendingCourseAtom);
+  const hasPendingChanges = useAtomValue(hasPendingChangesAtom);
+  const updateState = useSetAtom(updateEditorStateAtom);
+  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_SIZE;
+  const isBlank = !hasPendingChanges && !getTargetCourse(lot, target);
+
+  const handleKey = useCallback(
+    (...keys: KeypadKey[]) => updateState(state => pressKeys(state, keys)),
+    [updateState],
+  );
+  // Next on a blank new course ends the entry, like a second Enter at the end of a list.
+  const handleNext = useCallback(
+    () =>
+      isBlank && target.kind === 'new'
+        ? actions.finishEntry()
+        : actions.editNextCourse(target),
+    [actions, isBlank, target],
+  );
+
+  if (!pendingCourse) {
+    return null;
+  }
+  const {entry} = pendingCourse;
+  const result = parseCourseEntry(entry);
+  const visibleError =
+    'error' in result && (!result.isIncomplete || entry === rejectedEntry)
+      ? result
+      : null;
+  const submitButtons = (
+    <SubmitButtons
+      isCompact={isCompact}
+      canSkipTieLine={isBlank && target.kind === 'tieLine'}
+      onDone={actions.finishEntry}
+      onNext={handleNext}
+    />
+  );
+
+  return (
+    <View
+      testID="course-keypad"
+      className={mergeClasses(
+        'rounded-t-sheet border-t border-border bg-surface',
+        isCompact ? 'gap-0.5 px-2 py-1' : 'gap-1.5 px-5 py-3',
+      )}>
+      <HardwareKeyInput
+        pendingCourse={pendingCourse}
+        onKey={handleKey}
+        onEnter={handleNext}
+      />
+      <KeypadHeader
+        target={target}
+        notation={entry.mode.notation}
+        isCompact={isCompact}
+        onKey={handleKey}
+        onOpenMenu={onOpenMenu}
+        onDiscard={actions.discardEntry}
+      />
+      <EntryFields
+        entry={entry}
+        invalidPart={visibleError?.part}
+        onKey={handleKey}
+      />
+      {visibleError ? (
+        <FieldError message={visibleError.error} />
+      ) : (
+        <EntryStatus pendingCourse={pendingCourse} />
+      )}
+      <View
+        className={mergeClasses(
+          '-mx-[3px] flex-row',
+          isCompact ? 'h-48' : 'h-60',
+        )}>
+        <DirectionKeys
+          mode={entry.mode}
+          letters={entry.northSouth + entry.eastWest}
+          isCompact={isCompact}
+          onKey={handleKey}
+        />
+        <DigitKeys onKey={handleKey} />
+        {isCompact && submitButtons}
+      </View>
+      {!isCompact && submitButtons}
+    </View>
+  );
+}

@@ -1,0 +1,90 @@
+import {useEffect, useRef, useState} from 'react';
+import {TextInput, type TextInputKeyPressEvent} from 'react-native';
+
+import {
+  type KeypadKey,
+  type PendingCourse,
+  convertTextChangeToKeys,
+} from '@/domain/lot/editing';
+
+/** Backspace is reported only when it has a character to delete. */
+const INITIAL_TEXT = ' '.repeat(500);
+
+/** Not every platform reports these keys; the separators and Enter work on all. */
+const ARROW_KEYS: Record<string, KeypadKey | undefined> = {
+  ArrowLeft: {kind: 'previousField'},
+  ArrowRight: {kind: 'nextField'},
+};
+
+interface HardwareKeyInputProps {
+  pendingCourse: PendingCourse;
+  onKey: (...keys: KeypadKey[]) => void;
+  onEnter: () => void;
+}
+
+/** An invisible text input that holds the focus and never opens the soft keyboard. */
+export function HardwareKeyInput({
+  pendingCourse,
+  onKey,
+  onEnter,
+}: HardwareKeyInputProps) {
+  const inputRef = useRef<TextInput>(null);
+  // The text is never reset, because a reset races with fast typing.
+  // `startIndex` marks where the text of `target` begins.
+  const [{text, startIndex, target}, setInput] = useState({
+    text: INITIAL_TEXT,
+    startIndex: 0,
+    target: pendingCourse.target,
+  });
+
+  useEffect(() => {
+    inputRef.current?.focus();
+  }, [pendingCourse]);
+
+  const handleChangeText = (nextText: string) => {
+    const nextStartIndex = Math.min(
+      target === pendingCourse.target ? startIndex : text.length,
+      nextText.length,
+    );
+    setInput({
+      text: nextText,
+      startIndex: nextStartIndex,
+      target: pendingCourse.target,
+    });
+    onKey(
+      ...convertTextChangeToKeys(
+        text.slice(nextStartIndex),
+        nextText.slice(nextStartIndex),
+      ),
+    );
+  };
+
+  const handleKeyPress = (event: TextInputKeyPressEvent) => {
+    const key = ARROW_KEYS[event.nativeEvent.key];
+    if (key) {
+      event.preventDefault();
+      onKey(key);
+    }
+  };
+
+  return (
+    <TextInput
+      ref={inputRef}
+      aria-label="Type the course on a keyboard"
+      value={text}
+      selection={{start: text.length, end: text.length}}
+      onChangeText={handleChangeText}
+      onKeyPress={handleKeyPress}
+      onSubmitEditing={() => onEnter()}
+      blurOnSubmit={false}
+      showSoftInputOnFocus={false}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      spellCheck={false}
+      caretHidden
+      contextMenuHidden
+      className="absolute left-0 top-0 h-px w-px opacity-0"
+    />
+  );
+}

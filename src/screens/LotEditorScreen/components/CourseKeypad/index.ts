@@ -1,0 +1,1 @@
+export {CourseKeypad} from './CourseKeypad';

@@ -1,0 +1,1 @@
+export {CourseList, type CourseListProps} from './CourseList';

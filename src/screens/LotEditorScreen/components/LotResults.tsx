@@ -1,0 +1,79 @@
+import {useNavigation} from '@react-navigation/native';
+import {useAtomValue} from 'jotai';
+import {View} from 'react-native';
+
+import {ClosureBanner} from '@/components/ClosureBanner';
+import {
+  BEARING_BASIS_LABELS,
+  formatBearing,
+  formatHectares,
+  formatQuantity,
+} from '@/domain/lot/traverse';
+import {useOpenLot} from '@/hooks/useOpenLot';
+
+import {previewLotAtom} from '../atoms';
+import type {CourseActions} from '../useCourseActions';
+import {ResultFigure} from './ResultFigure';
+
+export function LotResults({actions}: {actions: CourseActions}) {
+  const navigation = useNavigation();
+  const openLot = useOpenLot();
+  const {lot, computation} = useAtomValue(previewLotAtom) ?? openLot;
+  const {
+    area,
+    perimeter,
+    misclosure,
+    misclosureBearingDeg,
+    verdict,
+    isAdjusted,
+    isAreaUnreliable,
+  } = computation;
+  const isClosureChecked = verdict !== null && verdict !== 'notChecked';
+
+  const openCheckClosure = () => {
+    if (actions.finishEntry()) {
+      navigation.navigate('CheckClosure');
+    }
+  };
+
+  return (
+    <View className="gap-2.5 px-5 py-3">
+      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
+        <ResultFigure
+          label="Area"
+          qualifier={[
+            isAdjusted && 'adjusted',
+            isAreaUnreliable && 'unreliable',
+          ]
+            .filter(Boolean)
+            .join(', ')}
+          isUnreliable={isAreaUnreliable}
+          value={area === null ? null : formatQuantity(area, 2)}
+          unit="m²"
+          note={area === null ? null : formatHectares(area)}
+        />
+        <ResultFigure
+          label="Perimeter"
+          value={perimeter > 0 ? formatQuantity(perimeter, 2) : null}
+          unit="m"
+          note={
+            perimeter > 0
+              ? `${BEARING_BASIS_LABELS[lot.bearingBasis]} bearings`
+              : null
+          }
+        />
+        <ResultFigure
+          label="Misclosure"
+          value={isClosureChecked ? formatQuantity(misclosure, 3) : null}
+          unit="m"
+          note={
+            isClosureChecked && misclosureBearingDeg !== null
+              ? formatBearing(misclosureBearingDeg, 'minute')
+              : null
+          }
+        />
+      </View>
+      <ClosureBanner computation={computation} onPress={openCheckClosure} />
+    </View>
+  );
+}

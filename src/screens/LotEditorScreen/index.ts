@@ -1,0 +1,1 @@
+export {LotEditorScreen} from './LotEditorScreen';
