@@ -1,5 +1,7 @@
 import * as L from 'leaflet';
 
+import {computePixelsPerDegree} from '@/domain/map';
+
 import {listGridLines, selectGridInterval} from './gridLines';
 
 interface ProjectedGridLine {
@@ -17,7 +19,7 @@ export function projectGridLines(
   const origin = pixelBounds.getTopLeft();
   const northWest = crs.pointToLatLng(origin, zoom);
   const southEast = crs.pointToLatLng(pixelBounds.getBottomRight(), zoom);
-  const interval = selectGridInterval(crs.scale(zoom) / 360);
+  const interval = selectGridInterval(computePixelsPerDegree(zoom));
   const getOffset = (latitude: number, longitude: number) =>
     crs
       .latLngToPoint(L.latLng(latitude, longitude), zoom)

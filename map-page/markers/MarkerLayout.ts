@@ -1,7 +1,7 @@
 import * as L from 'leaflet';
 
 import type {GeographicPosition} from '@/domain/geodesy';
-import {type Bounds, isInBounds} from '@/domain/map';
+import {type Bounds, computePixelsPerDegree, isInBounds} from '@/domain/map';
 
 import {getViewportBounds, toLatLng} from '../coordinates';
 import type {MarkerSpec} from './MarkerSet';
@@ -10,7 +10,9 @@ import {type LabelStyle, createLabelElement, measureLabel} from './labelText';
 
 const LABEL_GAP_PX = 4;
 /** A name moves up or down from under a cluster. Sideways, it would move onto another place. */
-const NAME_OFFSETS = [0, 14, -14, 28, -28].map(y => L.point(0, y));
+const NAME_OFFSETS_PX = [0, 14, -14, 28, -28];
+/** About 8 km. Any farther, a name would read as that of the next town or province. */
+const MAX_NAME_OFFSET_DEG = 0.075;
 
 interface LabelRequest {
   text: string;
@@ -28,6 +30,13 @@ function listSideOffsets(
   const x = Math.ceil((symbolSize + width) / 2) + 2;
   const y = Math.ceil((symbolSize + height) / 2) + 1;
   return [L.point(0, y), L.point(0, -y), L.point(x, 0), L.point(-x, 0)];
+}
+
+function listNameOffsets(zoom: number): L.Point[] {
+  const maxOffset = MAX_NAME_OFFSET_DEG * computePixelsPerDegree(zoom);
+  return NAME_OFFSETS_PX.filter(y => Math.abs(y) <= maxOffset).map(y =>
+    L.point(0, y),
+  );
 }
 
 /** Collects the markers of one view. What is added first gets the space. */
@@ -94,7 +103,9 @@ export class MarkerLayout {
     const anchor = this.projectPosition(position);
     const {width, height} = measureLabel(text, style);
     const candidates = (
-      symbolSize ? listSideOffsets(symbolSize, width, height) : NAME_OFFSETS
+      symbolSize
+        ? listSideOffsets(symbolSize, width, height)
+        : listNameOffsets(this.zoom)
     )
       .map(offset => ({
         offset,

@@ -1,11 +1,10 @@
 import type {Bounds} from './messages';
+import {computePixelsPerDegree} from './zoom';
 
-export const MAX_CELL_COUNT = 2000;
+const MAX_CELL_COUNT = 2000;
 
 /** Smaller cells would only be merged again by the page. */
 const MIN_CELL_SIZE_PX = 24;
-/** Along a parallel, in Web Mercator at zoom 0. */
-const PIXELS_PER_DEGREE = 256 / 360;
 
 /**
  * A rectangle of cells, limits included. At `level`, a degree has 2^level cells
@@ -40,7 +39,7 @@ function countCells(range: CellRange): number {
 /** Returns the finest cells that cover `bounds` at `zoom` within the size and count limits. */
 export function selectCellRange(bounds: Bounds, zoom: number): CellRange {
   const finestLevel = Math.floor(
-    zoom + Math.log2(PIXELS_PER_DEGREE / MIN_CELL_SIZE_PX),
+    Math.log2(computePixelsPerDegree(zoom) / MIN_CELL_SIZE_PX),
   );
   let range = createCellRange(bounds, Math.max(finestLevel, 0));
   // At level 0 the whole country has fewer than 250 cells.
