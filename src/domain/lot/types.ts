@@ -55,7 +55,7 @@ export interface Lot {
   isAdjusted: boolean;
 }
 
-/** `notChecked` means that the last course is computed, so it closes by construction. */
+/** `notChecked` means that a course is computed, so the lot closes by construction. */
 export type ClosureVerdict =
   'closes' | 'closesLoosely' | 'doesNotClose' | 'notChecked';
 

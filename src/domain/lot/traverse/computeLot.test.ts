@@ -112,6 +112,15 @@ describe('computed closing course', () => {
     });
   });
 
+  it('leaves closure unchecked when a correction inserted it', () => {
+    const lot = createTestLot(RECTANGLE_COURSES.slice(0, 3));
+    lot.courses.push({
+      ...createTestCourse('W, 30'),
+      correction: {kind: 'inserted'},
+    });
+    expect(computeLot(lot).verdict).toBe('notChecked');
+  });
+
   it('is omitted when the entered courses end at corner 1', () => {
     expect(
       computeCourses(RECTANGLE_COURSES, {hasComputedClosingCourse: true})

@@ -60,6 +60,19 @@ export function computeClosingCourse(
   };
 }
 
+/** A course computed from the gap closes the lot by construction, which checks nothing. */
+function qualifyVerdict(
+  lot: Lot,
+  measuredVerdict: ClosureVerdict | null,
+): ClosureVerdict | null {
+  const hasComputedCourse =
+    lot.hasComputedClosingCourse ||
+    lot.courses.some(({correction}) => correction?.kind === 'inserted');
+  const isClosed =
+    measuredVerdict !== null && measuredVerdict !== 'doesNotClose';
+  return isClosed && hasComputedCourse ? 'notChecked' : measuredVerdict;
+}
+
 function isBoundarySelfCrossing(
   {corners, endPoint, misclosure}: Closure,
   verdict: ClosureVerdict | null,
@@ -93,11 +106,7 @@ export function computeLot(lot: Lot): LotComputation {
   const closure = computeClosure(
     courses.map(course => rotateCourse(course, rotationDeg)),
   );
-  const measuredVerdict = classifyClosure(courses, closure);
-  const verdict =
-    measuredVerdict && lot.hasComputedClosingCourse
-      ? 'notChecked'
-      : measuredVerdict;
+  const verdict = qualifyVerdict(lot, classifyClosure(courses, closure));
   const isSelfCrossing = isBoundarySelfCrossing(closure, verdict);
 
   const isAdjusted =
