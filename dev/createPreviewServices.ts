@@ -10,11 +10,13 @@ import {
 } from './services/browserFiles';
 import {createBrowserNetworkMonitor} from './services/browserNetworkMonitor';
 import {createFixedLocationProvider} from './services/fixedLocationProvider';
+import {createPreviewDatasetSource} from './services/previewDatasetSource';
 
 /** Picks the stand-ins from the preview's URL. docs/architecture.md lists the parameters. */
 export function createPreviewServices(parameters: URLSearchParams): Services {
   return {
     clipboard: navigator.clipboard,
+    datasetSource: createPreviewDatasetSource(parameters.get('update')),
     filePicker: browserFilePicker,
     fileStore: browserFileStore,
     keyValueStore: localStorage,

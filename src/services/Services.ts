@@ -1,4 +1,5 @@
 import type {Clipboard} from './Clipboard';
+import type {DatasetSource} from './DatasetSource';
 import type {FilePicker} from './FilePicker';
 import type {FileStore} from './FileStore';
 import type {KeyValueStore} from './KeyValueStore';
@@ -13,6 +14,8 @@ import type {TileSource} from './TileSource';
 /** Every device capability that the app uses. The entry point supplies them. */
 export interface Services {
   clipboard: Clipboard;
+  /** Null when the build has no server address. */
+  datasetSource: DatasetSource | null;
   filePicker: FilePicker;
   fileStore: FileStore;
   keyValueStore: KeyValueStore;

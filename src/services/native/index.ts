@@ -1,6 +1,7 @@
 import type {Services} from '../Services';
 import {NativeMapWebView} from './NativeMapWebView';
 import {clipboard} from './clipboard';
+import {createDatasetSource} from './datasetSource';
 import {filePicker} from './filePicker';
 import {fileStore} from './fileStore';
 import {createKeyValueStore} from './keyValueStore';
@@ -14,6 +15,7 @@ import {tileSource} from './tileSource';
 export function createNativeServices(): Services {
   return {
     clipboard,
+    datasetSource: createDatasetSource(),
     filePicker,
     fileStore,
     keyValueStore: createKeyValueStore(),
