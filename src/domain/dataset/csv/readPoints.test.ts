@@ -1,0 +1,156 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+
+import {
+  createDataset,
+  createPointRecord,
+  generatePoints,
+} from '../../../../dev/testing/generatePoints';
+import {parseDatasetFile, serializeDataset} from '../datasetFile';
+import {listMissingFields, readPoints} from './readPoints';
+import type {PointDefaults} from './rowReader';
+import {parsePointTable} from './table';
+
+const DEFAULTS: PointDefaults = {
+  datum: 'Luzon 1911',
+  zone: 3,
+  province: 'Metro Manila',
+  municipality: 'Las Piñas',
+};
+const EXPECTED_POINT = createPointRecord({surveyNumber: null});
+const GRID = '497495.895,1597685.402';
+
+function parseTable(text: string) {
+  const table = parsePointTable(text);
+  if ('error' in table) {
+    throw new Error(table.error);
+  }
+  return table.value;
+}
+
+function readCsv(text: string, defaults = DEFAULTS) {
+  return readPoints(parseTable(text), defaults);
+}
+
+describe('readPoints', () => {
+  it.each([
+    `monument_id,easting,northing\nBLLM 1,${GRID}`,
+    '\uFEFFNorthing (m),Station Name,Easting (m)\r\n1597685.402,BLLM 1,497495.895\r\n',
+    'sep=;\nID;E;N\nBLLM 1;497495,895;1.597.685,402',
+    'Control, 2026\n\nPoint\tX\tY\n\t\t\nBLLM  1\t497 495.895\t1,597,685.402 m',
+    `ID,E,N\nBLLM 1,${GRID},`,
+    `ID,E,N,Elev\nID,E,N,Elev\nBLLM 1,${GRID},N/A`,
+    `ID,E,N,PTM Zone,Datum,Prov,City/Municipality\nBLLM 1,${GRID},iii,luzon,NCR,LAS PIÑAS`,
+  ])('reads %j like the clean file', async text => {
+    expect(await readCsv(text)).toEqual({
+      points: [EXPECTED_POINT],
+      refusedRows: [],
+    });
+  });
+
+  it('reads generated points in any column order and with any delimiter', async () => {
+    const fields = Object.keys(EXPECTED_POINT);
+    await fc.assert(
+      fc.asyncProperty(
+        fc.nat(),
+        fc.shuffledSubarray(fields, {minLength: fields.length}),
+        fc.constantFrom(',', ';', '\t'),
+        async (seed, columns, delimiter) => {
+          const points = generatePoints(20, seed);
+          expect(
+            await readCsv(Papa.unparse(points, {columns, delimiter})),
+          ).toEqual({points, refusedRows: []});
+        },
+      ),
+      {seed: 1},
+    );
+  });
+
+  it.each([
+    `14°26'51.19161" N,120°58'36.38868" E`,
+    '14-26-51.19161,120 58 36.38868',
+    '14.447553226,120.976774633',
+  ])('derives a valid grid pair from %s', async angles => {
+    const {points} = await readCsv(`ID,Lat,Long\nA,${angles}`, {
+      ...DEFAULTS,
+      zone: 'auto',
+    });
+    expect(
+      parseDatasetFile(serializeDataset(createDataset(points))).points,
+    ).toMatchObject([
+      {
+        zone: 3,
+        easting: expect.closeTo(497495.895, 3),
+        northing: expect.closeTo(1597685.402, 3),
+      },
+    ]);
+  });
+
+  it.each([
+    '14-26-51.19,120-58-36.39',
+    '14-26-51,120-58-36',
+    '14.4476,120.9768',
+  ])(
+    'replaces the rounded angles %s with those of the grid pair',
+    async angles => {
+      const {points} = await readCsv(
+        `ID,E,N,Lat,Lon\nBLLM 1,${GRID},${angles}`,
+      );
+      expect(points).toEqual([EXPECTED_POINT]);
+    },
+  );
+
+  it('reads the comma of an elevation as the coordinates use it', async () => {
+    const {points, refusedRows} = await readCsv(
+      'ID;E;N;Z\nA;497495,895;1597685,402;1,234\nB;497,495;1,597,685;1,234',
+    );
+    expect(points).toMatchObject([{elevation: 1.234}]);
+    expect(refusedRows[0]?.reason).toContain('two ways');
+  });
+
+  it.each([
+    [`,${GRID}`, 'Monument ID is empty'],
+    ['A,,', 'no coordinates'],
+    ['A,497495.895,', 'Northing is empty'],
+    ['A,abc,1597685', 'Easting “abc”: Enter a number'],
+    ['A,20000,20000', 'local plane'],
+    ['A,1597685.402,497495.895', 'swapped'],
+    [`A,${GRID},I-A`, 'Zone I-A'],
+    [`A,${GRID},3,WGS84`, 'Convert the point to PRS92'],
+    [
+      `A,${GRID},3,PRS92,14-26-45.8,120-58-41.3`,
+      'from the easting and northing',
+    ],
+    ['A,,,1,PRS92,7,126', 'too far from its zone'],
+    [`A,${GRID},3,PRS92,,,9500`, 'Elevation “9500”'],
+    ['A,497495.895,1597685,402,3,PRS92,,,', '9 values for 8 columns'],
+    [`first,${GRID}`, 'Repeats the point on line 2'],
+  ])('refuses the row %s and keeps the others', async (row, expectedReason) => {
+    expect(
+      await readCsv(`ID,E,N,Zone,Datum,Lat,Lon,Z\nFIRST,${GRID}\n${row}`),
+    ).toMatchObject({
+      points: [{monumentId: 'FIRST'}],
+      refusedRows: [
+        {lineNumber: 3, reason: expect.stringContaining(expectedReason)},
+      ],
+    });
+  });
+
+  it('takes no datum from a neighbouring row', async () => {
+    const {refusedRows} = await readCsv(
+      `ID,E,N,Datum\nA,${GRID},PRS92\nB,${GRID},`,
+      {...DEFAULTS, datum: undefined},
+    );
+    expect(refusedRows).toMatchObject([{reason: 'Datum is empty'}]);
+  });
+
+  it('takes the datum from the coordinate headers', async () => {
+    const {points} = await readCsv(`ID,E (PRS92),N (PRS92)\nA,${GRID}`);
+    expect(points).toMatchObject([{datum: 'PRS92'}]);
+  });
+});
+
+it('lists absent and wholly empty columns as missing', () => {
+  const table = parseTable(`ID,E,N,Zone,Town\nA,${GRID},,Capas`);
+  expect(listMissingFields(table)).toEqual(['datum', 'zone', 'province']);
+});

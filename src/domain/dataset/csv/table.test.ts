@@ -1,0 +1,43 @@
+import {parsePointTable} from './table';
+
+it.each([
+  [
+    'Windows-1252',
+    Buffer.from('ID,E,N\nPiñas,1,2', 'latin1').toString(),
+    'CSV UTF-8',
+  ],
+  ['UTF-16', Buffer.from('ID,E,N\nA,1,2', 'utf16le').toString(), 'CSV UTF-8'],
+  ['no content', '', 'No row names the columns'],
+  ['no header', 'BLLM 1,497495.895,1597685.402', 'No row names the columns'],
+  ['only a header', 'ID,E,N\n,,\n', 'no points'],
+  ['no ID column', 'Easting,Northing\n1,2', 'monument ID'],
+  ['half a pair', 'ID,Easting,Latitude\nA,1,2', '“Northing”'],
+  ['WGS84 columns', 'ID,Zone,WGS84 Lat,WGS84 Long\nA,3,1,2', 'WGS84'],
+  ['UTM columns', 'ID,Zone,UTM Easting,UTM Northing\nA,51,1,2', 'UTM'],
+  ['two eastings', 'ID,E (PRS92),E (Luzon 1911),N\nA,1,2,3', 'same thing'],
+  ['two datums', 'ID,E (PRS92),N (Luzon 1911)\nA,1,2', 'different datums'],
+  ['an unclosed quote', 'ID,E,N\nA,1,2\n"B,1,2\nC,1,2', 'Line 3'],
+  ['too many rows', `ID,E,N\n${'A,1,2\n'.repeat(200_001)}`, '200,000 rows'],
+])('names the cause for a file with %s', (_name, text, expectedMessage) => {
+  expect(parsePointTable(text)).toEqual({
+    error: expect.stringContaining(expectedMessage),
+  });
+});
+
+it('prefers the most specific header and lists the unused ones', () => {
+  expect(
+    parsePointTable('ID,Station,N,E,Ellipsoidal Height\n1,A,2,3,4'),
+  ).toMatchObject({
+    value: {
+      indexByField: {monumentId: 1, northing: 2, easting: 3},
+      ignoredHeaders: ['ID', 'Ellipsoidal Height'],
+    },
+  });
+});
+
+it('counts title rows, empty rows and quoted line breaks in line numbers', () => {
+  const text = `Control list\r\n\r\nID,E,N\r\n"A\r\nB",1,2${'\r\n'.repeat(70)}C,1,2`;
+  expect(parsePointTable(text)).toMatchObject({
+    value: {rows: [{lineNumber: 4}, {lineNumber: 75}]},
+  });
+});
