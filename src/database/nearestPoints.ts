@@ -29,7 +29,7 @@ interface Candidate extends GeographicPosition {
 }
 
 /** Metres. Beyond the last radius, the query scans all matches of the filter. */
-const SEARCH_RADII = [2_000, 12_000, 60_000];
+const SEARCH_RADII = [2_000, 10_000, 50_000, 150_000, 400_000];
 
 const SQUARED_CHORD_SQL = ['geocentric_x', 'geocentric_y', 'geocentric_z']
   .map(column => `(${column} - CAST(? AS REAL))`)
@@ -49,10 +49,15 @@ function selectCandidates(
   const conditions = [buildFilterCondition(filter)];
   if (radius < Infinity) {
     const span = computeMaximumLatitudeSpan(radius);
-    conditions.unshift(
+    conditions.unshift({
+      sql: 'wgs84_latitude BETWEEN ? AND ?',
+      parameters: [origin.latitude - span, origin.latitude + span],
+    });
+    // The x axis runs mostly east to west in the Philippines, so it rejects most of the band.
+    conditions.push(
       {
-        sql: 'wgs84_latitude BETWEEN ? AND ?',
-        parameters: [origin.latitude - span, origin.latitude + span],
+        sql: 'geocentric_x BETWEEN ? AND ?',
+        parameters: [x - radius, x + radius],
       },
       {
         sql: `${SQUARED_CHORD_SQL} <= CAST(? AS REAL)`,

@@ -1,6 +1,6 @@
 import {
   type PointFilter,
-  type SearchTerm,
+  type TextMatcher,
   createMonumentKey,
   createPlaceKey,
   parseSearchQuery,
@@ -23,11 +23,17 @@ export function joinConditions(
   };
 }
 
-export function buildTermCondition(patterns: SearchTerm): SqlCondition {
-  return {
-    sql: patterns.map(() => 'search_text GLOB ?').join(' OR '),
-    parameters: patterns,
-  };
+export function buildTextCondition({
+  signature,
+  terms,
+}: TextMatcher): SqlCondition {
+  return joinConditions([
+    {sql: `signature & ${signature} = ${signature}`, parameters: []},
+    ...terms.map(patterns => ({
+      sql: patterns.map(() => 'search_text GLOB ?').join(' OR '),
+      parameters: patterns,
+    })),
+  ]);
 }
 
 export function buildFilterCondition(filter: PointFilter): SqlCondition {
@@ -44,12 +50,13 @@ export function buildFilterCondition(filter: PointFilter): SqlCondition {
       parameters: [createPlaceKey(filter.municipality)],
     });
   }
+  const query = parseSearchQuery(filter.text);
+  if (query) {
+    conditions.push(buildTextCondition(query.matcher));
+  }
   const monumentKey = createMonumentKey(filter.monumentId);
   if (monumentKey !== '') {
     conditions.push({sql: 'instr(monument_key, ?)', parameters: [monumentKey]});
   }
-  return joinConditions([
-    ...conditions,
-    ...parseSearchQuery(filter.text).terms.map(buildTermCondition),
-  ]);
+  return joinConditions(conditions);
 }

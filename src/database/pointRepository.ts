@@ -12,7 +12,7 @@ import type {SqlExecutor} from './connection';
 import {
   type SqlCondition,
   buildFilterCondition,
-  buildTermCondition,
+  buildTextCondition,
   joinConditions,
 } from './pointConditions';
 import {selectPoints, selectRankedPoints} from './pointRows';
@@ -86,16 +86,18 @@ export async function countPoints(
  */
 function buildRankConditions(filter: PointFilter): SqlCondition[] {
   const preferences: SqlCondition[] = [];
-  const idPrefix = createNaturalSortKey(filter.monumentId || filter.text);
+  const query = parseSearchQuery(filter.text);
+  const idPrefix = createNaturalSortKey(
+    filter.monumentId || (query?.tokens.join(' ') ?? ''),
+  );
   if (idPrefix !== '') {
     preferences.push({
       sql: 'sort_key >= ? AND sort_key < ?',
       parameters: [idPrefix, `${idPrefix}~`],
     });
   }
-  const {exactTerms} = parseSearchQuery(filter.text);
-  if (exactTerms.length > 0) {
-    preferences.push(joinConditions(exactTerms.map(buildTermCondition)));
+  if (query) {
+    preferences.push(buildTextCondition(query.exactMatcher));
   }
 
   const ranks: SqlCondition[] = [];

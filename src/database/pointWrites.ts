@@ -25,6 +25,7 @@ const ANNOTATION_COLUMNS = ['barangay', 'elevation', 'order_class', 'remarks'];
 const POINT_COLUMNS = [
   'id',
   'is_in_dataset',
+  'signature',
   'wgs84_latitude',
   'wgs84_longitude',
   'geocentric_x',
@@ -63,6 +64,7 @@ function createPointEncoder({isInDataset}: {isInDataset: boolean}) {
     return [
       id,
       Number(isInDataset),
+      keys.signature,
       wgs84.latitude,
       wgs84.longitude,
       geocentric.x,

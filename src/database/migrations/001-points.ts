@@ -17,6 +17,7 @@ export const CREATE_POINT_TABLES = [
   `CREATE TABLE points (
     id TEXT NOT NULL PRIMARY KEY ON CONFLICT REPLACE,
     is_in_dataset INTEGER NOT NULL,
+    signature INTEGER NOT NULL,
     wgs84_latitude REAL NOT NULL,
     wgs84_longitude REAL NOT NULL,
     geocentric_x REAL NOT NULL,
@@ -43,11 +44,12 @@ export const CREATE_POINT_TABLES = [
     remarks TEXT
   )`,
   // The trailing columns make these two indexes cover the text and distance scans.
-  'CREATE INDEX points_by_sort_key ON points (sort_key, search_text, monument_key)',
+  'CREATE INDEX points_by_sort_key ON points (sort_key, signature, search_text, monument_key)',
   `CREATE INDEX points_by_position ON points (
-    wgs84_latitude, wgs84_longitude, geocentric_x, geocentric_y, geocentric_z
+    wgs84_latitude, wgs84_longitude, signature, geocentric_x, geocentric_y, geocentric_z
   )`,
   'CREATE INDEX points_by_place ON points (province_key, municipality_key)',
+  'CREATE INDEX points_by_municipality ON points (municipality_key)',
 
   // Holds the sample points while an imported file is present, so that no query
   // on points needs a visibility condition. It must keep the columns of points.

@@ -1,10 +1,10 @@
 import {
-  MONUMENT_DELIMITER,
   SURVEY_DELIMITER,
   TOWN_DELIMITER,
   encodeToken,
   encodeTokenPrefix,
 } from './searchText';
+import {createSignature, listSignatureBits} from './signature';
 import {isNumberToken, tokenizeText} from './tokens';
 
 /** Longer text is truncated, which keeps a statement within SQLite's parameter limit. */
@@ -13,18 +13,25 @@ const MAX_TOKEN_COUNT = 24;
 
 /** Words that a title puts around a town's name and that tables omit. */
 const STOP_WORD_PATTERN =
-  /^(?:of|city|municipality|province|barangay|brgy|cadas\w*)$/;
+  /^(?:of|city|municipality|mp|province|barangay|brgy|barrio|cadas\w*)$/;
 /** `No.` or `City`, while it is being typed. */
 const PARTIAL_STOP_WORD_PATTERN = /^(?:no|cit?)$/;
 
 /** GLOB patterns for a point's search text, of which one must match. */
-export type SearchTerm = string[];
+type SearchTerm = string[];
+
+/** A point matches when it has every bit of `signature` and matches every term. */
+export interface TextMatcher {
+  signature: number;
+  terms: SearchTerm[];
+}
 
 interface SearchQuery {
-  /** A point matches when all of these terms do. */
-  terms: SearchTerm[];
-  /** These match too when each token is complete and none names only the province. */
-  exactTerms: SearchTerm[];
+  /** The significant words and numbers. */
+  tokens: string[];
+  matcher: TextMatcher;
+  /** Also requires that each token is complete, and that none names only the province. */
+  exactMatcher: TextMatcher;
 }
 
 function tokenizeQuery(text: string): string[] {
@@ -46,7 +53,13 @@ function createPattern(...parts: string[]): string {
 }
 
 /** Binds a number to the token before it, so that `bllm 1` does not match BLLM 5 of CAD 1. */
-function createContextTerm(number: string, previousToken: string): SearchTerm {
+function createNumberTerm(
+  number: string,
+  previousToken: string | undefined,
+): SearchTerm {
+  if (previousToken === undefined) {
+    return [createPattern(number)];
+  }
   const adjacentPattern = createPattern(encodeToken(previousToken) + number);
   if (isNumberToken(previousToken)) {
     return [adjacentPattern, createPattern(SURVEY_DELIMITER, number)];
@@ -58,58 +71,55 @@ function createContextTerm(number: string, previousToken: string): SearchTerm {
   return [
     createPattern(word, number, SURVEY_DELIMITER),
     createPattern(SURVEY_DELIMITER, word, number),
-    createPattern(word, MONUMENT_DELIMITER, number),
   ];
 }
 
-function createNumberTerms(
-  number: string,
-  previousToken: string | undefined,
-): SearchTerm[] {
-  // The context term implies this one, which rejects most rows at less cost.
-  const numberTerm = [createPattern(number)];
-  return previousToken === undefined
-    ? [numberTerm]
-    : [numberTerm, createContextTerm(number, previousToken)];
-}
-
-function createTokenTerms(
-  token: string,
-  previousToken: string | undefined,
-  isComplete: boolean,
-): SearchTerm[] {
-  const encode = isComplete ? encodeToken : encodeTokenPrefix;
-  if (isNumberToken(token)) {
-    return createNumberTerms(encode(token), previousToken);
-  }
-  // The joined form lets `florida blanca` find Floridablanca.
-  const spellings =
-    previousToken === undefined || isNumberToken(previousToken)
-      ? [token]
-      : [token, previousToken + token];
-  return [spellings.map(spelling => createPattern(encode(spelling)))];
-}
-
-/**
- * Parses the text of a search box. Tokens match in any order. A word matches as
- * a prefix; a number or a single letter does so only while it is the last token.
- */
-export function parseSearchQuery(text: string): SearchQuery {
-  const tokens = tokenizeQuery(text);
+function createMatcher(
+  tokens: readonly string[],
+  {isExact}: {isExact: boolean},
+): TextMatcher {
   const terms: SearchTerm[] = [];
-  const exactTerms: SearchTerm[] = [];
+  const bitIndexes: number[] = [];
 
-  // Later tokens are the more selective (`bllm 1 pinas`), so their terms go first.
   tokens.forEach((token, index) => {
     const previousToken = tokens[index - 1];
     const isNumber = isNumberToken(token);
-    const isComplete =
-      index < tokens.length - 1 && (isNumber || token.length === 1);
-    terms.unshift(...createTokenTerms(token, previousToken, isComplete));
-    exactTerms.unshift(...createTokenTerms(token, previousToken, true));
-    if (!isNumber) {
-      exactTerms.push([createPattern(TOWN_DELIMITER, encodeToken(token))]);
+    const isLast = index === tokens.length - 1;
+    const isComplete = isExact || (!isLast && (isNumber || token.length === 1));
+    const encode = isComplete ? encodeToken : encodeTokenPrefix;
+
+    if (isNumber) {
+      terms.push(createNumberTerm(encode(token), previousToken));
+    } else if (isExact) {
+      terms.push([createPattern(TOWN_DELIMITER, encode(token))]);
+    } else if (previousToken === undefined || isNumberToken(previousToken)) {
+      terms.push([createPattern(encode(token))]);
+    } else {
+      // `florida blanca` finds Floridablanca, whose signature lacks `blanca`.
+      terms.push(
+        [token, previousToken + token].map(word => createPattern(encode(word))),
+      );
+      return;
     }
+    bitIndexes.push(...listSignatureBits(token, isComplete));
   });
-  return {terms, exactTerms};
+  // Later tokens are the more selective (`bllm 1 pinas`), so their terms go first.
+  return {signature: createSignature(bitIndexes), terms: terms.reverse()};
+}
+
+/**
+ * Parses the text of a search box, or returns null if it has no word or number.
+ * A word matches as a prefix; a number or a single letter does so only while it
+ * is the last token.
+ */
+export function parseSearchQuery(text: string): SearchQuery | null {
+  const tokens = tokenizeQuery(text);
+  if (tokens.length === 0) {
+    return null;
+  }
+  return {
+    tokens,
+    matcher: createMatcher(tokens, {isExact: false}),
+    exactMatcher: createMatcher(tokens, {isExact: true}),
+  };
 }

@@ -7,11 +7,14 @@ import {
   createPlaceKey,
   expandPlaceWord,
 } from './keys';
+import {createSignature, listSignatureBits} from './signature';
 import {isNumberToken, tokenizeText} from './tokens';
 
-/** Delimiters in a point's search text: `province|town@monument/survey`. */
+/**
+ * Delimiters in a point's search text: `province|town monument/town survey`.
+ * The town repeats, so that a number after it can match in either part.
+ */
 export const TOWN_DELIMITER = '|';
-export const MONUMENT_DELIMITER = '@';
 export const SURVEY_DELIMITER = '/';
 
 interface SearchKeys {
@@ -22,6 +25,7 @@ interface SearchKeys {
   sortKey: string;
   /** The text that the patterns of `parseSearchQuery` match. */
   searchText: string;
+  signature: number;
 }
 
 /**
@@ -39,8 +43,11 @@ export function encodeToken(token: string): string {
   return `${encodeTokenPrefix(token)} `;
 }
 
-function encodeTokens(tokens: readonly string[]): string {
-  return tokens.map(encodeToken).join('');
+function indexTokens(tokens: readonly string[]) {
+  return {
+    text: tokens.map(encodeToken).join(''),
+    bitIndexes: tokens.flatMap(token => listSignatureBits(token, true)),
+  };
 }
 
 /** Lets `lallo` find Lal-lo. */
@@ -57,7 +64,7 @@ function indexPlace(name: string) {
   ].flatMap(variant => [...variant, ...getJoinedAliases(variant)]);
   return {
     key: createPlaceKey(name),
-    text: encodeTokens([...new Set(variants)]),
+    ...indexTokens([...new Set(variants)]),
   };
 }
 
@@ -66,7 +73,7 @@ function indexMonument(monumentId: string) {
   return {
     key: createMonumentKey(monumentId),
     sortKey: createNaturalSortKey(monumentId),
-    text: encodeTokens([...getJoinedAliases(tokens), ...tokens]),
+    ...indexTokens([...getJoinedAliases(tokens), ...tokens]),
   };
 }
 
@@ -77,7 +84,7 @@ function indexSurvey(surveyNumber: string) {
   );
   return {
     sortKey: createNaturalSortKey(surveyNumber),
-    text: encodeTokens(tokens),
+    ...indexTokens(tokens),
   };
 }
 
@@ -115,11 +122,19 @@ export function createSearchKeyBuilder(): (record: PointRecord) => SearchKeys {
         TOWN_DELIMITER,
         municipality.text,
         barangay.text,
-        MONUMENT_DELIMITER,
         monument.text,
         SURVEY_DELIMITER,
+        municipality.text,
         survey.text,
       ].join(''),
+      signature: createSignature(
+        province.bitIndexes.concat(
+          municipality.bitIndexes,
+          barangay.bitIndexes,
+          monument.bitIndexes,
+          survey.bitIndexes,
+        ),
+      ),
     };
   };
 }
