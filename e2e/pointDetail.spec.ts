@@ -1,0 +1,79 @@
+import {
+  getButton,
+  getRowValue,
+  getVisibleText,
+  openTab,
+  readClipboard,
+} from './support/app';
+import {expect, test} from './support/fixtures';
+import {bundleSearchPoints, getPointRows, openPoint} from './support/search';
+
+test.beforeEach(async ({page, openApp}) => {
+  await bundleSearchPoints(page);
+  await openApp({network: 'offline'});
+  await openTab(page, 'Search');
+});
+
+test('shows the coordinates of a Luzon 1911 point, and calls its WGS84 position approximate', async ({
+  page,
+}) => {
+  await openPoint(page, 'BLLM 1', 'Las Piñas');
+
+  await expect(
+    page
+      .getByRole('group', {name: 'Luzon 1911 coordinates'})
+      .getByTestId(/^value:/),
+  ).toHaveText([
+    '497 495.895 m',
+    '1 597 685.402 m',
+    '14°26′51.19161″ N',
+    '120°58′36.38868″ E',
+  ]);
+  await expect(
+    page.getByRole('group', {name: 'WGS84 coordinates'}),
+  ).toContainText(/Approximate.*14°26′45\..*120°58′41\./);
+});
+
+test('shows the optional fields and the dataset version of a PRS92 point', async ({
+  page,
+}) => {
+  await openPoint(page, 'MMA-39', 'Makati');
+
+  await expect(getRowValue(page, 'Elevation')).toHaveText('14.250 m');
+  await expect(getRowValue(page, 'Order / class')).toHaveText('2nd order');
+  await expect(getRowValue(page, 'Barangay')).toHaveText('Poblacion');
+  await expect(getRowValue(page, 'Dataset version')).toHaveText('1.0.0');
+  await expect(getVisibleText(page, 'Approximate')).toHaveCount(0);
+});
+
+test('warns of superseded coordinates, on screen and in the copied text', async ({
+  page,
+}) => {
+  await openPoint(page, 'BLLM 2', 'Las Pinas');
+  await expect(
+    getVisibleText(page, 'These coordinates are superseded'),
+  ).toBeInViewport();
+  await getButton(page, 'Copy coordinates').click();
+
+  await expect(getVisibleText(page, 'Coordinates copied')).toBeVisible();
+  expect(await readClipboard(page)).toMatch(
+    /For new data see Cad No\. 900.*Luzon 1911.*Northing: 1599500\.000 m/s,
+  );
+});
+
+test('opens the other record of a monument', async ({page}) => {
+  await openPoint(page, 'BLLM 1', 'Capas');
+  const firstEasting = await getRowValue(page, 'Easting').innerText();
+  await getButton(page, /^Another record of this monument.*1\.8 km/).click();
+
+  await expect(getRowValue(page, 'Easting')).toHaveText(
+    firstEasting.startsWith('455') ? '456 800.000 m' : '455 000.000 m',
+  );
+});
+
+test('@tablet shows the detail beside the list', async ({page}) => {
+  await openPoint(page, 'MMA-39', 'Makati');
+
+  await expect(getRowValue(page, 'Easting')).toHaveText('503 000.000 m');
+  await expect(getPointRows(page)).toBeVisible();
+});

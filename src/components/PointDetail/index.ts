@@ -1,0 +1,1 @@
+export {PointDetail} from './PointDetail';

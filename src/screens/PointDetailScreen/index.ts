@@ -1,0 +1,1 @@
+export {PointDetailScreen} from './PointDetailScreen';
