@@ -4,6 +4,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {CheckClosureScreen} from '@/screens/CheckClosureScreen';
 import {ImportPointsScreen} from '@/screens/ImportPointsScreen';
 import {LotEditorScreen} from '@/screens/LotEditorScreen';
+import {PointDetailScreen} from '@/screens/PointDetailScreen';
 
 import {TabNavigator} from './TabNavigator';
 import type {StackRoutes} from './routes';
@@ -18,6 +19,7 @@ export function RootNavigator() {
     <NavigationContainer theme={theme}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="PointDetail" component={PointDetailScreen} />
         <Stack.Screen name="LotEditor" component={LotEditorScreen} />
         <Stack.Screen name="CheckClosure" component={CheckClosureScreen} />
         <Stack.Screen name="ImportPoints" component={ImportPointsScreen} />

@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 
 import {useIsTablet} from '@/hooks/useIsTablet';
 import {LotListScreen} from '@/screens/LotListScreen';
+import {SearchScreen} from '@/screens/SearchScreen';
 
 import {TabBar} from './TabBar';
 import type {TabRoutes} from './routes';
@@ -19,6 +20,7 @@ export function TabNavigator() {
         tabBarPosition: isTablet ? 'left' : 'bottom',
       }}>
       {null}
+      <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Lots" component={LotListScreen} />
     </Tab.Navigator>
   );
