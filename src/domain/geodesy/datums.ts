@@ -4,7 +4,7 @@ import type {Datum, ParseResult} from './types';
 export const DATUM_PATTERN = String.raw`PRS[ _'-]{0,2}(?:19)?92|WGS[ _'-]{0,2}(?:19)?84|Luzon[ _-]?(?:Datum(?: of)?,? )?1911|Luzon Datum`;
 
 const DATUM_NAME = new RegExp(`^(?:${DATUM_PATTERN}|Luzon)$`, 'i');
-const DATUMS: readonly Datum[] = ['PRS92', 'Luzon 1911', 'WGS84'];
+export const DATUMS: readonly Datum[] = ['PRS92', 'Luzon 1911', 'WGS84'];
 
 export function parseDatum(text: string): ParseResult<Datum> {
   const name = text.trim();

@@ -1,7 +1,7 @@
 export {RADIANS_PER_DEGREE, normalizeAzimuth} from './angles';
 export * from './coordinateText/formatCoordinateText';
 export * from './coordinateText/parseCoordinateText';
-export {parseDatum} from './datums';
+export {DATUMS, parseDatum} from './datums';
 export * from './datumTransformation';
 export * from './formatAngle';
 export * from './formatNumber';

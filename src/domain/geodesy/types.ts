@@ -45,6 +45,8 @@ export type ParseResult<Value = number> = {value: Value} | {error: string};
 /** One position as copied or pasted text states it. An unstated part is absent. */
 export interface CoordinateSet {
   datum?: Datum;
+  /** The position was transformed between Luzon 1911 and WGS84. */
+  isApproximate?: boolean;
   zone?: Zone;
   grid?: GridPosition;
   geographic?: GeographicPosition;

@@ -13,8 +13,6 @@ const HEIGHT_DECIMALS = 4;
 
 export interface CopiedCoordinates extends CoordinateSet {
   datum: Datum;
-  /** Set for a WGS84 position that derives from Luzon 1911 values. */
-  isApproximate?: boolean;
   factors?: GridFactors;
 }
 

@@ -19,6 +19,9 @@ export interface PastedCoordinates extends CoordinateSet {
 /** Characters. The copied corners of the largest lot take about half of this. */
 const MAX_TEXT_LENGTH = 1_000_000;
 
+/** What a field held before labelled text was pasted after it: the 14 of `14Datum: …`. */
+const PREVIOUS_FIELD_VALUE = /^[\d.,]+(?=(?!deg)[a-z]{3})/i;
+
 const AXES: CoordinateAxis[] = [
   'easting',
   'northing',
@@ -95,7 +98,9 @@ function parseBlock(text: string): ParseResult<PastedCoordinates> | null {
         'The text gives grid values on WGS84. The PTM grid is on PRS92 or Luzon 1911',
     };
   }
-  return {value: {...position.value, ...system.value}};
+  const isApproximate =
+    text.includes('Datum: WGS84 (approximate)') || undefined;
+  return {value: {...position.value, ...system.value, isApproximate}};
 }
 
 /**
@@ -118,7 +123,9 @@ export function parseCoordinateText(
   ) {
     return null;
   }
-  const normalized = replaceMapLink(normalizeSymbols(text));
+  const normalized = replaceMapLink(
+    normalizeSymbols(text).replace(PREVIOUS_FIELD_VALUE, ''),
+  );
   // A second `Datum:` starts the same position on another datum.
   const secondBlockIndex = [...normalized.matchAll(/\bdatum ?:/gi)][1]?.index;
   const firstBlock = secondBlockIndex
