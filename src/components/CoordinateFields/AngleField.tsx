@@ -1,0 +1,111 @@
+import {useFormContext, useWatch} from 'react-hook-form';
+import {View} from 'react-native';
+
+import {
+  type AngleAxis,
+  type CoordinateEntry,
+  formatAngleEntry,
+  isCompoundAngle,
+  parseAngleEntry,
+} from '@/domain/coordinateEntry';
+import {
+  formatLatitude,
+  formatLongitude,
+  parseCoordinate,
+} from '@/domain/geodesy';
+
+import {FieldError} from '../FieldError';
+import {Text} from '../Text';
+import {CoordinateInput} from './CoordinateInput';
+import type {CoordinateFieldProps} from './types';
+import {useFieldError} from './useFieldError';
+
+const AXES = {
+  latitude: {label: 'Latitude', hemisphere: 'N', formatAngle: formatLatitude},
+  longitude: {
+    label: 'Longitude',
+    hemisphere: 'E',
+    formatAngle: formatLongitude,
+  },
+};
+
+export function AngleField({
+  axis,
+  onPasteText,
+  onSubmit,
+  isLast,
+}: CoordinateFieldProps & {axis: AngleAxis}) {
+  const {control, setFocus, setValue} = useFormContext<CoordinateEntry>();
+  const [angleFormat, entry] = useWatch({control, name: ['angleFormat', axis]});
+  const degreesError = useFieldError(`${axis}.degrees`);
+  const minutesError = useFieldError(`${axis}.minutes`);
+  const secondsError = useFieldError(`${axis}.seconds`);
+
+  const {label, hemisphere, formatAngle} = AXES[axis];
+  const isDms = angleFormat === 'dms';
+  const errors = [
+    ...new Set([degreesError, minutesError, secondsError]),
+  ].filter(error => error !== undefined);
+  const angle = parseAngleEntry(axis, entry, angleFormat);
+  const showsReading =
+    errors.length === 0 && (!isDms || isCompoundAngle(entry.degrees));
+
+  /** A whole angle, such as `14°35'00" N`, is spread over the three fields. */
+  function pasteIntoDegrees(text: string): boolean {
+    const pastedAngle = parseCoordinate(axis, text);
+    if (isDms && isCompoundAngle(text) && 'value' in pastedAngle) {
+      setValue(axis, formatAngleEntry(pastedAngle.value, 'dms'));
+      return true;
+    }
+    return onPasteText(text);
+  }
+
+  return (
+    <View className="gap-1.5">
+      <Text variant="caption" aria-hidden>
+        {label} ({hemisphere})
+      </Text>
+      <View className="flex-row flex-wrap gap-2">
+        <CoordinateInput
+          name={`${axis}.degrees`}
+          label={isDms ? `${label} degrees` : label}
+          unit="°"
+          isInvalid={Boolean(degreesError)}
+          isLast={isLast && !isDms}
+          onPasteText={pasteIntoDegrees}
+          onSubmit={isDms ? () => setFocus(`${axis}.minutes`) : onSubmit}
+          className="grow basis-[72px] gap-0"
+        />
+        {isDms && (
+          <>
+            <CoordinateInput
+              name={`${axis}.minutes`}
+              label={`${label} minutes`}
+              unit="′"
+              isInvalid={Boolean(minutesError)}
+              onPasteText={onPasteText}
+              onSubmit={() => setFocus(`${axis}.seconds`)}
+              className="grow basis-14 gap-0"
+            />
+            <CoordinateInput
+              name={`${axis}.seconds`}
+              label={`${label} seconds`}
+              unit="″"
+              isInvalid={Boolean(secondsError)}
+              isLast={isLast}
+              onPasteText={onPasteText}
+              onSubmit={onSubmit}
+              className="grow basis-[136px] gap-0"
+            />
+          </>
+        )}
+      </View>
+      {errors.map(error => (
+        <FieldError key={error} message={error} />
+      ))}
+      {showsReading && 'value' in angle && (
+        <Text variant="caption">Read as {formatAngle(angle.value, 'dms')}</Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import {useController, useFormContext} from 'react-hook-form';
+
+import type {CoordinateEntry} from '@/domain/coordinateEntry';
+
+import {Input, type InputProps} from '../Input';
+import type {CoordinateFieldProps, TextFieldName} from './types';
+
+interface CoordinateInputProps extends CoordinateFieldProps, InputProps {
+  name: TextFieldName;
+}
+
+/** TextInput has no paste event, so any edit but one inserted or deleted character counts as a paste. */
+function isKeystroke(previous: string, next: string): boolean {
+  const [shorter, longer] =
+    previous.length < next.length ? [previous, next] : [next, previous];
+  return (
+    longer.length === shorter.length + 1 &&
+    [...longer].some(
+      (_, index) =>
+        longer.slice(0, index) + longer.slice(index + 1) === shorter,
+    )
+  );
+}
+
+export function CoordinateInput({
+  name,
+  onPasteText,
+  onSubmit,
+  isLast = false,
+  ...props
+}: CoordinateInputProps) {
+  const {control} = useFormContext<CoordinateEntry>();
+  const {ref, value, onChange, onBlur} = useController({control, name}).field;
+
+  return (
+    <Input
+      ref={ref}
+      value={value}
+      onChangeText={text => {
+        if (isKeystroke(value, text) || !onPasteText(text)) {
+          onChange(text);
+        }
+      }}
+      onBlur={onBlur}
+      isMonospaced
+      inputMode="decimal"
+      // iOS's decimal pad has no return key; with this hint it gets a bar with one.
+      enterKeyHint={isLast ? 'done' : 'next'}
+      submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
+      onSubmitEditing={() => onSubmit()}
+      {...props}
+    />
+  );
+}

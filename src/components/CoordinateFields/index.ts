@@ -1,0 +1,7 @@
+export {AngleFormatControl} from './AngleFormatControl';
+export {GeographicFields} from './GeographicFields';
+export {GridFields} from './GridFields';
+export {HeightField} from './HeightField';
+export {PasteErrorNotice} from './PasteErrorNotice';
+export {ZoneField} from './ZoneField';
+export {ZoneWarningNotice} from './ZoneWarningNotice';

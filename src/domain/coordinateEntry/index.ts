@@ -1,0 +1,3 @@
+export * from './angleEntry';
+export * from './coordinateEntry';
+export * from './readEntry';
