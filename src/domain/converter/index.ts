@@ -1,0 +1,3 @@
+export * from './conversion';
+export * from './converterEntry';
+export * from './pointEntry';
