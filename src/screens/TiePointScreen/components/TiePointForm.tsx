@@ -1,0 +1,88 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Crosshair from 'lucide-react-native/icons/crosshair';
+import type {ReactNode} from 'react';
+
+import {ActionBar} from '@/components/ActionBar';
+import {Button} from '@/components/Button';
+import {EmptyState} from '@/components/EmptyState';
+import {IconButton} from '@/components/IconButton';
+import {ScrollBody} from '@/components/ScrollBody';
+import {SplitView} from '@/components/SplitView';
+import type {Lot, TiePoint} from '@/domain/lot';
+import {typedTiePointSchema} from '@/domain/lot/tiePointEntry';
+import {useIsTablet} from '@/hooks/useIsTablet';
+import {useToast} from '@/hooks/useToast';
+
+import {useTiePointForm} from '../useTiePointForm';
+import {TiePointFields} from './TiePointFields';
+import {TypedTiePointCard} from './TypedTiePointCard';
+
+interface TiePointFormProps {
+  header: ReactNode;
+  lot: Lot;
+  onChoose: (tiePoint: TiePoint) => void;
+}
+
+export function TiePointForm({header, lot, onChoose}: TiePointFormProps) {
+  const isTablet = useIsTablet();
+  const toast = useToast();
+  const tiePointForm = useTiePointForm(lot);
+  const {form, entry, pasteClipboard} = tiePointForm;
+  const {data: tiePoint} = typedTiePointSchema.safeParse(entry);
+  const preview = tiePoint && (
+    <TypedTiePointCard
+      tiePoint={tiePoint}
+      isFromWgs84={entry.datum === 'WGS84'}
+    />
+  );
+
+  function submitEntry() {
+    void form.handleSubmit(onChoose, ({datum, zone}) => {
+      // An invalid text field takes the focus. These two cannot, and may be out of view.
+      const message = datum?.message ?? zone?.message;
+      if (message) {
+        toast.showError(message);
+      }
+    })();
+  }
+
+  return (
+    <SplitView
+      primary={
+        <>
+          {header}
+          <ScrollBody className="gap-3">
+            <TiePointFields tiePointForm={tiePointForm} />
+            {!isTablet && preview}
+          </ScrollBody>
+          <ActionBar>
+            <IconButton
+              variant="tonal"
+              icon={ClipboardPaste}
+              label="Paste"
+              onPress={pasteClipboard}
+            />
+            <Button
+              label="Use as tie point"
+              onPress={submitEntry}
+              className="flex-1"
+            />
+          </ActionBar>
+        </>
+      }
+      secondary={
+        preview ? (
+          <ScrollBody className="w-full max-w-[560px] self-center pt-5">
+            {preview}
+          </ScrollBody>
+        ) : (
+          <EmptyState
+            icon={Crosshair}
+            title="No position yet"
+            message="Enter the monument’s name, datum and coordinates to check them here."
+          />
+        )
+      }
+    />
+  );
+}
