@@ -1,0 +1,1 @@
+export {StakeOutScreen} from './StakeOutScreen';
