@@ -5,6 +5,8 @@ import {CheckClosureScreen} from '@/screens/CheckClosureScreen';
 import {ImportPointsScreen} from '@/screens/ImportPointsScreen';
 import {LotEditorScreen} from '@/screens/LotEditorScreen';
 import {PointDetailScreen} from '@/screens/PointDetailScreen';
+import {StakeOutScreen} from '@/screens/StakeOutScreen';
+import {TiePointScreen} from '@/screens/TiePointScreen';
 
 import {TabNavigator} from './TabNavigator';
 import type {StackRoutes} from './routes';
@@ -21,7 +23,9 @@ export function RootNavigator() {
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="PointDetail" component={PointDetailScreen} />
         <Stack.Screen name="LotEditor" component={LotEditorScreen} />
+        <Stack.Screen name="TiePoint" component={TiePointScreen} />
         <Stack.Screen name="CheckClosure" component={CheckClosureScreen} />
+        <Stack.Screen name="StakeOut" component={StakeOutScreen} />
         <Stack.Screen name="ImportPoints" component={ImportPointsScreen} />
       </Stack.Navigator>
     </NavigationContainer>

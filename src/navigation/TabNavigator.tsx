@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 
 import {useIsTablet} from '@/hooks/useIsTablet';
+import {ConverterScreen} from '@/screens/ConverterScreen';
 import {LotListScreen} from '@/screens/LotListScreen';
 import {SearchScreen} from '@/screens/SearchScreen';
 
@@ -19,8 +20,8 @@ export function TabNavigator() {
         headerShown: false,
         tabBarPosition: isTablet ? 'left' : 'bottom',
       }}>
-      {null}
       <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Converter" component={ConverterScreen} />
       <Tab.Screen name="Lots" component={LotListScreen} />
     </Tab.Navigator>
   );
