@@ -1,7 +1,10 @@
+import {evaluateBlunders} from './evaluation/evaluateBlunders';
 import {evaluateClosure} from './evaluation/evaluateClosure';
 import {evaluateParser} from './evaluation/evaluateParser';
 import {readCorpus} from './evaluation/readCorpus';
 import type {Score} from './evaluation/score';
+
+const MAX_PRINTED_FAILURE_COUNT = 10;
 
 function meetsTarget({
   passedCount,
@@ -24,7 +27,12 @@ function printScore(score: Score): void {
       ? ''
       : `, target ${formatPercentage(minimumRatio)}: ${meetsTarget(score) ? 'met' : 'MISSED'}`;
   console.log(`${name}: ${passedCount}/${totalCount}${ratio}${target}`);
-  failures.forEach(failure => console.log(`  ${failure}`));
+  for (const failure of failures.slice(0, MAX_PRINTED_FAILURE_COUNT)) {
+    console.log(`  ${failure}`);
+  }
+  if (failures.length > MAX_PRINTED_FAILURE_COUNT) {
+    console.log(`  and ${failures.length - MAX_PRINTED_FAILURE_COUNT} more`);
+  }
 }
 
 function evaluateCorpus(filePath: string | undefined): void {
@@ -35,8 +43,8 @@ function evaluateCorpus(filePath: string | undefined): void {
   if (entries.length === 0) {
     throw new Error(`${filePath} has no entries`);
   }
-  const scores = [evaluateClosure, evaluateParser].flatMap(evaluate =>
-    evaluate(entries),
+  const scores = [evaluateClosure, evaluateParser, evaluateBlunders].flatMap(
+    evaluate => evaluate(entries),
   );
   scores.forEach(printScore);
   process.exitCode = scores.every(meetsTarget) ? 0 : 1;

@@ -52,12 +52,28 @@ function findSequenceErrors(boundary: readonly Clause[]): (string | null)[] {
   });
 }
 
+/** Rows numbered 2, 3, 4, 1 carry their end corners. Returns them with labels for both corners. */
+function resolveRowNumbers(boundary: readonly Clause[]): readonly Clause[] {
+  const lastLabel = boundary[boundary.length - 1]?.label;
+  if (lastLabel?.toCorner !== null || lastLabel.fromCorner !== 1) {
+    return boundary;
+  }
+  return boundary.map(({label, ...clause}) => ({
+    ...clause,
+    label: label && {
+      ...label,
+      fromCorner: label.fromCorner - 1 || boundary.length,
+      toCorner: label.fromCorner,
+    },
+  }));
+}
+
 /** Creates the boundary courses, with the warnings that depend on the courses around them. */
 export function createBoundary(
   boundary: readonly Clause[],
   source: string,
 ): ParsedCourse[] {
-  const sequenceErrors = findSequenceErrors(boundary);
+  const sequenceErrors = findSequenceErrors(resolveRowNumbers(boundary));
   const unambiguousLength = boundary.reduce(
     (sum, {distance}) =>
       distance?.hasAmbiguousComma ? sum : sum + (distance?.value ?? 0),

@@ -10,6 +10,16 @@ function hasValues({bearing, distance}: Clause): boolean {
   return bearing !== undefined || distance !== undefined;
 }
 
+/** Returns whether `clause` is clearly a course, so that other words may come before its destination. */
+function opensCourse({thence, tie, bearing, distance}: Clause): boolean {
+  return Boolean(
+    thence ||
+    tie ||
+    (bearing &&
+      (bearing.value !== null || bearing.last.next === distance?.first)),
+  );
+}
+
 /** A destination ends its clause, except where it leads: "To corner 1: N 45° E, 20 m". */
 function isComplete({destination, last}: Clause): boolean {
   return destination?.last === last;
@@ -59,9 +69,9 @@ function continuesClause(clause: Clause, phrase: Phrase, gap: string): boolean {
         );
       }
       if (clause.distance) {
-        return !(clause.thence ? /;/ : /[;\n]/).test(gap);
+        return !(clause.thence ? /;/ : /;\s|[\na-z]/i).test(gap);
       }
-      return !clause.label || !/\w[^]*\n/.test(gap);
+      return !clause.label || !/\w.*\n/.test(gap);
     case 'distance':
       if (!clause.distance) {
         return !isComplete(clause);
@@ -69,9 +79,8 @@ function continuesClause(clause: Clause, phrase: Phrase, gap: string): boolean {
       return (
         !isComplete(clause) &&
         !clause.from &&
-        !(
-          clause.bearing && !hasLeadingDistance(clause) ? /;\s|\n/ : /[;\n]/
-        ).test(gap)
+        (!/;\s|\n/.test(gap) ||
+          (phrase.hasUnit && !clause.distance.hasUnit && gap.length <= 2))
       );
     case 'from':
       return (
@@ -82,6 +91,9 @@ function continuesClause(clause: Clause, phrase: Phrase, gap: string): boolean {
         gap.replace(/\s+/g, ' ').length <= MAX_FROM_GAP_LENGTH
       );
     case 'destination':
+      if (!opensCourse(clause) && /\w/.test(gap)) {
+        return false;
+      }
       // "to point 1, the point of beginning" is one destination.
       return (
         !clause.destination ||

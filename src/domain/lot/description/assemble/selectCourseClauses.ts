@@ -1,4 +1,5 @@
 import type {MarkerPhrase} from '../phrases/phrase';
+import type {Token} from '../tokenize/token';
 import {
   type Clause,
   endsAtBeginning,
@@ -13,7 +14,8 @@ function isDefiniteCourse(clause: Clause): boolean {
     clause;
   if (bearing && distance) {
     const isRow = label !== undefined || bearing.first.startsLine;
-    if (bearing.value !== null || distance.hasUnit || isRow) {
+    const isAdjacent = bearing.last.next === distance.first;
+    if (bearing.value !== null || (isAdjacent && (distance.hasUnit || isRow))) {
       return true;
     }
   }
@@ -23,6 +25,51 @@ function isDefiniteCourse(clause: Clause): boolean {
     );
   }
   return Boolean(thence && destination);
+}
+
+/** Tokens in what remains of an illegible bearing. */
+const MAX_BEARING_TOKEN_COUNT = 8;
+const SUMMARY_LABEL =
+  /^(?:area|total|sum|perimeter|(?:mis)?closure|error|lot)$/;
+
+function findLineStart(token: Token): Token | null {
+  let current = token;
+  for (
+    let count = 0;
+    count < MAX_BEARING_TOKEN_COUNT && !current.startsLine;
+    count++
+  ) {
+    current = current.previous;
+  }
+  return current.startsLine ? current : null;
+}
+
+/** Recognises a line of illegible text and a distance, directly above or below a course without corner numbers. */
+function isListRow(
+  {distance}: Clause,
+  previous: Clause | undefined,
+  next: Clause | undefined,
+): boolean {
+  const lineStart =
+    distance?.last.next.startsLine && findLineStart(distance.first);
+  if (
+    !lineStart ||
+    lineStart === distance.first ||
+    SUMMARY_LABEL.test(lineStart.lowerText) ||
+    /[:=]/.test(distance.first.separator) ||
+    distance.warnings.length > 0
+  ) {
+    return false;
+  }
+  const isPlainRow = (clause: Clause) =>
+    !clause.label &&
+    !clause.destination &&
+    !clause.thence &&
+    !isTieClause(clause);
+  return (
+    (previous?.last.next === lineStart && isPlainRow(previous)) ||
+    (next?.first === distance.last.next && isPlainRow(next))
+  );
 }
 
 /**
@@ -55,7 +102,10 @@ function isDamagedCourse(
       nextCorner !== reachedCorner;
     return continuesPrevious || leadsToNext;
   }
-  if (bearing?.first.startsLine && bearing.value !== null) {
+  if (
+    (bearing?.first.startsLine && bearing.value !== null) ||
+    isListRow(fragment, previous, next)
+  ) {
     return true;
   }
   if (!isBoundaryOpen || fragment.beginning) {

@@ -20,7 +20,7 @@ function startsLot(
 ): boolean {
   const previous = boundary[boundary.length - 1];
   if (!previous) {
-    return false;
+    return clause.beginning !== undefined && isTieClause(clause);
   }
   const startCorner = getStartCorner(clause);
   const nextCorner = next ? getStartCorner(next) : null;
@@ -104,9 +104,14 @@ export function splitLots(
       group.boundary.push(clause);
     } else if (isTieClause(clause)) {
       group.ties.push(clause);
-    } else if (leadsToFirstCorner(clause, next)) {
+    } else if (leadsToFirstCorner(clause, next) && group.ties.length === 0) {
+      group.ties.push(clause);
+    } else if (
+      leadsToFirstCorner(clause, next) &&
+      (clause.thence || clause.destination)
+    ) {
       // After a tie line, this is a further leg of it and not an independent tie.
-      (group.ties.length > 0 ? group.unused : group.ties).push(clause);
+      group.unused.push(clause);
     } else {
       group.boundary.push(clause);
     }

@@ -14,7 +14,7 @@ import {
   readAreaQuantity,
   readAreaUnit,
 } from './readAreaQuantity';
-import {isNumberWord} from './readNumberWords';
+import {isNumberWord, readNumberWords} from './readNumberWords';
 
 /** Tokens in the longest number that is written in words and repeated in figures. */
 const MAX_NUMBER_TOKEN_COUNT = 32;
@@ -127,8 +127,11 @@ function readAreaMention(keyword: Token): Reading | null {
     keyword.next.lowerText === 'in' ? keyword.next.next : keyword.next,
   );
   const valueStart = skipOptional(unit?.last.next ?? keyword.next, 'of');
-  const figure = valueStart.startsLine ? null : readFigure(valueStart);
-  if (figure && figure.last.next.startsLine) {
+  const words = readNumberWords(valueStart);
+  const figure = valueStart.startsLine
+    ? null
+    : readFigure(words?.last.next ?? valueStart);
+  if (figure && (words || figure.last.next.startsLine)) {
     return evaluateQuantity({
       ...figure,
       wordsValue: null,
@@ -168,17 +171,29 @@ export function readArea({anchor, span, courseSpan}: LotSection): Reading {
   });
   const isAfterCourses = ({first}: AreaQuantity) =>
     first.start >= courseSpan.end;
-  const quantity =
-    statements.find(isAfterCourses) ??
+  const findMention = (minStart: number) =>
+    tokens
+      .filter(
+        token =>
+          token.kind === 'area' &&
+          token.start >= minStart &&
+          !isComputedArea(token),
+      )
+      .map(readAreaMention)
+      .find(Boolean);
+
+  const closingStatement = statements.find(isAfterCourses);
+  if (closingStatement) {
+    return evaluateQuantity(closingStatement);
+  }
+  // An illegible closing statement is not replaced by an earlier area, which may be the parent lot's.
+  const other =
     statements[statements.length - 1] ??
     quantities.find(isAfterCourses) ??
     quantities[0];
-  if (quantity) {
-    return evaluateQuantity(quantity);
-  }
-  const mention = tokens
-    .filter(token => token.kind === 'area' && !isComputedArea(token))
-    .map(readAreaMention)
-    .find(Boolean);
-  return mention ?? {value: null, warnings: []};
+  return (
+    findMention(courseSpan.end) ??
+    (other && evaluateQuantity(other)) ??
+    findMention(0) ?? {value: null, warnings: []}
+  );
 }

@@ -24,6 +24,7 @@ interface AreaTerm {
 const SQUARE_METRES_BY_WORD = new Map([
   ['sqm', 1],
   ['sqms', 1],
+  ['decimeters', 0.01],
   ['ares', 100],
   ['centare', 1],
   ['centares', 1],
@@ -37,6 +38,7 @@ export function readAreaUnit(first: Token): AreaUnit | null {
       // "Lot 5 has an area of"
       return first.lowerText === 'has' &&
         next.separator === ' ' &&
+        !next.startsLine &&
         next.lowerText !== 'more'
         ? null
         : {squareMetres: 10_000, last: first};
@@ -77,9 +79,15 @@ function readTerm(first: Token): AreaTerm | null {
       : null;
   const last = (trailingWords ?? figure ?? leadingWords)?.last;
   const unit = last && readAreaUnit(last.next);
-  return unit
-    ? {words: (leadingWords ?? trailingWords)?.value ?? null, figure, unit}
-    : null;
+  if (!unit) {
+    return null;
+  }
+  const words = (leadingWords ?? trailingWords)?.value ?? null;
+  // "ten square meters (10) and five square decimeters (5)"
+  const repeated = figure ? null : readFigure(unit.last.next);
+  return repeated?.value === words && repeated.last.next.lowerText === 'and'
+    ? {words, figure: repeated, unit: {...unit, last: repeated.last}}
+    : {words, figure, unit};
 }
 
 /** Reads the terms after `term` in ever smaller units: "2 hectares, 35 ares and 10 centares". */
@@ -136,8 +144,9 @@ export function readAreaQuantity(first: Token): AreaQuantity | null {
   const trailingFigure = /[([]/.test(last.next.separator)
     ? readFigure(last.next)
     : null;
-  const total =
-    trailingFigure ?? (lastTerm.words === null ? null : lastTerm.figure);
+  const isOwnFigure =
+    lastTerm.words === null || lastTerm.words === lastTerm.figure?.value;
+  const total = trailingFigure ?? (isOwnFigure ? null : lastTerm.figure);
   const ownUnit = trailingFigure && readAreaUnit(trailingFigure.last.next);
   const squareMetres =
     ownUnit && !trailingFigure.last.next.separator.includes(')')

@@ -8,7 +8,7 @@ function createBasisPattern(basis: StatedBasis): RegExp {
   const subject = String.raw`\b(?:b[a-z]{1,2}rings?|brgs?|azimuths?)`;
   const connector = String.raw`\W{1,30}(?:(?:are|is|were|all|basis|used|refer(?:red)?|based|to|on|the)\W{1,30}){0,4}`;
   return new RegExp(
-    String.raw`${subject}${connector}${basis}\b(?! (?:decl|var))|\b${basis} (?:bearing|azimuth|meridian)`,
+    String.raw`${subject}${connector}(?!magnetic (?:decl|var))${basis}\b|\b${basis} (?:bearing|azimuth|meridian)`,
     'i',
   );
 }

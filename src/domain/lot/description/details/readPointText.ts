@@ -7,7 +7,7 @@ const TIE_POINT_ROW =
   /\b(?:tie ?point|reference (?:point|monument)|point of reference)[ \t]{0,30}[:,;=\t]\s{0,30}("?(?!not set|none|[ns]\W{0,3}\d)[a-z][^\n]{0,300})/i;
 /** Words that follow the name of a monument. */
 const NAME_END =
-  /;|\b(?:thence|to (?:corner|cor|point|pt)\b|and from said|more or less|tie ?line|lot (?:corners|descriptions?)|bounded|containing|area\s?:)|[\n\t]\W{0,9}(?:lines?|bearings?|corners?|sta(?:tions?)?|from|course)\s{0,30}(?:[,:\t\n]|bearing|dist|to\b)/i;
+  /;|\b(?:thence|to (?:corner|cor|point|pt)\b|and from said|more or less|tie ?line|lot (?:corners|descriptions?)|lines? bearing|bounded|containing|area\s?:)|[\n\t]\W{0,9}(?:lines?|bearings?|corners?|sta(?:tions?)?|from|course)\s{0,30}(?:[,:\t\n]|bearing|dist|to\b)/i;
 
 function readName(
   {start, end}: TextSpan,
@@ -16,7 +16,7 @@ function readName(
   const span = {start, end: Math.min(end, start + MAX_LENGTH)};
   span.end = findMatch(NAME_END, span, text)?.span.start ?? span.end;
   span.end =
-    findMatch(/\b(?:and|being|is)\W{0,9}$/i, span, text)?.span.start ??
+    findMatch(/\b(?:and|being|is|to)\W{0,9}$/i, span, text)?.span.start ??
     span.end;
   const name = getExcerpt(span, text);
   return name && /[a-z]/i.test(name) && !/^(?:the )?tie point$/i.test(name)
@@ -57,7 +57,7 @@ function readLeadingName(
     return match && readName(match.valueSpan, text);
   }
   const row = findMatch(
-    /(?:^|\n)(?:\W*tie ?line)?(?:\W*from)?([^\n]*)$/i,
+    /(?:^|\n)(?:[^\n]*tie ?line)?(?:\W*from)?([^\n]*)$/i,
     lookback,
     text,
   );
@@ -95,7 +95,7 @@ export function readPointText(
   const valueStart = (clause.bearing ?? clause).first.start;
   // Numbers after the distance are further columns, and words on the next course's row are its label.
   const trailingName = findMatch(
-    /^(?:[^\w\n]*|\W*(?=\w[^\n]*\n))([a-z][^\n]*)/i,
+    /^(?:[^\w\n]*|\W*(?=\w[^\n]*\n))(?:of\b)?( ?[a-z][^\n]*)/i,
     followingSpan,
     text,
   );

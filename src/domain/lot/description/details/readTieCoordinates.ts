@@ -20,6 +20,8 @@ function labelCoordinates(excerpt: string): string {
   const repairMarks = (angle: string) =>
     angle.replace(/o|(?<=^\d+)(?=\d\d ?')/i, '°').replace('".', '.');
   return excerpt
+    .replace(/ +/g, ' ')
+
     .replace(
       GEOGRAPHIC_PAIR,
       (_, latitude: string, longitude: string) =>

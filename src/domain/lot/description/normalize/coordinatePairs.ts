@@ -5,7 +5,7 @@ const LATITUDE_DEGREES = String.raw`\b(?:0?[4-9]|1\d|2[0-2])`;
 const LONGITUDE_DEGREES = String.raw`1(?:1[6-9]|2[0-7])`;
 
 const SECONDS = String.raw`\d\d?(?:"?\.\d{1,9})?(?!\d)`;
-const MARKED_FRACTION = String.raw`(?: ?(?:°|o|deg\.?) ?| ?)\d\d? ?'(?: ?${SECONDS})?`;
+const MARKED_FRACTION = String.raw`(?: ?(?:°|o|deg\.?))?\s{0,3}\d\d? ?'(?:\s{0,3}${SECONDS})?`;
 const UNMARKED_FRACTION = String.raw`[- ]\d\d?[- ]${SECONDS}`;
 const DECIMAL_FRACTION = String.raw`\.\d{5,12}`;
 const FRACTION = `(?:${MARKED_FRACTION}|${UNMARKED_FRACTION}|${DECIMAL_FRACTION})`;
@@ -21,7 +21,7 @@ export const GEOGRAPHIC_PAIR = new RegExp(
 
 const GRID_VALUE = String.raw`\d(?:[\d,]{4,8}\.\d{1,9}|[\d,]{4,7}\d)`;
 const GRID_PAIR = new RegExp(
-  String.raw`\b[NE]\W{0,4}${GRID_VALUE}(?: ?m)?\W{1,9}[NE]\W{0,4}${GRID_VALUE}`,
+  String.raw`\b(?:[NE]\W{0,4}${GRID_VALUE}(?: ?m)?\W{1,9}[NE]\W{0,4}${GRID_VALUE}|${GRID_VALUE}\s?N\W{1,4}(?:and\s)?${GRID_VALUE}\s?E\b)`,
   'gi',
 );
 

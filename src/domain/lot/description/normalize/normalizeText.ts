@@ -7,7 +7,7 @@ const SYMBOL_REPLACEMENTS: readonly [RegExp, string][] = [
   [/[\u0091\u0092‛‵¹²]/, "'"],
   [/[\u0093\u0094„‟˝³]/, '"'],
   // What remains of a UTF-8 symbol that was decoded as Windows-1252.
-  [/[ÂÃâ€™œ˜¢¬‚]/, ' '],
+  [/[ÂÃâ€™œ˜¢¬‚\u0080-\u009F]/, ' '],
   [/[\u0096\u0097]/, '-'],
   [/[\u0085\u2028\u2029]/, '\n'],
   [/[│¦]/, '\t'],

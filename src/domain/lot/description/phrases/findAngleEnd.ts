@@ -16,7 +16,7 @@ function hasAngleMark({next}: Token): boolean {
 /** Returns whether `token` is minutes or seconds rather than the distance after an angle. */
 function isSubfield(token: Token): boolean {
   const {next} = token;
-  if (!isNumber(token) || token.startsLine || isLengthUnit(next)) {
+  if (!isNumber(token) || isLengthUnit(next)) {
     return false;
   }
   if (next.kind === 'degrees' || next.separator.includes('°')) {
@@ -26,6 +26,7 @@ function isSubfield(token: Token): boolean {
     return true;
   }
   const isFollowedInRow =
+    !token.startsLine &&
     !next.startsLine &&
     (isDirection(next) ||
       next.kind === 'quadrant' ||

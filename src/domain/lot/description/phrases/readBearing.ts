@@ -26,7 +26,9 @@ function canStartCardinal({
   previous,
   startsLine,
 }: Token): boolean {
-  if (previous.kind === 'article' || isDirection(previous)) {
+  const followsAngle =
+    /^\s?[°'][^;]*$/.test(separator) && previous.previous.kind !== 'point';
+  if (previous.kind === 'article' || isDirection(previous) || followsAngle) {
     return false;
   }
   return (
@@ -34,7 +36,7 @@ function canStartCardinal({
     previous.kind === 'thence' ||
     previous.kind === 'being' ||
     /[;\t]/.test(separator) ||
-    (text.length > 1 && !/[°']/.test(separator))
+    text.length > 1
   );
 }
 

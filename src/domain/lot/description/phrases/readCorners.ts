@@ -68,7 +68,7 @@ export function readDestination(first: Token): DestinationPhrase | null {
   const isComplete = hasNoun && first.kind === 'to';
   const number = readCornerNumber(hasNoun ? noun.next : noun);
   const followsUnit =
-    isLengthUnit(first.previous) &&
+    first.previous.kind === 'metres' &&
     !first.startsLine &&
     !first.separator.includes(';');
   if (!isComplete && !(number && followsUnit)) {
@@ -118,7 +118,10 @@ export function readLabel(
   if (pair) {
     const isSequential =
       pair.toCorner === pair.fromCorner + 1 || pair.toCorner === 1;
-    const isOnOneLine = !pair.last.startsLine || pair.last.next.startsLine;
+    const isOnOneLine =
+      !pair.last.startsLine ||
+      pair.last.next.startsLine ||
+      pair.last.separator.includes('-');
     // Two of the three signs suffice, so that a row with one defect keeps its label.
     const isLabel = isSequential
       ? startsCell(first) || startsBearing(pair.last.next)

@@ -3,6 +3,7 @@ import {
   type Token,
   getSpan,
   isLengthUnit,
+  isNumber,
   joinTokens,
   skipOptional,
 } from '../tokenize/token';
@@ -11,8 +12,11 @@ import {type Figure, readFigure} from './readFigure';
 
 const METRES_PER_FOOT = 0.3048;
 /** Symbols that stand for an illegible digit. */
-const LOST_DIGIT_BEFORE = /[?#%&@$!_\uFFFD][.,]?$/;
-const LOST_DIGIT_AFTER = /^[.,]?[?#%&@$!_\uFFFD]/;
+const LOST_DIGIT_BEFORE = /[?#%&$!_*~^\uFFFD][.,]?$/;
+const LOST_DIGIT_AFTER = /^[.,]?[?#%&$!_*~^\uFFFD]/;
+
+/** Joins two groups of digits without being a delimiter of cells. */
+const STRAY_SEPARATOR = /^[^\s,;]+$/;
 
 /** Returns the metres in one `unit`, or null for a unit whose length varies by source. */
 function getUnitLength(unit: Token | undefined): number | null {
@@ -39,23 +43,24 @@ function hasLostDigit({first, last}: Figure): boolean {
   return (
     LOST_DIGIT_BEFORE.test(first.separator.slice(-2)) ||
     LOST_DIGIT_AFTER.test(next.separator) ||
-    (next.kind === 'word' &&
+    (isNumber(next) && STRAY_SEPARATOR.test(next.separator)) ||
+    ((next.kind === 'word' || next.kind === 'article') &&
       next.text.length <= 2 &&
       /^\.?$/.test(next.separator)) ||
-    (previous.kind === 'word' &&
+    ((previous.kind === 'word' || previous.kind === 'article') &&
       previous.text.length <= 2 &&
       /^\.?$/.test(first.separator))
   );
 }
 
-/** Rules out an angle, an area in `m2` and the width of a road. */
+/** Rules out an angle, a length marked as feet, an area in `m2` and the width of a road. */
 function isOtherQuantity({last: {next}}: Figure): boolean {
   if (!isLengthUnit(next)) {
     return (
       next.kind === 'degrees' ||
       next.kind === 'square' ||
       next.kind === 'hectares' ||
-      next.separator.startsWith('°')
+      /^[°']/.test(next.separator)
     );
   }
   const {text, lowerText, separator} = next.next;

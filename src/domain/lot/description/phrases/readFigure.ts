@@ -22,7 +22,7 @@ const MAX_LENGTH = 24;
 /** Titles group thousands with commas, so `7,071` is not 7.071. */
 const GROUPED_RANGE = {min: 1000, max: Infinity};
 /** Square brackets mark a court's own insertion: `20[,]692`. */
-const INNER_SEPARATOR = /^(?: ?[-.,':]{1,2}\s?| ?|\[[.,]\])$/;
+const INNER_SEPARATOR = /^(?: ?[-.,':]{1,2}[ \n]{0,2}| ?|\[[.,]\])$/;
 
 function isFigurePart(token: Token): boolean {
   return isNumber(token) || isDigitLookalike(token.text);
@@ -98,7 +98,11 @@ export function readFigure(first: Token): Figure | null {
     if (text.length > MAX_LENGTH) {
       continue;
     }
-    const value = parseFigure(text);
+    // Digit groups have three digits, except after a decimal comma.
+    const value =
+      /^\d{3}/.test(last.text) || /[,\]]$/.test(last.separator)
+        ? parseFigure(text)
+        : null;
     if (value !== null) {
       return {first, last, value, isDoubtful: false};
     }

@@ -65,7 +65,7 @@ function readNumericPhrase(token: Token, state: ScanState): Phrase | null {
 }
 
 function readPhrase(token: Token, state: ScanState): Phrase | null {
-  if (isDirection(token) || token.kind === 'due') {
+  if (isDirection(token) || token.kind === 'due' || token.kind === 'quadrant') {
     return (
       state.readBearing(token) ??
       readDamagedBearing(token) ??

@@ -146,6 +146,12 @@ function readQuadrantName(
 
 /** Reads `NE 45°30'` and `45°30' NE`. A distance must follow, since adjoining lots are listed as `1-2 NE`. */
 function readNamedQuadrant(first: Token): BearingPhrase | null {
+  if (
+    first.previous.kind === 'article' ||
+    (!first.separator && !first.startsLine)
+  ) {
+    return null;
+  }
   const prefix = readQuadrantName(first);
   const angleStart = prefix ? prefix.last.next : first;
   const angleEnd = findAngleEnd(angleStart);

@@ -10,6 +10,9 @@ export interface AngleFields {
 /** Whole degrees, two-digit minutes and optional seconds: the form of nearly every bearing. */
 const PLAIN_ANGLE =
   /^[\s.,]*(\d\d?)(?:°|\s?deg\.?|[\s-])\s*(\d\d)(?:['\s-]\s?(\d\d)"?|'?)\s*$/;
+/** Fields that have their own marks, or one kind of separator throughout. */
+const REGULAR_ANGLE =
+  /^[\s.,-]*\d+(?:[ .]?[° ][ ,]*\d+ ?'?|[ .]?[° ] ?\d+ ?' ?[\d.]+ ?"?|([-, ]+)\d+(?:\1[\d.]+)?)[\s.,"-]*$/;
 const UNKNOWN_CHARACTER = /[^\d\s°'".,:;()[\]>-]/;
 
 /** Reduces unit words and their substitutes to `°`, `'` and `"`. */
@@ -19,8 +22,9 @@ function replaceUnits(text: string): string {
     .replace(/sec[a-z]*\.?|''/i, '"')
     .replace(/min[a-z]*\.?|(?<=\d)m/i, "'")
     .replace(/d(?:eg[a-z]*|gs|(?![a-z]))\.?/i, '°')
-    .replace(/^([\s.,-]*(?:\d\d ?[oO*^]|\d ?[o*^]))(?![^°]*°)/, degrees =>
-      degrees.replace(/.$/, '°'),
+    .replace(
+      /^([\s.,-]*(?:\d\d[oO*^]|\d[o*^]|\d\d? o(?= )))(?!-|[^°]*°)/,
+      degrees => degrees.replace(/.$/, '°'),
     );
 }
 
@@ -41,6 +45,11 @@ function splitSingleNumber(digits: string, text: string): AngleFields | null {
   const isOdd = digits.length % 2 === 1;
   const fields = (isOdd ? `0${digits}` : digits).match(/../g) ?? [];
   return fields.length > 3 ? null : {fields, isDoubtful: isOdd};
+}
+
+/** Two lone digits in a row may be one field split by a stray character, unless the separators are regular. */
+function hasSplitField(text: string): boolean {
+  return /(?:^|\D)\d\D+\d(?!\d)/.test(text) && !REGULAR_ANGLE.test(text);
 }
 
 function splitNumbers(text: string): AngleFields | null {
@@ -65,7 +74,7 @@ function splitNumbers(text: string): AngleFields | null {
   if (/^\d\d0$/.test(degrees) && !text.includes('°')) {
     return {fields: [degrees.slice(0, 2), ...rest], isDoubtful: true};
   }
-  return {fields: [degrees, ...rest], isDoubtful: false};
+  return {fields: [degrees, ...rest], isDoubtful: hasSplitField(text)};
 }
 
 /** Restores digits that were misread as letters or split by a space, and marks that were misread as digits. */
@@ -74,6 +83,7 @@ function repairDigits(text: string): string {
     .replace(/[a-z]+/gi, word =>
       isDigitLookalike(word) ? restoreDigits(word) : word,
     )
+    .replace(/^(\D*\d)[?\uFFFD](?= ?\d\d[^°]*$)/, '$1°')
     .replace(/^(\D*\d) (\d\s*°)/, '$1$2')
     .replace(/(°\D*\d) (\d\s*')/, '$1$2')
     .replace(/^(\D*\d\d)0(\d\d\s*'\D*)$/, '$1°$2')
@@ -100,7 +110,7 @@ export function splitAngle(text: string): AngleFields | null {
   if (plain) {
     return {fields: plain.slice(1, plain[3] ? 4 : 3), isDoubtful: false};
   }
-  const marked = replaceUnits(text.replace(/\s+/g, ' ')).replace(
+  const marked = replaceUnits(text.replace(/(?:\s|\band\b)+/gi, ' ')).replace(
     /(\d),(\d+ ?[°"]\D*)$/,
     '$1.$2',
   );

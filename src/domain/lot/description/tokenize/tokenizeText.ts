@@ -40,7 +40,8 @@ function appendTokens(previous: Token, separator: string, text: string): Token {
   let kind: TokenKind | undefined;
   if (startsWithDigit) {
     kind = text.includes('.') ? 'decimal' : 'integer';
-  } else {
+  } else if (text !== 'sE' && text !== 'sW') {
+    // In `15sE` the letters are a unit and a direction, not a quadrant.
     kind = KEYWORDS.get(lowerText);
   }
 

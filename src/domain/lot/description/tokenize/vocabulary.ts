@@ -11,10 +11,10 @@ const SPELLINGS = {
   minutes: 'min mins minute minutes',
   seconds: 'sec secs second seconds',
   distance: 'dist distance distances length',
-  metres: 'm ms mt mts mtr mtrs meter meters metre metres metro metros lm',
+  metres: 'm ms mt mts mtr mtrs meter meters metre metres metro metros',
   otherUnit:
     'cm cms mm km kms kilometer kilometers kilometres ft feet foot yards chains links varas brazas',
-  thence: 'thence th',
+  thence: 'thence',
   to: 'to',
   from: 'from frm fr form',
   of: 'of',

@@ -1,0 +1,290 @@
+import {createTitleText} from '../../../../dev/testing/descriptionFixtures';
+import {parseTechnicalDescription} from './parseTechnicalDescription';
+
+/** Parses the sample title with `second` as its second course. */
+function parseSecondCourse(second: string) {
+  const text = createTitleText({second});
+  const {courses, warnings} = parseTechnicalDescription(text);
+  return {
+    courseCount: courses.length,
+    bearingDeg: courses[1]?.bearingDeg,
+    distance: courses[1]?.distance,
+    warnings: warnings.map(({kind}) => kind),
+    flaggedTexts: warnings.map(({span}) => text.slice(span.start, span.end)),
+  };
+}
+
+const parseBearingText = (bearing: string) =>
+  parseSecondCourse(`thence ${bearing}, 30.50 m. to point 3;`);
+const parseDistanceText = (distance: string) =>
+  parseSecondCourse(`thence S. 77 deg. 30' E., ${distance} to point 3;`);
+
+describe('bearings', () => {
+  it.each([
+    `S 77°30' E`,
+    `S. 77º 30’ E.`,
+    'S77°30′E',
+    `s. 77 DEG. 30' e.`,
+    'S. 77 degrees 30 minutes E.',
+    'South 77 deg. 30 min. East',
+    `S. 77 deg., 30'E.`,
+    `S. 77. deg. 30 E.`,
+    `S.77deg.30'E`,
+    'S. 77-30 E.',
+    'S-77-30-E',
+    'S 77 30 E',
+    'S 77:30 E',
+    `S 7730' E`,
+    'S 7730 E',
+    'S 773000 E',
+    `S 7730'00" E`,
+    `S 77o 30' E`,
+    `S 77*30' E`,
+    `S. 77' 30' E.`,
+    `S. 77" 30' E.`,
+    `S 77°30'00" E`,
+    `S 77°30'00'' E`,
+    'S 77-30-0 E',
+    'S 77.30.00 E',
+    'S77d30m00sE',
+    'S 77.5° E',
+    'S 77,5° E',
+    'S 77.5 E',
+    `S 77.30' E`,
+    'S. 77-30 "E".',
+    'S. 77 deg. 30\u0092E.',
+    'S. 77Â° 30â€™ E.',
+    'S. 77Â 30 ™E.',
+    'S. 77&deg; 30&#39; E.',
+    `S.\n77\ndeg.\n30'\nE.`,
+    `S. 77 deg. 30' (sic) E.`,
+    'Ｓ ７７°３０′ Ｅ',
+    `SE 77°30'`,
+    `77°30' S.E.`,
+    `along the creek S. 77 deg. 30' E.`,
+    'S. 77 degrees and 30 minutes E.',
+  ])('reads %j without a warning', bearing => {
+    expect(parseBearingText(bearing)).toMatchObject({
+      courseCount: 4,
+      bearingDeg: 102.5,
+      distance: 30.5,
+      warnings: [],
+    });
+  });
+
+  it.each([
+    ['Due North', 0],
+    ['DUE EAST', 90],
+    ['due S.', 180],
+    ['West', 270],
+    ['E.', 90],
+  ])('reads the cardinal direction %j', (bearing, bearingDeg) => {
+    expect(parseBearingText(bearing)).toMatchObject({
+      bearingDeg,
+      distance: 30.5,
+      warnings: [],
+    });
+  });
+
+  it('reads decimal seconds', () => {
+    expect(parseBearingText(`N 10°20'30.25" E`).bearingDeg).toBeCloseTo(
+      10.341736111,
+      8,
+    );
+  });
+
+  it.each([
+    `S. 77 deg. 3O' E`,
+    'S 77.30 E',
+    `S. 770 30' E`,
+    `S. 77030' E`,
+    `S. 7 7 deg. 30' E`,
+    `S. 77 deg. 3 0' E`,
+    `S. 77 dog. 30' E`,
+    'S. 77? 30? E',
+    'S. 77 deg. 301 E',
+    `5. 77 deg. 30' E`,
+    `S. 77 deg. 30' F`,
+  ])('reads the damaged %j and flags it', bearing => {
+    expect(parseBearingText(bearing)).toMatchObject({
+      bearingDeg: 102.5,
+      distance: 30.5,
+      warnings: ['doubtfulBearing'],
+      flaggedTexts: [bearing],
+    });
+  });
+
+  it.each([
+    [`N. 59 deg. 75' E`, 60.25],
+    [`N. 95 deg. 30' E`, 95.5],
+    [`N 10°14'60" E`, 10.25],
+  ])(
+    'keeps the literal value of the out-of-range %j',
+    (bearing, bearingDeg) => {
+      expect(parseBearingText(bearing)).toMatchObject({
+        bearingDeg: expect.closeTo(bearingDeg, 9),
+        warnings: ['angleOutOfRange'],
+        flaggedTexts: [bearing],
+      });
+    },
+  );
+
+  it.each([
+    `S. 77 deg. 30' N.`,
+    `E. 77 deg. 30' S.`,
+    `S. 77 deg. 30'`,
+    'S. 77-30',
+    `77 deg. 30' E.`,
+    `S. deg. 30' E.`,
+    `S. 7? deg. 30' E.`,
+    `S. 77 deg. x0' E.`,
+    'S. 77 deg. IV E.',
+    '[illegible]',
+    'southeasterly',
+    'South East',
+    '',
+  ])('keeps the row and distance of the unreadable %j', bearing => {
+    expect(parseBearingText(bearing)).toMatchObject({
+      courseCount: 4,
+      bearingDeg: null,
+      distance: 30.5,
+      warnings: ['unreadableBearing'],
+    });
+  });
+});
+
+describe('distances', () => {
+  it.each([
+    ['30.50 meters', 30.5],
+    ['30.50M.', 30.5],
+    ['30.50', 30.5],
+    ['-30.50 mts.', 30.5],
+    ['30,50 m.', 30.5],
+    ['30 m.', 30],
+    ['a distance of 30.50 metres', 30.5],
+    ['1,030.50 m.', 1030.5],
+    ['1 030.50 m', 1030.5],
+    ['1.030,50 m', 1030.5],
+    ['30.50 m. along a road 8.00 m. wide', 30.5],
+    ['thirty (30) meters', 30],
+  ])('reads %j without a warning', (text, distance) => {
+    expect(parseDistanceText(text)).toMatchObject({
+      courseCount: 4,
+      distance,
+      warnings: [],
+    });
+  });
+
+  it.each([
+    ['30. 50 m', 30.5],
+    ['30 .50 m', 30.5],
+    ['30, 50 m', 30.5],
+    ['30-50 m', 30.5],
+    ['30 50 m', 30.5],
+    ['30..50 m', 30.5],
+    ['3 0.50 m', 30.5],
+    ['3O.5O m', 30.5],
+    ['30.5Om', 30.5],
+    ['l0.50 m', 10.5],
+    ['3S.50 m', 35.5],
+    ['1.030.50 m', 1030.5],
+    ['1,030,50 m', 1030.5],
+    ['1, 030.50 m', 1030.5],
+    ['30.50 cm', 30.5],
+    ['100 feet', 30.48],
+    ['1.5 km', 1500],
+  ])('reads the doubtful %j and flags it', (text, distance) => {
+    expect(parseDistanceText(text)).toMatchObject({
+      courseCount: 4,
+      distance,
+      warnings: ['doubtfulDistance'],
+      flaggedTexts: [text],
+    });
+  });
+
+  it('flags a thousands comma that makes one side longer than all the others', () => {
+    expect(parseDistanceText('30,500 m').warnings).toEqual([
+      'doubtfulDistance',
+    ]);
+  });
+
+  it.each(['0.00 m.', '100,000.01 m.'])('flags the out-of-range %j', text => {
+    expect(parseDistanceText(text).warnings).toEqual(['distanceOutOfRange']);
+  });
+
+  it.each(['', 'm.', '3?.50 m.', '?0.50 m.', '3x.50 m.', '30 varas'])(
+    'keeps the row and bearing of the unreadable %j',
+    text => {
+      expect(parseDistanceText(text)).toMatchObject({
+        courseCount: 4,
+        bearingDeg: 102.5,
+        distance: null,
+        warnings: ['unreadableDistance'],
+      });
+    },
+  );
+});
+
+describe('course wording', () => {
+  it.each([
+    'S. 77-30 E., 30.50 m. to point 3;',
+    'thence S. 77-30 E., 30.50 m.;',
+    'thenee S. 77-30 E., 30.50 m. to pint 3;',
+    'th. S. 77-30 E., 30.50 m. to cor. No. 3;',
+    'thenceS.77-30E.,30.50m.topoint3;',
+    'thence 30.50 m. S. 77-30 E. to point 3;',
+    'thence to point 3, S. 77-30 E., 30.50 m.;',
+    'from point 2, S. 77-30 E., 30.50 m. to point 3;',
+    'thence S. 77-30 E., 30.50 m. from point 2 to point 3;',
+    'thence S. 77-30 E.,\n\nPage 2 of 3\n\n30.50 m. to point 3;',
+    'thence along a curve of radius 90.00 m., whose chord is S. 77-30 E., 30.50 m. to point 3;',
+    'thence S. 77-30 E., 30.50 m. to point 3, a concrete monument 15 x 60 cm., 2.00 m. from the creek;',
+  ])('reads %j', second => {
+    expect(parseSecondCourse(second)).toMatchObject({
+      courseCount: 4,
+      bearingDeg: 102.5,
+      distance: 30.5,
+      warnings: [],
+    });
+  });
+
+  it('keeps a row for a course that has neither value', () => {
+    expect(
+      parseSecondCourse('thence following the river to point 3;'),
+    ).toMatchObject({courseCount: 4, bearingDeg: null, distance: null});
+  });
+});
+
+describe('corner numbers', () => {
+  it('flags a gap once', () => {
+    expect(parseSecondCourse('')).toMatchObject({
+      courseCount: 3,
+      warnings: ['cornerSequence'],
+      flaggedTexts: ['to point 4'],
+    });
+  });
+
+  it('flags a misprinted number once', () => {
+    expect(
+      parseSecondCourse('thence S. 77-30 E., 30.50 m. to point 8;')
+        .flaggedTexts,
+    ).toEqual(['to point 8']);
+  });
+
+  it('keeps and flags a repeated course', () => {
+    expect(
+      parseSecondCourse('thence S. 77-30 E., 30.50 m. to point 3; '.repeat(2)),
+    ).toMatchObject({courseCount: 5, warnings: ['cornerSequence']});
+  });
+
+  it('does not end the lot at a misprinted corner 1', () => {
+    expect(
+      parseSecondCourse('thence S. 77-30 E., 30.50 m. to point 1;'),
+    ).toMatchObject({courseCount: 4, warnings: ['cornerSequence']});
+  });
+
+  it('flags a text that stops before the point of beginning', () => {
+    const {warnings} = parseTechnicalDescription(createTitleText({last: ''}));
+    expect(warnings).toMatchObject([{kind: 'cornerSequence', courseIndex: 2}]);
+  });
+});
