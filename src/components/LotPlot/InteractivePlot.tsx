@@ -65,7 +65,6 @@ export function InteractivePlot({
         viewport,
         createPlotFrame(size, {hasTopLeftButton, isFitted}),
         {
-          hasCornerBadges: true,
           selectedLineId,
           tiePointName,
           proposedShape,

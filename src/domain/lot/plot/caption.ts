@@ -1,11 +1,10 @@
 import type {CollisionIndex} from './CollisionIndex';
 import type {ProjectedBoundary} from './boundary';
 import {type Point, type Segment, interpolatePoint} from './geometry';
-import {createLabel, placeFirstFree} from './labels';
+import {createLabelBlock, placeFirstFree} from './labels';
 import type {PlotLabel} from './types';
 
 const FONT_SIZES = [17, 13];
-const LINE_HEIGHT_EM = 1.4;
 
 /** Heights to try, as fractions of the lot's. */
 const HEIGHT_FRACTIONS = [0.5, 0.42, 0.58, 0.33, 0.67, 0.22, 0.78];
@@ -49,13 +48,7 @@ export function placeCaption(
       ) ?? [],
   );
   const candidates = FONT_SIZES.flatMap(fontSize =>
-    centers.map(({x, y}) =>
-      lines.map((text, index) => {
-        const rowOffset =
-          (index - (lines.length - 1) / 2) * fontSize * LINE_HEIGHT_EM;
-        return createLabel('caption', text, {x, y: y + rowOffset}, fontSize);
-      }),
-    ),
+    centers.map(center => createLabelBlock('caption', lines, center, fontSize)),
   );
   return placeFirstFree(candidates, collisions);
 }

@@ -49,6 +49,27 @@ function getBadgeRadius(corner: Corner): number {
   return Math.max(MIN_BADGE_RADIUS, measureHalfWidth(corner) + 3.5);
 }
 
+function getAdjacentSegments(
+  {index}: Corner,
+  {segments}: ProjectedBoundary,
+): Segment[] {
+  return [segments[(index || segments.length) - 1], segments[index]].filter(
+    segment => segment !== undefined,
+  );
+}
+
+/** Returns the length, in plot units, of the shorter course at `corner`. */
+export function measureCornerSpacing(
+  corner: Corner,
+  boundary: ProjectedBoundary,
+): number {
+  return Math.min(
+    ...getAdjacentSegments(corner, boundary).map(({start, end}) =>
+      measureDistance(start, end),
+    ),
+  );
+}
+
 /** Centres a numbered circle on `corner`. Returns null if it would hide another corner or overlap. */
 export function placeCenteredMarker(
   corner: Corner,
@@ -77,25 +98,19 @@ export function placeCenteredMarker(
 /** Places a corner's number beside it, outside the lot if possible. Returns null if nothing is free. */
 export function placeOffsetMarker(
   corner: Corner,
-  {segments, outerSide}: ProjectedBoundary,
+  boundary: ProjectedBoundary,
   hasBadge: boolean,
   collisions: CollisionIndex,
 ): CornerMarker | null {
-  const {index, point} = corner;
-  const adjacentSegments = [
-    segments[(index || segments.length) - 1],
-    segments[index],
-  ].filter(segment => segment !== undefined);
-  const bisector = adjacentSegments.reduce(
+  const {point} = corner;
+  const bisector = getAdjacentSegments(corner, boundary).reduce(
     (sum, segment) =>
-      movePoint(sum, getLeftNormal(getDirection(segment)), outerSide),
+      movePoint(sum, getLeftNormal(getDirection(segment)), boundary.outerSide),
     {x: 0, y: 0},
   );
   const needsLeader =
     hasBadge ||
-    adjacentSegments.some(
-      ({start, end}) => measureDistance(start, end) < MIN_UNAMBIGUOUS_SPACING,
-    );
+    measureCornerSpacing(corner, boundary) < MIN_UNAMBIGUOUS_SPACING;
   const badgeRadius = hasBadge ? getBadgeRadius(corner) : null;
   const halfWidth = measureHalfWidth(corner);
 

@@ -8,6 +8,7 @@ export const LABEL_FONT_SIZE = 12;
 
 /** Metrics of Pretendard Std SemiBold, in em. */
 const CAP_HEIGHT = 0.707;
+const LINE_HEIGHT = 1.25;
 const DEFAULT_GLYPH_WIDTH = 1;
 
 /** Advance widths, rounded up. SVG text cannot be measured synchronously on a phone. */
@@ -31,6 +32,12 @@ export function estimateTextWidth(text: string, fontSize: number): number {
     width += GLYPH_WIDTHS.get(text.charAt(index)) ?? DEFAULT_GLYPH_WIDTH;
   }
   return width * fontSize;
+}
+
+export function estimateBlockWidth(texts: readonly string[]): number {
+  return Math.max(
+    ...texts.map(text => estimateTextWidth(text, LABEL_FONT_SIZE)),
+  );
 }
 
 export function truncateText(text: string, maxLength: number): string {
@@ -100,22 +107,40 @@ export function placeFirstFree(
   );
 }
 
-/** Returns horizontal positions of `label` below, above and beside a circle of `radius` around its centre. */
+/** Returns horizontal lines of text, one under another, centred on a point. */
+export function createLabelBlock(
+  role: PlotLabelRole,
+  texts: readonly string[],
+  {x, y}: Point,
+  fontSize = LABEL_FONT_SIZE,
+): PlotLabel[] {
+  return texts.map((text, index) => {
+    const offset = (index - (texts.length - 1) / 2) * LINE_HEIGHT * fontSize;
+    return createLabel(role, text, {x, y: y + offset}, fontSize);
+  });
+}
+
+/** Returns blocks of `texts` below, above and beside a circle of `radius` around `point`. */
 export function listPointCandidates(
-  label: PlotLabel,
+  role: PlotLabelRole,
+  texts: readonly string[],
+  point: Point,
   radius: number,
 ): PlotLabel[][] {
-  const halfWidth = estimateTextWidth(label.text, label.fontSize) / 2;
-  const rowOffset = radius + label.fontSize / 2 + 1;
+  const halfWidth = estimateBlockWidth(texts) / 2;
+  const offsetX = radius + halfWidth + LABEL_FONT_SIZE / 2;
+  const offsetY = radius + (texts.length * LINE_HEIGHT * LABEL_FONT_SIZE) / 2;
   const offsets = [
     ...[0, 0.4, -0.4, 0.8, -0.8].flatMap(shift => [
-      {x: shift * halfWidth, y: rowOffset},
-      {x: shift * halfWidth, y: -rowOffset},
+      {x: shift * halfWidth, y: offsetY},
+      {x: shift * halfWidth, y: -offsetY},
     ]),
-    {x: halfWidth + rowOffset, y: 0},
-    {x: -halfWidth - rowOffset, y: 0},
+    ...[0, offsetY, -offsetY].flatMap(y => [
+      {x: offsetX, y},
+      {x: -offsetX, y},
+    ]),
   ];
-  return offsets.map(offset => [
-    {...label, center: movePoint(label.center, offset, 1)},
-  ]);
+  return offsets.map(offset =>
+    createLabelBlock(role, texts, movePoint(point, offset, 1)),
+  );
 }

@@ -19,7 +19,7 @@ import {computeGridLines} from './grid';
 import {drawLegend, getLegendRects} from './legend';
 import {
   MIN_LABELLED_LENGTH,
-  formatLineText,
+  formatCourseParts,
   placeCourseLabel,
   placeHighlightLabel,
 } from './lineLabels';
@@ -30,14 +30,17 @@ import type {
   PlotLabel,
   PlotLayout,
   PlotLineId,
+  PlotMedium,
   PlotPaths,
   VisibleLine,
 } from './types';
 import type {Viewport} from './viewport';
 
-export interface PlotOptions {
-  /** Circles the corner numbers while few corners are in view. */
-  hasCornerBadges?: boolean;
+/** Bounds the work for a boundary that crosses the frame thousands of times. */
+const MAX_LABELLED_LINE_COUNT = 80;
+
+interface PlotOptions {
+  medium?: PlotMedium;
   selectedLineId?: PlotLineId | null;
   tiePointName?: string | null;
   /** A second outline, such as the lot after a correction. */
@@ -81,7 +84,7 @@ export function layoutPlot(
   viewport: Viewport,
   frame: PlotFrame,
   {
-    hasCornerBadges = false,
+    medium = 'screen',
     selectedLineId,
     tiePointName,
     proposedShape,
@@ -95,12 +98,7 @@ export function layoutPlot(
 
   const boundary = projectBoundary(computation, viewport, frame);
   const {outerSide, gap} = boundary;
-  const corners = new CornerLayout(
-    boundary,
-    frame,
-    collisions,
-    hasCornerBadges,
-  );
+  const corners = new CornerLayout(boundary, frame, collisions, medium);
   corners.placeCenteredBadges();
   const boundaryPaths = drawBoundary(computation, boundary, frame, collisions);
   const tie = drawTieLine(computation, viewport, frame, collisions);
@@ -115,18 +113,19 @@ export function layoutPlot(
   const labels: PlotLabel[] = [];
 
   corners.placeNumber(0);
-  if (typeof selectedLine?.id === 'number') {
-    corners.placeNumber(selectedLine.id);
-    corners.placeNumber(selectedLine.id + 1);
-  }
   if (selectedLine && selectedCourse) {
+    corners.placeLineNumbers(selectedLine.id);
     const line = {
       segment: selectedLine.segment,
       outerSide,
       role: 'selection',
     } as const;
     labels.push(
-      ...placeHighlightLabel(formatLineText(selectedCourse), line, collisions),
+      ...placeHighlightLabel(
+        formatCourseParts(selectedCourse),
+        line,
+        collisions,
+      ),
     );
   }
   if (tie) {
@@ -138,22 +137,24 @@ export function layoutPlot(
       ),
     );
   }
+  const longestLines = visibleLines
+    .filter(
+      line => line !== selectedLine && measureLine(line) >= MIN_LABELLED_LENGTH,
+    )
+    .sort((left, right) => measureLine(right) - measureLine(left))
+    .slice(0, MAX_LABELLED_LINE_COUNT);
+  longestLines.forEach(({id}) => corners.placeLineNumbers(id));
   corners.placeRemainingNumbers();
   if (gap) {
     const text = `Gap ${formatMisclosure(computation.misclosure)}`;
     labels.push(
       ...placeHighlightLabel(
-        text,
+        [text],
         {segment: gap, outerSide, role: 'gap'},
         collisions,
       ),
     );
   }
-  const longestLines = visibleLines
-    .filter(
-      line => line !== selectedLine && measureLine(line) >= MIN_LABELLED_LENGTH,
-    )
-    .sort((left, right) => measureLine(right) - measureLine(left));
   for (const {id, segment} of longestLines) {
     const course = getLineCourse(computation, id);
     if (course) {

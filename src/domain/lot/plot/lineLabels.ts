@@ -14,19 +14,24 @@ import {
   LABEL_FONT_SIZE,
   computeUprightAngle,
   createLabel,
+  estimateBlockWidth,
   estimateTextWidth,
   listPointCandidates,
   placeFirstFree,
 } from './labels';
 import type {PlotLabel, PlotLabelRole} from './types';
 
-/** Text parallel to a line. Row 1 is next to it on the outer side, and row -1 on the inner side. */
-type LabelRow = readonly [text: string, row: number];
-
-export interface LabelledLine {
+interface LabelledLine {
   segment: Segment;
   outerSide: Side;
   role: PlotLabelRole;
+}
+
+/** Texts parallel to a line, in reading order. */
+interface Arrangement {
+  texts: readonly string[];
+  /** Outermost first. Row 1 is next to the line on its outer side, and row -1 on its inner side. */
+  rows: readonly number[];
 }
 
 /** A line shorter than this, in plot units, has no room for any label. */
@@ -39,11 +44,23 @@ const ROW_HEIGHT = LABEL_FONT_SIZE + 1.5;
 const LABEL_FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8];
 
 /** Plot units from a short line at which to try a horizontal label. */
-const HIGHLIGHT_DISTANCES = [6, 16, 30, 46];
+const HIGHLIGHT_DISTANCES = [6, 16, 30, 46, 64];
 
-/** Places the first of `arrangements` that is free. Returns no labels if none is. */
-function placeRows(
-  arrangements: readonly (readonly LabelRow[])[],
+/** `parts` is one or two texts. */
+function listArrangements(parts: readonly string[]): Arrangement[] {
+  const joined = [parts.join(' · ')];
+  return [
+    {texts: joined, rows: [1]},
+    {texts: parts, rows: [1, -1]},
+    {texts: joined, rows: [-1]},
+    {texts: parts, rows: [2, 1]},
+    {texts: parts, rows: [-1, -2]},
+  ].filter(({texts, rows}) => texts.length === rows.length);
+}
+
+/** Places the first of `arrangements` that is free and no longer than the line. */
+function placeAlongLine(
+  arrangements: readonly Arrangement[],
   {segment, outerSide, role}: LabelledLine,
   collisions: CollisionIndex,
 ): PlotLabel[] {
@@ -51,25 +68,31 @@ function placeRows(
   const direction = getDirection(segment);
   const normal = getLeftNormal(direction);
   const angleDeg = computeUprightAngle(direction);
+  const isTextReversed = angleDeg === -90 ? direction.y > 0 : direction.x < 0;
+  const isOuterSideAbove = (outerSide === 1) !== isTextReversed;
 
-  for (const rows of arrangements) {
-    const width = Math.max(
-      ...rows.map(([text]) => estimateTextWidth(text, LABEL_FONT_SIZE)),
+  for (const {texts, rows} of arrangements) {
+    const halfWidth = estimateBlockWidth(texts) / 2;
+    const offsets = (isOuterSideAbove ? rows : [...rows].reverse()).map(
+      row =>
+        outerSide *
+        Math.sign(row) *
+        (FIRST_ROW_OFFSET + (Math.abs(row) - 1) * ROW_HEIGHT),
     );
-    const fractions = LABEL_FRACTIONS.filter(
-      fraction => width / 2 <= length * Math.min(fraction, 1 - fraction),
-    );
-    const candidates = fractions.map(fraction =>
-      rows.map(([text, row]) => {
-        const offset = FIRST_ROW_OFFSET + (Math.abs(row) - 1) * ROW_HEIGHT;
-        const center = movePoint(
-          interpolatePoint(segment, fraction),
-          normal,
-          outerSide * Math.sign(row) * offset,
-        );
-        return {...createLabel(role, text, center), angleDeg};
-      }),
-    );
+    const candidates = LABEL_FRACTIONS.filter(
+      fraction => halfWidth <= length * Math.min(fraction, 1 - fraction),
+    )
+      .map(fraction => interpolatePoint(segment, fraction))
+      .map(anchor =>
+        texts.map((text, index) => ({
+          ...createLabel(
+            role,
+            text,
+            movePoint(anchor, normal, offsets[index] ?? 0),
+          ),
+          angleDeg,
+        })),
+      );
     const labels = placeFirstFree(candidates, collisions);
     if (labels.length > 0) {
       return labels;
@@ -78,8 +101,11 @@ function placeRows(
   return [];
 }
 
-export function formatLineText({bearingDeg, distance}: Course): string {
-  return `${formatBearing(bearingDeg, 'second')} · ${formatDistance(distance)}`;
+export function formatCourseParts({
+  bearingDeg,
+  distance,
+}: Course): [bearing: string, distance: string] {
+  return [formatBearing(bearingDeg, 'second'), formatDistance(distance)];
 }
 
 /**
@@ -91,39 +117,32 @@ export function placeCourseLabel(
   line: LabelledLine,
   collisions: CollisionIndex,
 ): PlotLabel[] {
-  const bearing = formatBearing(course.bearingDeg, 'second');
-  const distance = formatDistance(course.distance);
-  const combined = formatLineText(course);
-  // prettier-ignore
-  const arrangements: LabelRow[][] = [
-    [[combined, 1]],
-    [[bearing, 1], [distance, -1]],
-    [[combined, -1]],
-    [[bearing, 2], [distance, 1]],
-    [[distance, 1]],
-    [[distance, -1]],
-  ];
-  return placeRows(arrangements, line, collisions);
+  const parts = formatCourseParts(course);
+  const distanceArrangements = [1, -1].map(row => ({
+    texts: [parts[1]],
+    rows: [row],
+  }));
+  return placeAlongLine(
+    [...listArrangements(parts), ...distanceArrangements],
+    line,
+    collisions,
+  );
 }
 
-/** Places `text` along a line or, if it is too short, near it. The text's colour must identify the line. */
+/** Places one or two texts along a line or, if it is too short, near it. Their colour must identify the line. */
 export function placeHighlightLabel(
-  text: string,
+  parts: readonly string[],
   line: LabelledLine,
   collisions: CollisionIndex,
 ): PlotLabel[] {
-  const labels = placeRows([[[text, 1]], [[text, -1]]], line, collisions);
+  const labels = placeAlongLine(listArrangements(parts), line, collisions);
   if (labels.length > 0) {
     return labels;
   }
-  const label = createLabel(
-    line.role,
-    text,
-    interpolatePoint(line.segment, 0.5),
-  );
+  const midpoint = interpolatePoint(line.segment, 0.5);
   return placeFirstFree(
     HIGHLIGHT_DISTANCES.flatMap(distance =>
-      listPointCandidates(label, distance),
+      listPointCandidates(line.role, parts, midpoint, distance),
     ),
     collisions,
   );

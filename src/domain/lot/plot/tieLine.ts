@@ -11,18 +11,14 @@ import {
   clipSegment,
   createSegments,
   findIntersection,
+  findNearestPoint,
   getDirection,
   getLeftNormal,
   isInsideFrame,
   measureDistance,
   movePoint,
 } from './geometry';
-import {
-  createLabel,
-  listPointCandidates,
-  placeFirstFree,
-  truncateText,
-} from './labels';
+import {listPointCandidates, placeFirstFree, truncateText} from './labels';
 import {
   formatCirclePath,
   formatPolygonPath,
@@ -38,7 +34,10 @@ import {
 } from './viewport';
 
 /** A shortened tie line leaves the lot by at least this fraction of the lot's extent. */
-const MIN_STUB_RATIO = 0.25;
+const MIN_STUB_RATIO = 0.22;
+
+/** Within this fraction of the lot's extent from a corner, a tie line has not left the lot. */
+const ADJACENCY_RATIO = 0.06;
 
 /** Plot units by which it is lengthened where the frame has room, in order of preference. */
 const STUB_EXTENSIONS = [120, 100, 80, 60, 45, 30, 15];
@@ -65,8 +64,8 @@ export function findNearestMonumentPosition(
   computation: LotComputation,
 ): GridPosition | null {
   const {tiePointOffset} = computation;
-  if (!tiePointOffset) {
-    return null;
+  if (!tiePointOffset || computation.courses.length === 0) {
+    return tiePointOffset;
   }
   const outline = getOutline(computation);
   const convertToPoint = ({easting, northing}: GridPosition) => ({
@@ -77,15 +76,24 @@ export function findNearestMonumentPosition(
     start: convertToPoint(ORIGIN),
     end: convertToPoint(tiePointOffset),
   };
-  const exitFraction = createSegments(outline.map(convertToPoint)).reduce(
-    (maximum, segment) =>
-      Math.max(maximum, findIntersection(tie, segment) ?? 0),
-    0,
-  );
-  const stubLength = MIN_STUB_RATIO * getExtent(computeBounds(outline));
+  const points = outline.map(convertToPoint);
+  const extent = getExtent(computeBounds(outline));
+  const tieLength = measureDistance(tie.start, tie.end);
+
+  let exitDistance = 0;
+  for (const segment of createSegments(points)) {
+    const nearestPoint = findNearestPoint(tie, segment.end);
+    const isCornerAdjacent =
+      measureDistance(nearestPoint, segment.end) < ADJACENCY_RATIO * extent;
+    exitDistance = Math.max(
+      exitDistance,
+      (findIntersection(tie, segment) ?? 0) * tieLength,
+      isCornerAdjacent ? measureDistance(tie.start, nearestPoint) : 0,
+    );
+  }
   const fraction = Math.min(
     1,
-    exitFraction + stubLength / measureDistance(tie.start, tie.end),
+    (exitDistance + MIN_STUB_RATIO * extent) / tieLength,
   );
   return {
     easting: tiePointOffset.easting * fraction,
@@ -169,13 +177,9 @@ export function placeMonumentLabel(
   monument: Point,
   collisions: CollisionIndex,
 ): PlotLabel[] {
-  const label = createLabel(
-    'tie',
-    truncateText(name, MAX_NAME_LENGTH),
-    monument,
-  );
+  const texts = [truncateText(name, MAX_NAME_LENGTH)];
   return placeFirstFree(
-    listPointCandidates(label, MONUMENT_RADIUS),
+    listPointCandidates('tie', texts, monument, MONUMENT_RADIUS),
     collisions,
   );
 }

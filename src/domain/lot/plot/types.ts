@@ -21,6 +21,9 @@ export const PLOT_LAYERS = [
   'northArrow',
 ] as const;
 
+/** A screen circles the corner numbers while few are in view. Paper cannot zoom, so it shows more of them. */
+export type PlotMedium = 'screen' | 'paper';
+
 export type PlotLayer = (typeof PLOT_LAYERS)[number];
 
 export type PlotLabelRole =

@@ -121,6 +121,7 @@ export function drawPlan(
   const viewport = {center: fitted.center, scale: fullSizeScale / denominator};
 
   const {paths, labels} = layoutPlot(computation, viewport, frame, {
+    medium: 'paper',
     tiePointName: tiePoint?.name,
     captionLines: [
       truncateText(name, MAX_CAPTION_LENGTH),
