@@ -38,7 +38,7 @@ function formatGroups(...groups: Group[]): string {
 }
 
 function formatReal(value: number): string {
-  return formatNumber(value, 4);
+  return formatNumber(value, 6);
 }
 
 function createPositionGroups(

@@ -67,7 +67,9 @@ export function formatKml(report: LotReport): string {
   const {corners, gap, monument, outline, tieLine} = requireLocation(report);
   const description = formatDescription([
     ...formatSummaryLines(report),
-    'The positions in this file are transformed to WGS84.',
+    report.tiePoint?.datum === 'Luzon 1911'
+      ? 'The positions in this file are WGS84. Derived from Luzon 1911, they are approximate, typically by 2 to 20 m.'
+      : 'The positions in this file are WGS84.',
   ]);
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',

@@ -37,9 +37,6 @@ export function listNotes(
       `The corners allow for a convergence of ${formatConvergence(-rotationDeg)} at the monument.`,
     !gridCorners &&
       'The lot is not tied to a monument. Its coordinates are measured from the first corner.',
-    gridCorners &&
-      tiePoint?.datum === 'Luzon 1911' &&
-      'WGS84 positions derived from Luzon 1911 are approximate, typically by 2 to 20 metres.',
   ];
   const createNotes = (
     texts: typeof warnings | typeof remarks,

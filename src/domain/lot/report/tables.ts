@@ -76,6 +76,8 @@ export function createCornerTable({
       ]),
     };
   }
+  const wgs84Title =
+    tiePoint.datum === 'Luzon 1911' ? 'WGS84 approximate' : 'WGS84';
   return {
     columns: [
       ...cornerColumns,
@@ -83,8 +85,8 @@ export function createCornerTable({
         ...['Easting', 'Northing', 'Latitude', 'Longitude'].map(
           axis => `${axis} (${tiePoint.datum})`,
         ),
-        'Latitude (WGS84)',
-        'Longitude (WGS84)',
+        `Latitude (${wgs84Title})`,
+        `Longitude (${wgs84Title})`,
       ),
     ],
     rows: location.corners.map(({grid, geographic, wgs84}, index) => [

@@ -1,17 +1,23 @@
 import {
   LineCapStyle,
   LineJoinStyle,
-  type PDFFont,
+  PDFName,
   type PDFPage,
   PageSizes,
   type RGB,
-  degrees,
+  beginText,
+  endText,
+  rotateAndSkewTextRadiansAndTranslate,
+  setFillingColor,
+  setFontAndSize,
   setLineJoin,
+  showText,
 } from 'pdf-lib';
 
 import {RADIANS_PER_DEGREE} from '@/domain/geodesy';
 
 import type {LayerStyle, Point, Rect} from '../../plot';
+import type {CachedFont} from './CachedFont';
 
 export type PdfColor =
   | 'surface'
@@ -25,7 +31,7 @@ export type PdfColor =
 export type PdfFontName = 'regular' | 'semibold' | 'mono';
 
 export interface PdfResources {
-  fonts: Record<PdfFontName, PDFFont>;
+  fonts: Record<PdfFontName, CachedFont>;
   getColor: (name: PdfColor) => RGB;
 }
 
@@ -59,16 +65,14 @@ const ALIGNMENT_FRACTIONS = {left: 0, center: 0.5, right: 1};
 export class PdfCanvas {
   private readonly page: PDFPage;
   private readonly resources: PdfResources;
-  private currentFont: PdfFontName | null = null;
 
   constructor(page: PDFPage, resources: PdfResources) {
     this.page = page;
     this.resources = resources;
+    for (const [name, {embeddedFont}] of Object.entries(resources.fonts)) {
+      page.node.setFontDictionary(PDFName.of(name), embeddedFont.ref);
+    }
     page.pushOperators(setLineJoin(LineJoinStyle.Round));
-  }
-
-  measureText(text: string, {size, font = 'regular'}: TextStyle): number {
-    return this.resources.fonts[font].widthOfTextAtSize(text, size);
   }
 
   /** `point` is on the baseline. */
@@ -78,27 +82,26 @@ export class PdfCanvas {
       color = 'foreground',
       align = 'left',
       angleDeg = 0,
-      maxWidth,
+      maxWidth = Infinity,
     } = style;
-    // Measuring shapes the text, which is most of the cost of a long table.
-    const width =
-      align === 'left' && !maxWidth ? 0 : this.measureText(text, style);
-    const shrinkFactor = maxWidth && width > maxWidth ? maxWidth / width : 1;
-    const offset = ALIGNMENT_FRACTIONS[align] * width * shrinkFactor;
+    const {codes, width} = this.resources.fonts[font].encodeText(text);
+    const size = Math.min(style.size, maxWidth / width);
+    const offset = ALIGNMENT_FRACTIONS[align] * width * size;
     const angleRad = angleDeg * RADIANS_PER_DEGREE;
-
-    // pdf-lib adds a resource entry to the page each time a font is set.
-    if (font !== this.currentFont) {
-      this.page.setFont(this.resources.fonts[font]);
-      this.currentFont = font;
-    }
-    this.page.drawText(text, {
-      x: point.x - offset * Math.cos(angleRad),
-      y: PAGE_HEIGHT - point.y + offset * Math.sin(angleRad),
-      size: style.size * shrinkFactor,
-      color: this.resources.getColor(color),
-      rotate: degrees(-angleDeg),
-    });
+    this.page.pushOperators(
+      beginText(),
+      setFillingColor(this.resources.getColor(color)),
+      setFontAndSize(font, size),
+      rotateAndSkewTextRadiansAndTranslate(
+        -angleRad,
+        0,
+        0,
+        point.x - offset * Math.cos(angleRad),
+        PAGE_HEIGHT - point.y + offset * Math.sin(angleRad),
+      ),
+      showText(codes),
+      endText(),
+    );
   }
 
   /** `data` is SVG path data. It and the lengths of `style` are multiplied by `scale`. */

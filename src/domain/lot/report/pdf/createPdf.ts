@@ -6,6 +6,7 @@ import {formatZone} from '@/domain/geodesy';
 
 import {BEARING_BASIS_LABELS} from '../../traverse';
 import type {LotReport, ReportNote} from '../types';
+import {CachedFont} from './CachedFont';
 import {
   CONTENT,
   PdfCanvas,
@@ -50,17 +51,11 @@ async function embedResources(
   {fonts, colors}: PdfAssets,
 ): Promise<PdfResources> {
   document.registerFontkit(fontkit);
-  // Ligatures and contextual alternates would turn a name's `->` into an arrow.
-  const embedFont = (bytes: Uint8Array) =>
-    document.embedFont(bytes, {
-      subset: true,
-      features: {calt: false, liga: false},
-    });
   return {
     fonts: {
-      regular: await embedFont(fonts.regular),
-      semibold: await embedFont(fonts.semibold),
-      mono: await embedFont(fonts.mono),
+      regular: await CachedFont.embedFont(document, fonts.regular),
+      semibold: await CachedFont.embedFont(document, fonts.semibold),
+      mono: await CachedFont.embedFont(document, fonts.mono),
     },
     getColor: name => parseHexColor(colors[name]),
   };
@@ -113,7 +108,7 @@ function drawPlanPage(
   const planNote = [
     report.tiePoint && 'The arrow points to grid north.',
     'Print at 100% to keep the scale.',
-    !rows && 'Every course and corner is listed from sheet 2.',
+    !rows && 'Crowded labels are left out; the table from sheet 2 is complete.',
   ]
     .filter(Boolean)
     .join(' ');

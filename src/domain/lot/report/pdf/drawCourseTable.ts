@@ -1,6 +1,11 @@
 import {formatDistance, formatQuantity} from '../../traverse';
 import type {LotReport} from '../types';
-import {CONTENT, FRAME_STYLE, type PdfCanvas} from './PdfCanvas';
+import {
+  CONTENT,
+  FRAME_STYLE,
+  type PdfCanvas,
+  type TextStyle,
+} from './PdfCanvas';
 
 export interface CourseRow {
   /** One for each of `COLUMNS`. */
@@ -8,26 +13,22 @@ export interface CourseRow {
   note: string;
 }
 
-/** Right-aligned. Widths are characters, and hold the longest valid value. */
+/** Widths are points, and hold the longest valid value. Without notes, they stretch to the page. */
 const COLUMNS = [
-  {title: 'Line', width: 9},
-  {title: 'Bearing', width: 18},
-  {title: 'Distance', width: 15},
-  {title: 'Point', width: 8},
-  {title: 'Easting (m)', width: 14},
-  {title: 'Northing (m)', width: 15},
-];
+  {title: 'Line', width: 54, align: 'left'},
+  {title: 'Bearing', width: 86, align: 'left'},
+  {title: 'Distance', width: 68, align: 'right'},
+  {title: 'Point', width: 32, align: 'left'},
+  {title: 'Easting (m)', width: 70, align: 'right'},
+  {title: 'Northing (m)', width: 76, align: 'right'},
+] as const;
 
-/** Characters added to each column of a table that has no notes. */
-const EXTRA_COLUMN_WIDTH = 4;
-
-const FONT_SIZE = 8;
-/** Geist Mono advances 0.6 em. */
-const CHARACTER_WIDTH = 0.6 * FONT_SIZE;
+const COLUMNS_WIDTH = COLUMNS.reduce((sum, {width}) => sum + width, 0);
 const ROW_HEIGHT = 13;
 const HEADER_HEIGHT = 16;
-const PADDING = 4;
-const NOTE_INDENT = 10;
+const PADDING = 7;
+const HEADER_BASELINE = 11;
+const ROW_BASELINE = 9.4;
 const HEADER_STYLE = {font: 'semibold', size: 7.5} as const;
 
 /** Each row gives a course and the coordinates of its start point. */
@@ -69,54 +70,67 @@ export function drawCourseTable(
   rows: readonly CourseRow[],
   top: number,
 ): void {
-  const hasNotes = rows.some(({note}) => note);
-  const widths = COLUMNS.map(
-    ({width}, index) =>
-      width + (hasNotes || index === 0 ? 0 : EXTRA_COLUMN_WIDTH),
+  const rect = {
+    x: CONTENT.left,
+    y: top,
+    width: CONTENT.width,
+    height: measureTableHeight(rows.length),
+  };
+  const stripes = rows.map((_, index) =>
+    index % 2 === 0
+      ? `M0 ${measureTableHeight(index)}H${rect.width}v${ROW_HEIGHT}H0Z`
+      : '',
   );
-  const bounds = {x: CONTENT.left, y: top, width: CONTENT.width};
-  const textX = CONTENT.left + PADDING;
+  canvas.drawPath(stripes.join(''), {fill: 'muted'}, rect);
 
-  let columnEndX = textX;
-  COLUMNS.forEach(({title}, index) => {
-    columnEndX += (widths[index] ?? 0) * CHARACTER_WIDTH;
+  const drawColumn = (
+    title: string,
+    cells: readonly string[],
+    left: number,
+    width: number,
+    style: TextStyle,
+  ) => {
+    const x = style.align === 'right' ? left + width - PADDING : left + PADDING;
+    canvas.drawRect(
+      {...rect, x: left, width},
+      {stroke: 'border', strokeWidth: 0.6},
+    );
     canvas.drawText(
       title,
-      {x: columnEndX, y: top + 11},
-      {...HEADER_STYLE, align: 'right'},
+      {x, y: top + HEADER_BASELINE},
+      {...style, ...HEADER_STYLE},
     );
-  });
-  const noteX = columnEndX + NOTE_INDENT;
-  if (hasNotes) {
-    canvas.drawText('Note', {x: noteX, y: top + 11}, HEADER_STYLE);
-  }
-
-  rows.forEach(({cells, note}, rowIndex) => {
-    const y = top + measureTableHeight(rowIndex);
-    const baselineY = y + 9.4;
-    if (rowIndex % 2 === 1) {
-      canvas.drawRect({...bounds, y, height: ROW_HEIGHT}, {fill: 'muted'});
-    }
-    // One padded string per row: pdf-lib shapes each string that it draws or measures.
-    const line = cells
-      .map((cell, index) => cell.padStart(widths[index] ?? 0))
-      .join('');
-    canvas.drawText(
-      line,
-      {x: textX, y: baselineY},
-      {font: 'mono', size: FONT_SIZE},
-    );
-    if (note) {
+    cells.forEach((cell, index) =>
       canvas.drawText(
-        note,
-        {x: noteX, y: baselineY},
-        {size: 7, maxWidth: CONTENT.right - PADDING - noteX},
-      );
-    }
+        cell,
+        {x, y: top + measureTableHeight(index) + ROW_BASELINE},
+        style,
+      ),
+    );
+  };
+
+  const hasNotes = rows.some(({note}) => note);
+  const stretchFactor = hasNotes ? 1 : rect.width / COLUMNS_WIDTH;
+  let left = rect.x;
+  COLUMNS.forEach(({title, width, align}, index) => {
+    const cells = rows.map(row => row.cells[index] ?? '');
+    drawColumn(title, cells, left, width * stretchFactor, {
+      font: 'mono',
+      size: 8,
+      align,
+    });
+    left += width * stretchFactor;
   });
-  canvas.drawRect({...bounds, height: HEADER_HEIGHT}, FRAME_STYLE);
-  canvas.drawRect(
-    {...bounds, height: measureTableHeight(rows.length)},
-    FRAME_STYLE,
-  );
+  if (hasNotes) {
+    const width = CONTENT.right - left;
+    drawColumn(
+      'Note',
+      rows.map(({note}) => note),
+      left,
+      width,
+      {size: 7, maxWidth: width - 2 * PADDING},
+    );
+  }
+  canvas.drawRect({...rect, height: HEADER_HEIGHT}, FRAME_STYLE);
+  canvas.drawRect(rect, FRAME_STYLE);
 }

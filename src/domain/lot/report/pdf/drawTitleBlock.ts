@@ -3,7 +3,6 @@ import {formatZone} from '@/domain/geodesy';
 import {
   BEARING_BASIS_LABELS,
   describeArea,
-  describeAreaDifference,
   describeMisclosure,
   describeVerdict,
   formatArea,
@@ -40,10 +39,13 @@ function listRows(report: LotReport, scaleDenominator: number): Cell[][] {
       },
       {
         label: 'Area on the title',
-        value:
-          areaComparison &&
-          `${formatArea(areaComparison.declaredArea)} (computed: ${describeAreaDifference(areaComparison)})`,
-        columnSpan: 4,
+        value: areaComparison && formatArea(areaComparison.declaredArea),
+        columnSpan: 2,
+      },
+      {
+        label: 'Computed minus title',
+        value: areaComparison && formatArea(areaComparison.difference),
+        columnSpan: 2,
         isWarning: areaComparison?.isInAgreement === false,
       },
       {
