@@ -10,11 +10,17 @@ import {VERDICT_STYLES} from './verdictStyles';
 
 interface ClosureBannerProps {
   computation: LotComputation;
+  /** Omits the difference from the declared area, for a caller that shows it elsewhere. */
+  isBrief?: boolean;
   onPress?: () => void;
 }
 
 /** The verdict, the declared-area check and any self-crossing. Renders nothing without a verdict. */
-export function ClosureBanner({computation, onPress}: ClosureBannerProps) {
+export function ClosureBanner({
+  computation,
+  isBrief = false,
+  onPress,
+}: ClosureBannerProps) {
   const {verdict, areaComparison, isSelfCrossing, isAreaUnreliable} =
     computation;
   if (!verdict) {
@@ -28,7 +34,9 @@ export function ClosureBanner({computation, onPress}: ClosureBannerProps) {
       : 'area differs from the title');
   const details = [
     isSelfCrossing && `${SELF_CROSSING_MESSAGE}.`,
-    areaComparison && `Area is ${describeAreaDifference(areaComparison)}.`,
+    areaComparison &&
+      !isBrief &&
+      `Area is ${describeAreaDifference(areaComparison)}.`,
   ];
   const reliableTone =
     areaComparison?.isInAgreement === false

@@ -1,6 +1,6 @@
 import {normalizeSymbols} from '@/domain/geodesy';
 
-import {parseBearing, parseDistance} from '../traverse';
+import {CARDINAL_NAMES, parseBearing, parseDistance} from '../traverse';
 import type {KeypadKey} from './keypad';
 
 /** A lettered bearing, then a distance. A bare azimuth is excluded: its origin is the keypad's. */
@@ -22,6 +22,12 @@ function mapCharacter(
   character: string,
   precedingText: string,
 ): KeypadKey | null {
+  const cardinalIndex = CARDINAL_NAMES.findIndex(name =>
+    name.startsWith(character),
+  );
+  if (cardinalIndex >= 0 && precedingText.trimEnd().endsWith('DUE')) {
+    return {kind: 'cardinal', bearingDeg: cardinalIndex * 90};
+  }
   // Only the initial of a word counts, so the S of "East" and the stop of "deg." do nothing.
   const word = /[A-Z]*$/.exec(precedingText.slice(-2))?.[0] ?? '';
   switch (character) {

@@ -31,13 +31,13 @@ function tapKeys(keyNames: string, entry = EMPTY_ENTRY): CourseEntry {
     .reduce(applyKey, entry);
 }
 
-function typeText(text: string): CourseEntry {
+function typeText(text: string, entry = EMPTY_ENTRY): CourseEntry {
   return text
     .split('')
     .flatMap((_, index) =>
       convertTextChangeToKeys(text.slice(0, index), text.slice(0, index + 1)),
     )
-    .reduce(applyKey, EMPTY_ENTRY);
+    .reduce(applyKey, entry);
 }
 
 function formatEntry(entry: CourseEntry): string {
@@ -144,11 +144,25 @@ describe('hardware keyboard', () => {
     ["North 45 deg. 30' East 9", 'N 45°30′ E, 9.00 m'],
     ['N 45.5 E 9', 'N 45°30′ E, 9.00 m'],
     ['N 4 E 9', 'N 04°00′ E, 9.00 m'],
-    ['due west, 30', 'Due West, 30.00 m'],
+    ['due west 30', 'Due West, 30.00 m'],
     ['n 20', 'Choose NE, SE, SW or NW'],
   ])('reads %j', (text, expectedText) => {
     expect(formatEntry(typeText(text))).toBe(expectedText);
   });
+
+  it.each([
+    ['N 4 E 9', 'N 04°00′ E, 9.00 m'],
+    ['due e 9', 'Due East, 9.00 m'],
+  ])(
+    'keeps nothing of a course that %j is typed over',
+    (text, expectedText) => {
+      const entry = createCourseEntry(DEFAULT_ENTRY_MODE, {
+        bearingDeg: 200.123,
+        distance: 106.65,
+      });
+      expect(formatEntry(typeText(text, entry))).toBe(expectedText);
+    },
+  );
 
   it('maps a deleted character to backspace', () => {
     expect(convertTextChangeToKeys('  n7', '  n')).toEqual([

@@ -129,6 +129,18 @@ function endAngle(entry: CourseEntry): CourseEntry {
   );
 }
 
+/** Clears the angle, so that `N 4 E` typed over a course keeps none of its minutes or seconds. */
+function startBearing(
+  {mode, distance}: CourseEntry,
+  northSouth: 'N' | 'S',
+): CourseEntry {
+  return {
+    ...createCourseEntry({...mode, notation: 'bearing'}),
+    northSouth,
+    distance,
+  };
+}
+
 function typeEastWest(entry: CourseEntry, eastWest: 'E' | 'W'): CourseEntry {
   return {...(entry.eastWest ? entry : endAngle(entry)), eastWest};
 }
@@ -139,8 +151,7 @@ function typeSeparator(entry: CourseEntry, character: string): CourseEntry {
   }
   const typedText = getTypedText(entry);
   if (!typedText) {
-    const endsCardinal = character === ',' && !entry.degrees;
-    return endsCardinal ? activateField(entry, 'distance') : entry;
+    return entry;
   }
   // The distance keeps commas and spaces, so `25,50` and `1,250.50` parse as in any field.
   return entry.activeField === 'distance'
@@ -197,14 +208,7 @@ export function applyKey(entry: CourseEntry, key: KeypadKey): CourseEntry {
         mode: {...entry.mode, azimuthOrigin: key.azimuthOrigin},
       };
     case 'northSouth':
-      return activateField(
-        {
-          ...switchNotation(entry, 'bearing'),
-          northSouth: key.letter,
-          eastWest: '',
-        },
-        'degrees',
-      );
+      return startBearing(entry, key.letter);
     case 'eastWest':
       return typeEastWest(switchNotation(entry, 'bearing'), key.letter);
     case 'separator':

@@ -28,7 +28,7 @@ export function EditorTabs(listProps: CourseListProps) {
   // The header scrolls with each tab, which leaves room for the rows on a small phone.
   const header = (
     <View>
-      {!isTablet && <LotResults actions={listProps.actions} />}
+      {!isTablet && <LotResults />}
       <SegmentedControl
         label="Lot sections"
         segments={TABS}

@@ -18,7 +18,7 @@ import {EditorTabs} from './EditorTabs';
 import {LotResults} from './LotResults';
 import {PlotPane} from './PlotPane';
 
-const PHONE_PLOT_HEIGHT_RATIO = 0.31;
+const PHONE_PLOT_HEIGHT_RATIO = 0.3;
 
 export function LotEditor() {
   const isTablet = useIsTablet();
@@ -75,7 +75,7 @@ export function LotEditor() {
         secondary={
           <>
             {plotPane}
-            <LotResults actions={actions} />
+            <LotResults />
           </>
         }
       />

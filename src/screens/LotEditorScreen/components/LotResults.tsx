@@ -5,22 +5,29 @@ import {View} from 'react-native';
 import {ClosureBanner} from '@/components/ClosureBanner';
 import {
   BEARING_BASIS_LABELS,
+  formatArea,
   formatBearing,
   formatHectares,
   formatQuantity,
 } from '@/domain/lot/traverse';
 import {useOpenLot} from '@/hooks/useOpenLot';
 
-import {previewLotAtom} from '../atoms';
-import type {CourseActions} from '../useCourseActions';
+import {keypadTargetAtom, previewLotAtom} from '../atoms';
 import {ResultFigure} from './ResultFigure';
 
-export function LotResults({actions}: {actions: CourseActions}) {
+function formatAreaDifference(difference: number): string {
+  const text = formatArea(difference);
+  return `${text.startsWith('-') ? text.replace('-', '−') : `+${text}`} vs title`;
+}
+
+export function LotResults() {
+  const isKeypadOpen = useAtomValue(keypadTargetAtom) !== null;
   const navigation = useNavigation();
   const openLot = useOpenLot();
   const {lot, computation} = useAtomValue(previewLotAtom) ?? openLot;
   const {
     area,
+    areaComparison,
     perimeter,
     misclosure,
     misclosureBearingDeg,
@@ -30,11 +37,10 @@ export function LotResults({actions}: {actions: CourseActions}) {
   } = computation;
   const isClosureChecked = verdict !== null && verdict !== 'notChecked';
 
-  const openCheckClosure = () => {
-    if (actions.finishEntry()) {
-      navigation.navigate('CheckClosure');
-    }
-  };
+  const areaNotes = [
+    area !== null && formatHectares(area),
+    areaComparison && formatAreaDifference(areaComparison.difference),
+  ];
 
   return (
     <View className="gap-2.5 px-5 py-3">
@@ -50,7 +56,7 @@ export function LotResults({actions}: {actions: CourseActions}) {
           isUnreliable={isAreaUnreliable}
           value={area === null ? null : formatQuantity(area, 2)}
           unit="m²"
-          note={area === null ? null : formatHectares(area)}
+          note={areaNotes.filter(Boolean).join('\n')}
         />
         <ResultFigure
           label="Perimeter"
@@ -73,7 +79,13 @@ export function LotResults({actions}: {actions: CourseActions}) {
           }
         />
       </View>
-      <ClosureBanner computation={computation} onPress={openCheckClosure} />
+      {!isKeypadOpen && (
+        <ClosureBanner
+          computation={computation}
+          isBrief
+          onPress={() => navigation.navigate('CheckClosure')}
+        />
+      )}
     </View>
   );
 }

@@ -7,12 +7,16 @@ import {mergeClasses} from '@/utils/mergeClasses';
 
 const FIELD_STYLES: Record<
   EntryField,
-  {label: string; unit: string; sizeClass: string}
+  {label: string; unit: string; layoutClass: string}
 > = {
-  degrees: {label: 'Degrees', unit: '°', sizeClass: 'min-w-[15%]'},
-  minutes: {label: 'Minutes', unit: '′', sizeClass: 'min-w-[15%]'},
-  seconds: {label: 'Seconds', unit: '″', sizeClass: 'min-w-[14%]'},
-  distance: {label: 'Distance', unit: 'm', sizeClass: 'grow'},
+  degrees: {label: 'Degrees', unit: '°', layoutClass: 'min-w-[15%]'},
+  minutes: {label: 'Minutes', unit: '′', layoutClass: 'min-w-[15%]'},
+  seconds: {label: 'Seconds', unit: '″', layoutClass: 'min-w-[14%]'},
+  distance: {
+    label: 'Distance',
+    unit: 'm',
+    layoutClass: 'grow justify-between px-[1.5%]',
+  },
 };
 
 interface EntryFieldBoxProps {
@@ -33,7 +37,7 @@ export const EntryFieldBox = memo(function EntryFieldBox({
   isInvalid,
   onKey,
 }: EntryFieldBoxProps) {
-  const {label, unit, sizeClass} = FIELD_STYLES[field];
+  const {label, unit, layoutClass} = FIELD_STYLES[field];
 
   return (
     <Pressable
@@ -45,7 +49,7 @@ export const EntryFieldBox = memo(function EntryFieldBox({
       onPress={() => onKey({kind: 'field', field})}
       className={mergeClasses(
         'h-12 flex-row items-center justify-end rounded-control border-2 border-muted bg-muted pr-1 active:opacity-60',
-        sizeClass,
+        layoutClass,
         isActive && 'border-primary bg-surface',
         isInvalid &&
           (isActive ? 'border-danger' : 'border-danger-tint bg-danger-tint'),
