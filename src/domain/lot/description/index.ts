@@ -8,3 +8,4 @@ export type {
   ParsedTie,
   TextSpan,
 } from './types';
+export {splitExcerpt} from './splitExcerpt';

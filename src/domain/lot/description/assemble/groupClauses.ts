@@ -84,7 +84,8 @@ function continuesClause(clause: Clause, phrase: Phrase, gap: string): boolean {
       );
     case 'from':
       return (
-        hasValues(clause) &&
+        (clause.distance !== undefined ||
+          (clause.bearing !== undefined && !/\w/.test(gap))) &&
         !clause.from &&
         !clause.destination &&
         !(gap.includes(';') && startsNextCourse(phrase)) &&

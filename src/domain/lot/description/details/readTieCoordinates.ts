@@ -28,7 +28,7 @@ function labelCoordinates(excerpt: string): string {
         `; Latitude ${repairMarks(latitude)}; Longitude ${repairMarks(longitude)};`,
     )
     .replace(/\b(easting|northing|datum|zone)[,;]/gi, '$1:')
-    .replace(/\band\b/gi, ',')
+    .replace(/\band\b|,m\b/gi, ',')
     .replace(ADDRESS, '');
 }
 

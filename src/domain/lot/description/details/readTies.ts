@@ -67,7 +67,7 @@ export function readTies(
     if (mentionSpan) {
       warnings.unshift({
         kind: 'unreadTieLine',
-        message: 'The tie line could not be read',
+        message: 'The tie line is missing or could not be read',
         span: mentionSpan,
       });
     }
