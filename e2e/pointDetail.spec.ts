@@ -57,7 +57,7 @@ test('warns of superseded coordinates, on screen and in the copied text', async 
 
   await expect(getVisibleText(page, 'Coordinates copied')).toBeVisible();
   expect(await readClipboard(page)).toMatch(
-    /For new data see Cad No\. 900.*Luzon 1911.*Northing: 1599500\.000 m/s,
+    /Luzon 1911.*Northing: 1599500\.000 m.*For new data see Cad No\. 900/s,
   );
 });
 
@@ -76,4 +76,11 @@ test('@tablet shows the detail beside the list', async ({page}) => {
 
   await expect(getRowValue(page, 'Easting')).toHaveText('503 000.000 m');
   await expect(getPointRows(page)).toBeVisible();
+});
+
+test('starts a lot that is tied to the point', async ({page}) => {
+  await openPoint(page, 'MMA-39', 'Makati');
+  await getButton(page, 'Plot a lot').click();
+
+  await expect(page.getByTestId('tie-point-row')).toContainText('MMA-39');
 });

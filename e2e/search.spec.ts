@@ -102,7 +102,7 @@ test.describe('Search', () => {
     await getButton(page, 'Municipality').click();
     await selectPlace(page, 'Capas');
     await getButton(page, 'Apply').click();
-    await expectRows(page, ['Another record', 'Another record']);
+    await expectRows(page, ['Conflicting record', 'Conflicting record']);
     await getButton(page, 'Clear province filter').click();
     await expect(page.getByTestId('point-count')).toHaveText(TOTAL_COUNT_TEXT);
   });

@@ -10,6 +10,7 @@ import {openConnectionWithPoints} from '../../dev/testing/pointDatabase';
 import type {Connection} from './connection';
 import {
   findConflictingPoints,
+  findIdsWithConflicts,
   getPointById,
   listPlaces,
   searchPoints,
@@ -122,6 +123,25 @@ describe('searchPoints', () => {
     },
   );
 
+  test('finds a point at every keystroke of its ID, survey number and town', async () => {
+    const records = generatePoints(3000).filter(
+      (_, index) => index % 100 === 0,
+    );
+    const generated = await openConnectionWithPoints(records);
+    for (const record of records) {
+      const name = `${record.monumentId}, ${record.surveyNumber}, ${record.municipality}`;
+      for (let length = 1; length <= name.length; length++) {
+        const text = name.slice(0, length);
+        const {points} = await searchPoints(
+          generated,
+          {...EMPTY_POINT_FILTER, text},
+          {offset: 0, limit: 50},
+        );
+        expect(points.map(({id}) => id)).toContain(createPointId(record));
+      }
+    }
+  });
+
   test('keeps a long text within the parameter limit', async () => {
     expect(await searchLabels({text: 'ab 1 '.repeat(5000)})).toEqual([]);
   });
@@ -206,6 +226,21 @@ describe('findConflictingPoints', () => {
   test('ignores another spelling at the same position', async () => {
     expect(await findConflicts({monumentId: 'BLLM-1'})).toEqual([]);
   });
+});
+
+test('findIdsWithConflicts returns only the IDs that have another record', async () => {
+  const conflicting = createPointRecord();
+  const unique = createPointRecord({monumentId: 'BLLM 2'});
+  expect(
+    await findIdsWithConflicts(
+      await openConnectionWithPoints([
+        conflicting,
+        unique,
+        createPointRecord({datum: 'PRS92'}),
+      ]),
+      [conflicting, unique].map(createPointId),
+    ),
+  ).toEqual(new Set([createPointId(conflicting)]));
 });
 
 test('listPlaces counts the points of each town once', async () => {

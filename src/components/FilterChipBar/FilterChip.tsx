@@ -39,7 +39,7 @@ export function FilterChip({
         aria-label={value ? `${label}: ${value}` : label}
         onPress={() => onPress()}
         className={mergeClasses(
-          'flex-row items-center gap-1 pl-3.5 active:opacity-60',
+          'flex-row items-center gap-1 pl-3 active:opacity-60',
           !value && 'pr-2.5',
         )}>
         <Text

@@ -9,6 +9,7 @@ import {mergeClasses} from '@/utils/mergeClasses';
 import {ControlSymbol} from '../ControlSymbol';
 import {PointOriginBadge} from '../PointOriginBadge';
 import {Text} from '../Text';
+import {PointRowConflict} from './PointRowConflict';
 import {PointRowDistance} from './PointRowDistance';
 import {PointRowWarning} from './PointRowWarning';
 
@@ -51,11 +52,15 @@ export function PointRow({
         <ControlSymbol color={isSelected ? 'on-primary' : 'primary'} />
       </View>
       <View className="flex-1 gap-0.5">
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-baseline gap-x-0.5">
           <Text variant="headline" className="max-w-full">
             {point.monumentId}{' '}
-            <Text variant="caption">{point.surveyNumber}</Text>
           </Text>
+          {point.surveyNumber ? (
+            <Text variant="caption" className="max-w-full pr-1.5">
+              {point.surveyNumber}
+            </Text>
+          ) : null}
           <PointOriginBadge origin={point.origin} />
         </View>
         <Text variant="caption">
@@ -63,9 +68,7 @@ export function PointRow({
           {formatZone(point.zone).replace(' ', '\u00A0')}
         </Text>
         {point.remarks ? <PointRowWarning text={point.remarks} /> : null}
-        {hasConflict && (
-          <PointRowWarning text="Another record has other coordinates" />
-        )}
+        {hasConflict && <PointRowConflict point={point} />}
       </View>
       {fix && <PointRowDistance fix={fix} position={point.wgs84} />}
     </Pressable>

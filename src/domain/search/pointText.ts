@@ -44,7 +44,6 @@ export function formatPointText(
       .filter(Boolean)
       .join(', '),
     point.origin === 'sample' && SAMPLE_POINT_WARNING,
-    point.remarks && `Remarks: ${point.remarks}`,
     formatCoordinateText(
       {datum, zone, grid: point, geographic: point},
       angleFormat,
@@ -59,6 +58,8 @@ export function formatPointText(
       },
       angleFormat,
     ),
+    // Last, so that a paste cannot take a figure in the remarks for a coordinate.
+    point.remarks && `Remarks: ${point.remarks}`,
   ]
     .filter(Boolean)
     .join('\n');

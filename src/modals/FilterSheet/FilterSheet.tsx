@@ -10,8 +10,8 @@ import type {useFilterSheet} from './useFilterSheet';
 
 const PAGE_TITLES = {
   form: 'Filter control points',
-  province: 'Choose a province',
-  municipality: 'Choose a municipality',
+  province: 'Province',
+  municipality: 'Municipality',
 };
 
 export function FilterSheet({
