@@ -61,7 +61,10 @@ export function PointRow({
               {point.surveyNumber}
             </Text>
           ) : null}
-          <PointOriginBadge origin={point.origin} />
+          {/* The ID of a sample point already starts with SAMPLE. */}
+          {point.origin === 'imported' && (
+            <PointOriginBadge origin={point.origin} />
+          )}
         </View>
         <Text variant="caption">
           {formatPointPlace(point)} ·{' '}
