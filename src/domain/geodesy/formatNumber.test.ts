@@ -1,7 +1,7 @@
 import {formatLength, formatNumber, formatPointScale} from './formatNumber';
 
 test('groups the integer digits only', () => {
-  expect(formatLength(1_597_685.4021, 4)).toBe('1\u202F597\u202F685.4021 m');
+  expect(formatLength(1_597_685.4021, 4)).toBe('1\u00A0597\u00A0685.4021 m');
 });
 
 test('rounds before grouping', () => {

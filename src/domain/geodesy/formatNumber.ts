@@ -1,5 +1,5 @@
-/** A narrow no-break space, so that a coordinate never wraps between groups. */
-const COORDINATE_GROUP_SEPARATOR = '\u202F';
+/** A no-break space, so that a coordinate never wraps between groups. */
+const COORDINATE_GROUP_SEPARATOR = '\u00A0';
 const POINT_SCALE_DECIMALS = 8;
 
 /** Fixed decimals with optional digit grouping. Never `-0`. */

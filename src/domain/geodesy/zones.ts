@@ -53,6 +53,6 @@ export function parseZone(text: string): ParseResult<Zone> {
 export function getZoneWarning(longitude: number, zone: Zone): string | null {
   const centralMeridian = CENTRAL_MERIDIANS[zone];
   return Math.abs(longitude - centralMeridian) > WARNING_OFFSET_DEG
-    ? `This position is more than ${WARNING_OFFSET_DEG}° from the central meridian of ${formatZone(zone)} (${centralMeridian}° E). ${formatZone(detectZone(longitude))} is the nearest.`
+    ? `This position is more than ${WARNING_OFFSET_DEG}° from the central meridian of ${formatZone(zone)} (${centralMeridian}°\u00A0E). ${formatZone(detectZone(longitude))} is the nearest.`
     : null;
 }
