@@ -1,5 +1,6 @@
+import {useRef} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
-import {View} from 'react-native';
+import {type TextInput, View} from 'react-native';
 
 import {
   type AngleAxis,
@@ -31,11 +32,14 @@ const AXES = {
 
 export function AngleField({
   axis,
+  inputRef,
   onPasteText,
   onSubmit,
   isLast,
 }: CoordinateFieldProps & {axis: AngleAxis}) {
-  const {control, setFocus, setValue} = useFormContext<CoordinateEntry>();
+  const minutesRef = useRef<TextInput>(null);
+  const secondsRef = useRef<TextInput>(null);
+  const {control, setValue} = useFormContext<CoordinateEntry>();
   const [angleFormat, entry] = useWatch({control, name: ['angleFormat', axis]});
   const degreesError = useFieldError(`${axis}.degrees`);
   const minutesError = useFieldError(`${axis}.minutes`);
@@ -67,27 +71,30 @@ export function AngleField({
       </Text>
       <View className="flex-row flex-wrap gap-2">
         <CoordinateInput
+          inputRef={inputRef}
           name={`${axis}.degrees`}
           label={isDms ? `${label} degrees` : label}
           unit="°"
           isInvalid={Boolean(degreesError)}
           isLast={isLast && !isDms}
           onPasteText={pasteIntoDegrees}
-          onSubmit={isDms ? () => setFocus(`${axis}.minutes`) : onSubmit}
-          className="grow basis-[72px] gap-0"
+          onSubmit={isDms ? () => minutesRef.current?.focus() : onSubmit}
+          className="grow basis-[75px] gap-0"
         />
         {isDms && (
           <>
             <CoordinateInput
+              inputRef={minutesRef}
               name={`${axis}.minutes`}
               label={`${label} minutes`}
               unit="′"
               isInvalid={Boolean(minutesError)}
               onPasteText={onPasteText}
-              onSubmit={() => setFocus(`${axis}.seconds`)}
+              onSubmit={() => secondsRef.current?.focus()}
               className="grow basis-14 gap-0"
             />
             <CoordinateInput
+              inputRef={secondsRef}
               name={`${axis}.seconds`}
               label={`${label} seconds`}
               unit="″"
@@ -95,7 +102,7 @@ export function AngleField({
               isLast={isLast}
               onPasteText={onPasteText}
               onSubmit={onSubmit}
-              className="grow basis-[136px] gap-0"
+              className="grow basis-[133px] gap-0"
             />
           </>
         )}

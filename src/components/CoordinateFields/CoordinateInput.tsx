@@ -24,6 +24,7 @@ function isKeystroke(previous: string, next: string): boolean {
 
 export function CoordinateInput({
   name,
+  inputRef,
   onPasteText,
   onSubmit,
   isLast = false,
@@ -34,7 +35,12 @@ export function CoordinateInput({
 
   return (
     <Input
-      ref={ref}
+      ref={input => {
+        ref(input);
+        if (inputRef) {
+          inputRef.current = input;
+        }
+      }}
       value={value}
       onChangeText={text => {
         if (isKeystroke(value, text) || !onPasteText(text)) {

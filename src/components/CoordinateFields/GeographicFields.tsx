@@ -1,20 +1,20 @@
-import {useFormContext} from 'react-hook-form';
-
-import type {CoordinateEntry} from '@/domain/coordinateEntry';
+import {useRef} from 'react';
+import type {TextInput} from 'react-native';
 
 import {AngleField} from './AngleField';
 import type {CoordinateFieldProps} from './types';
 
-export function GeographicFields(props: CoordinateFieldProps) {
-  const {setFocus} = useFormContext<CoordinateEntry>();
+export function GeographicFields({inputRef, ...props}: CoordinateFieldProps) {
+  const longitudeRef = useRef<TextInput>(null);
   return (
     <>
       <AngleField
         axis="latitude"
+        inputRef={inputRef}
         onPasteText={props.onPasteText}
-        onSubmit={() => setFocus('longitude.degrees')}
+        onSubmit={() => longitudeRef.current?.focus()}
       />
-      <AngleField axis="longitude" {...props} />
+      <AngleField axis="longitude" inputRef={longitudeRef} {...props} />
     </>
   );
 }

@@ -1,21 +1,26 @@
-import {useFormContext} from 'react-hook-form';
-
-import type {CoordinateEntry} from '@/domain/coordinateEntry';
+import {useRef} from 'react';
+import type {TextInput} from 'react-native';
 
 import {LengthField} from './LengthField';
 import type {CoordinateFieldProps} from './types';
 
-export function GridFields(props: CoordinateFieldProps) {
-  const {setFocus} = useFormContext<CoordinateEntry>();
+export function GridFields({inputRef, ...props}: CoordinateFieldProps) {
+  const northingRef = useRef<TextInput>(null);
   return (
     <>
       <LengthField
         name="easting"
         label="Easting"
+        inputRef={inputRef}
         onPasteText={props.onPasteText}
-        onSubmit={() => setFocus('northing')}
+        onSubmit={() => northingRef.current?.focus()}
       />
-      <LengthField name="northing" label="Northing" {...props} />
+      <LengthField
+        name="northing"
+        label="Northing"
+        inputRef={northingRef}
+        {...props}
+      />
     </>
   );
 }

@@ -1,9 +1,8 @@
-import {useAtomValue} from 'jotai';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import {type ComponentRef, useRef, useState} from 'react';
+import {type ComponentRef, useEffect, useRef} from 'react';
+import {View} from 'react-native';
 
-import {angleFormatAtom} from '@/atoms/settingsAtoms';
 import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
 import {ScreenLayout} from '@/components/ScreenLayout';
@@ -17,37 +16,25 @@ import type {TabScreenProps} from '@/navigation/routes';
 import {ConversionCard} from './components/ConversionCard';
 import {ConverterForm} from './components/ConverterForm';
 import {useConverter} from './useConverter';
+import {useOutputFormat} from './useOutputFormat';
 import {useSentPoint} from './useSentPoint';
-
-/** Follows the default in Settings until the user overrides it, and again when that default changes. */
-function useOutputFormat() {
-  const defaultFormat = useAtomValue(angleFormatAtom);
-  const [override, setOverride] = useState({
-    defaultFormat,
-    format: defaultFormat,
-  });
-  return {
-    angleFormat:
-      override.defaultFormat === defaultFormat
-        ? override.format
-        : defaultFormat,
-    onChangeAngleFormat: (format: typeof defaultFormat) =>
-      setOverride({defaultFormat, format}),
-  };
-}
 
 export function ConverterScreen(props: TabScreenProps<'Converter'>) {
   const isTablet = useIsTablet();
   const scrollRef = useRef<ComponentRef<typeof ScrollBody>>(null);
   const converter = useConverter();
   const outputFormat = useOutputFormat();
-  const sentPoint = useSentPoint(props, point => {
-    converter.loadPoint(point);
-    scrollRef.current?.scrollTo({y: 0, animated: false});
-  });
+  const sentPoint = useSentPoint(props, converter.loadPoint);
   const sourcePoint =
     sentPoint && isEntryAtPoint(converter.entry, sentPoint) ? sentPoint : null;
-  const {conversion} = converter.outcome;
+  const {conversion, pasteError, pasteAssumptions} = converter.outcome;
+
+  // These are shown above the fields.
+  useEffect(() => {
+    if (sourcePoint || pasteError || pasteAssumptions) {
+      scrollRef.current?.scrollTo({y: 0});
+    }
+  }, [sourcePoint, pasteError, pasteAssumptions]);
 
   const result = conversion && (
     <ConversionCard
@@ -57,7 +44,6 @@ export function ConverterScreen(props: TabScreenProps<'Converter'>) {
       {...outputFormat}
     />
   );
-  const inlineResult = !isTablet && result;
 
   return (
     <ScreenLayout>
@@ -72,16 +58,16 @@ export function ConverterScreen(props: TabScreenProps<'Converter'>) {
                 onPress={converter.pasteClipboard}
               />
             </TabHeader>
-            <ScrollBody
-              ref={scrollRef}
-              className="gap-3"
-              onContentSizeChange={() => {
-                if (inlineResult) {
-                  scrollRef.current?.scrollToEnd();
-                }
-              }}>
+            <ScrollBody ref={scrollRef} className="gap-3">
               <ConverterForm converter={converter} sourcePoint={sourcePoint} />
-              {inlineResult}
+              {!isTablet && result && (
+                <View
+                  onLayout={({nativeEvent}) =>
+                    scrollRef.current?.scrollTo({y: nativeEvent.layout.y})
+                  }>
+                  {result}
+                </View>
+              )}
             </ScrollBody>
           </>
         }

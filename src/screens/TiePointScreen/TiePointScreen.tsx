@@ -22,15 +22,16 @@ const METHOD_SEGMENTS: Segment<EntryMethod>[] = [
 export function TiePointScreen({navigation}: StackScreenProps<'TiePoint'>) {
   const {lot, editLot} = useOpenLot();
   const [draft, setDraft] = useAtom(tiePointDraftAtom);
+  const hasDraft = draft?.lotId === lot.id;
   const [method, setMethod] = useState<EntryMethod>(
-    draft?.lotId === lot.id || lot.tiePoint?.pointId === null
-      ? 'type'
-      : 'search',
+    hasDraft || lot.tiePoint?.pointId === null ? 'type' : 'search',
   );
 
   function chooseTiePoint(tiePoint: TiePoint) {
     editLot(current => ({...current, tiePoint}));
-    setDraft(null);
+    if (hasDraft) {
+      setDraft(null);
+    }
     navigation.goBack();
   }
 
@@ -40,7 +41,7 @@ export function TiePointScreen({navigation}: StackScreenProps<'TiePoint'>) {
         title="Tie point"
         subtitle={
           lot.tiePoint
-            ? `Now ${formatTiePointName(lot.tiePoint)}`
+            ? `Current: ${formatTiePointName(lot.tiePoint)}`
             : formatLotName(lot)
         }
       />

@@ -6,7 +6,10 @@ import {useForm} from 'react-hook-form';
 
 import {angleFormatAtom} from '@/atoms/settingsAtoms';
 import {tiePointDraftAtom} from '@/atoms/tiePointDraftAtom';
-import {switchAngleFormat} from '@/domain/coordinateEntry';
+import {
+  createCoordinateEntry,
+  switchAngleFormat,
+} from '@/domain/coordinateEntry';
 import type {AngleFormat} from '@/domain/geodesy';
 import type {Lot} from '@/domain/lot';
 import {
@@ -16,6 +19,8 @@ import {
 } from '@/domain/lot/tiePointEntry';
 import {useCoordinatePaste} from '@/hooks/useCoordinatePaste';
 import {useLiveValidation} from '@/hooks/useLiveValidation';
+
+export type PositionFormat = 'grid' | AngleFormat;
 
 export function useTiePointForm({id: lotId, tiePoint}: Lot) {
   const defaultAngleFormat = useAtomValue(angleFormatAtom);
@@ -50,14 +55,24 @@ export function useTiePointForm({id: lotId, tiePoint}: Lot) {
     }
   });
 
+  function selectFormat(format: PositionFormat) {
+    replaceValues(
+      format === 'grid'
+        ? {...entry, coordinateKind: 'grid'}
+        : {...switchAngleFormat(entry, format), coordinateKind: 'geographic'},
+    );
+  }
+
   return {
     ...paste,
     form,
     entry,
     pasteError: refusal?.entryKey === entryKey ? refusal.error : undefined,
-    selectAngleFormat: (format: AngleFormat) =>
-      replaceValues(switchAngleFormat(entry, format)),
-    resetEntry: () =>
-      replaceValues(createTiePointEntry(null, entry.angleFormat)),
+    selectFormat,
+    resetPosition: () =>
+      replaceValues({
+        ...entry,
+        ...createCoordinateEntry({}, entry.angleFormat),
+      }),
   };
 }

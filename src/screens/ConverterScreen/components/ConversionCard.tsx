@@ -53,7 +53,7 @@ export function ConversionCard({
   }
 
   return (
-    <Card testID="conversion" aria-live="polite" className="pb-2 pt-1">
+    <Card testID="conversion" aria-live="polite" className="pb-1.5 pt-1">
       <View className="flex-row items-center gap-3">
         <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1 py-2">
           <Text variant="headline" role="heading" className="max-w-full">
@@ -74,7 +74,7 @@ export function ConversionCard({
       </View>
       <ZoneWarningNotice warning={zoneWarning} />
       <ConversionRows conversion={conversion} angleFormat={angleFormat} />
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 pt-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 pt-1.5">
         <Button
           variant="text"
           icon={ArrowUpDown}

@@ -1,5 +1,6 @@
+import {useRef} from 'react';
 import {FormProvider} from 'react-hook-form';
-import {View} from 'react-native';
+import {type TextInput, View} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {
@@ -35,6 +36,7 @@ interface ConverterFormProps {
 }
 
 export function ConverterForm({converter, sourcePoint}: ConverterFormProps) {
+  const heightRef = useRef<TextInput>(null);
   const {form, entry, outcome, pasteText, convertEntry} = converter;
   const {mode, localDatum} = entry;
   const lastFieldProps = {
@@ -70,11 +72,11 @@ export function ConverterForm({converter, sourcePoint}: ConverterFormProps) {
         />
       )}
       <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-4 gap-y-1">
-        <Text variant="headline" role="heading" className="grow">
+        <Text variant="headline" role="heading" className="grow-[999]">
           {getInputDatum(entry)}{' '}
           {mode === 'gridToGeographic' ? 'grid' : 'position'}
         </Text>
-        <View className="flex-row items-center gap-4">
+        <View className="grow flex-row items-center justify-between gap-4">
           {mode !== 'gridToGeographic' && (
             <AngleFormatControl
               label="Entry format"
@@ -91,9 +93,9 @@ export function ConverterForm({converter, sourcePoint}: ConverterFormProps) {
         <>
           <GeographicFields
             onPasteText={pasteText}
-            onSubmit={() => form.setFocus('height')}
+            onSubmit={() => heightRef.current?.focus()}
           />
-          <HeightField {...lastFieldProps} />
+          <HeightField inputRef={heightRef} {...lastFieldProps} />
         </>
       ) : (
         <ZoneField hasAuto={mode === 'geographicToGrid'} />

@@ -1,29 +1,29 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import {useRef} from 'react';
 import {Controller, FormProvider} from 'react-hook-form';
-import {Keyboard, View} from 'react-native';
+import {Keyboard, type TextInput} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {
-  AngleFormatControl,
   GeographicFields,
   GridFields,
   PasteErrorNotice,
   ZoneField,
 } from '@/components/CoordinateFields';
-import type {Segment} from '@/components/SegmentedControl';
+import {SectionHeader} from '@/components/SectionHeader';
+import {type Segment, SegmentedControl} from '@/components/SegmentedControl';
 import {SegmentedField} from '@/components/SegmentedField';
 import {TextField} from '@/components/TextField';
 import {DATUMS} from '@/domain/geodesy';
-import {
-  MAX_TIE_POINT_NAME_LENGTH,
-  type TiePointEntry,
-} from '@/domain/lot/tiePointEntry';
+import {MAX_TIE_POINT_NAME_LENGTH} from '@/domain/lot/tiePointEntry';
 
-import type {useTiePointForm} from '../useTiePointForm';
+import type {PositionFormat, useTiePointForm} from '../useTiePointForm';
 
 const DATUM_SEGMENTS = DATUMS.map(datum => ({value: datum, label: datum}));
-const KIND_SEGMENTS: Segment<TiePointEntry['coordinateKind']>[] = [
+const FORMAT_SEGMENTS: Segment<PositionFormat>[] = [
   {value: 'grid', label: 'Grid'},
-  {value: 'geographic', label: 'Geographic'},
+  {value: 'dms', label: 'DMS'},
+  {value: 'decimal', label: 'Decimal degrees'},
 ];
 
 export function TiePointFields({
@@ -31,15 +31,22 @@ export function TiePointFields({
 }: {
   tiePointForm: ReturnType<typeof useTiePointForm>;
 }) {
-  const {form, entry, pasteText, pasteError, selectAngleFormat, resetEntry} =
-    tiePointForm;
+  const positionRef = useRef<TextInput>(null);
+  const {
+    form,
+    entry,
+    pasteText,
+    pasteError,
+    pasteClipboard,
+    selectFormat,
+    resetPosition,
+  } = tiePointForm;
   const isGrid = entry.coordinateKind === 'grid';
   const PositionFields = isGrid ? GridFields : GeographicFields;
   const {errors, isSubmitted} = form.formState;
 
   return (
     <FormProvider {...form}>
-      <PasteErrorNotice error={pasteError} />
       <Controller
         control={form.control}
         name="name"
@@ -54,9 +61,7 @@ export function TiePointFields({
             submitBehavior="submit"
             value={field.value}
             onChangeText={field.onChange}
-            onSubmitEditing={() =>
-              form.setFocus(isGrid ? 'easting' : 'latitude.degrees')
-            }
+            onSubmitEditing={() => positionRef.current?.focus()}
             error={isSubmitted ? errors.name?.message : undefined}
           />
         )}
@@ -68,28 +73,34 @@ export function TiePointFields({
         onChange={datum => form.setValue('datum', datum)}
         error={isSubmitted || entry.datum ? errors.datum?.message : undefined}
       />
-      <SegmentedField
-        label="Coordinates"
-        segments={KIND_SEGMENTS}
-        value={entry.coordinateKind}
-        onChange={kind => form.setValue('coordinateKind', kind)}
-      />
-      {!isGrid && (
-        <AngleFormatControl
-          label="Entry format"
-          value={entry.angleFormat}
-          onChange={selectAngleFormat}
+      <SectionHeader title="Position">
+        <Button
+          variant="text"
+          icon={ClipboardPaste}
+          label="Paste"
+          onPress={pasteClipboard}
         />
-      )}
+        <Button
+          variant="text"
+          label="Reset"
+          onPress={resetPosition}
+          className="ml-2"
+        />
+      </SectionHeader>
+      <PasteErrorNotice error={pasteError} />
+      <SegmentedControl
+        label="Entry format"
+        segments={FORMAT_SEGMENTS}
+        value={isGrid ? 'grid' : entry.angleFormat}
+        onChange={selectFormat}
+      />
       <PositionFields
+        inputRef={positionRef}
         onPasteText={pasteText}
         onSubmit={Keyboard.dismiss}
         isLast
       />
       <ZoneField hasAuto={!isGrid} />
-      <View className="items-end">
-        <Button variant="text" label="Reset" onPress={resetEntry} />
-      </View>
     </FormProvider>
   );
 }

@@ -1,17 +1,14 @@
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Crosshair from 'lucide-react-native/icons/crosshair';
-import type {ReactNode} from 'react';
+import {type ComponentRef, type ReactNode, useRef} from 'react';
 
 import {ActionBar} from '@/components/ActionBar';
 import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
-import {IconButton} from '@/components/IconButton';
 import {ScrollBody} from '@/components/ScrollBody';
 import {SplitView} from '@/components/SplitView';
 import type {Lot, TiePoint} from '@/domain/lot';
 import {typedTiePointSchema} from '@/domain/lot/tiePointEntry';
 import {useIsTablet} from '@/hooks/useIsTablet';
-import {useToast} from '@/hooks/useToast';
 
 import {useTiePointForm} from '../useTiePointForm';
 import {TiePointFields} from './TiePointFields';
@@ -25,9 +22,9 @@ interface TiePointFormProps {
 
 export function TiePointForm({header, lot, onChoose}: TiePointFormProps) {
   const isTablet = useIsTablet();
-  const toast = useToast();
+  const scrollRef = useRef<ComponentRef<typeof ScrollBody>>(null);
   const tiePointForm = useTiePointForm(lot);
-  const {form, entry, pasteClipboard} = tiePointForm;
+  const {form, entry} = tiePointForm;
   const {data: tiePoint} = typedTiePointSchema.safeParse(entry);
   const preview = tiePoint && (
     <TypedTiePointCard
@@ -39,9 +36,10 @@ export function TiePointForm({header, lot, onChoose}: TiePointFormProps) {
   function submitEntry() {
     void form.handleSubmit(onChoose, ({datum, zone}) => {
       // An invalid text field takes the focus. These two cannot, and may be out of view.
-      const message = datum?.message ?? zone?.message;
-      if (message) {
-        toast.showError(message);
+      if (datum) {
+        scrollRef.current?.scrollTo({y: 0});
+      } else if (zone) {
+        scrollRef.current?.scrollToEnd();
       }
     })();
   }
@@ -51,17 +49,11 @@ export function TiePointForm({header, lot, onChoose}: TiePointFormProps) {
       primary={
         <>
           {header}
-          <ScrollBody className="gap-3">
+          <ScrollBody ref={scrollRef} className="gap-3">
             <TiePointFields tiePointForm={tiePointForm} />
             {!isTablet && preview}
           </ScrollBody>
           <ActionBar>
-            <IconButton
-              variant="tonal"
-              icon={ClipboardPaste}
-              label="Paste"
-              onPress={pasteClipboard}
-            />
             <Button
               label="Use as tie point"
               onPress={submitEntry}

@@ -24,9 +24,7 @@ export function TypedTiePointCard({
       <Text variant="headline" role="heading">
         {tiePoint.name}
       </Text>
-      <PointBadges
-        point={{...tiePoint, origin: tiePoint.isSample ? 'sample' : 'dataset'}}
-      />
+      <PointBadges point={{...tiePoint, origin: 'dataset'}} />
       {isFromWgs84 && (
         <Notice
           tone="neutral"
