@@ -46,7 +46,6 @@ export function CornerTable({lot, computation, header}: CornerTableProps) {
           {header}
           <CornerTableHeader
             tiePoint={tiePoint}
-            bearingBasis={lot.bearingBasis}
             isAdjusted={computation.isAdjusted}
             includesWgs84={includesWgs84}
             onToggleWgs84={setIncludesWgs84}

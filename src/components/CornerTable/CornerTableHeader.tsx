@@ -1,22 +1,15 @@
 import Copy from 'lucide-react-native/icons/copy';
 import {View} from 'react-native';
 
-import {
-  BEARING_BASIS_LABELS,
-  type BearingBasis,
-  type TiePoint,
-} from '@/domain/lot';
+import type {TiePoint} from '@/domain/lot';
 
 import {AdjustmentBadge} from '../AdjustmentBadge';
-import {Badge} from '../Badge';
 import {Button} from '../Button';
-import {SectionHeader} from '../SectionHeader';
 import {SwitchRow} from '../SwitchRow';
 import {TiePointBadges} from '../TiePointBadges';
 
 interface CornerTableHeaderProps {
   tiePoint: TiePoint;
-  bearingBasis: BearingBasis;
   isAdjusted: boolean;
   includesWgs84: boolean;
   onToggleWgs84: (includesWgs84: boolean) => void;
@@ -25,37 +18,34 @@ interface CornerTableHeaderProps {
 
 export function CornerTableHeader({
   tiePoint,
-  bearingBasis,
   isAdjusted,
   includesWgs84,
   onToggleWgs84,
   onCopyAll,
 }: CornerTableHeaderProps) {
   return (
-    <View className="px-5 pt-1">
-      <SectionHeader title="Coordinates">
+    <View className="px-5">
+      <View className="flex-row items-center justify-between gap-4">
+        <View className="max-w-40 flex-1">
+          <SwitchRow
+            title="Show WGS84"
+            value={includesWgs84}
+            onChange={onToggleWgs84}
+          />
+        </View>
         <Button
           variant="text"
           icon={Copy}
           label="Copy all"
           onPress={onCopyAll}
         />
-      </SectionHeader>
-      <View className="flex-row flex-wrap gap-1.5">
-        <Badge label={`${BEARING_BASIS_LABELS[bearingBasis]} bearings`} />
-        {isAdjusted && <AdjustmentBadge />}
-        <TiePointBadges tiePoint={tiePoint} isMissing={false} />
       </View>
-      <SwitchRow
-        title="Show WGS84"
-        subtitle={
-          tiePoint.datum === 'Luzon 1911'
-            ? 'Approximate from Luzon 1911: typically 2–20 m off'
-            : undefined
-        }
-        value={includesWgs84}
-        onChange={onToggleWgs84}
-      />
+      {(isAdjusted || tiePoint.isSample) && (
+        <View className="flex-row flex-wrap gap-1.5 pb-3">
+          {isAdjusted && <AdjustmentBadge />}
+          <TiePointBadges tiePoint={tiePoint} isMissing={false} />
+        </View>
+      )}
     </View>
   );
 }
