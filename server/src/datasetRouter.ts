@@ -1,7 +1,5 @@
-import {type Request, type Response, Router} from 'express';
+import {Router} from 'express';
 import {LRUCache} from 'lru-cache';
-import {pipeline} from 'node:stream';
-import {createGunzip} from 'node:zlib';
 import type pg from 'pg';
 
 import {
@@ -10,39 +8,9 @@ import {
   findLatestMetadata,
 } from './datasetRepository';
 import {DatasetNotFoundError} from './errors';
+import {sendContent} from './sendContent';
 
 const MAX_CACHE_BYTE_COUNT = 64 * 1024 * 1024;
-
-function sendContent(
-  request: Request<{checksum: string}>,
-  response: Response,
-  {gzipContent, uncompressedByteCount}: DatasetContent,
-): void {
-  const encoding = request.acceptsEncodings('gzip') || 'identity';
-  response.vary('Accept-Encoding').set({
-    'Cache-Control': 'public, max-age=31536000, immutable',
-    ETag: `"${request.params.checksum}-${encoding}"`,
-  });
-  if (request.fresh) {
-    response.status(304).end();
-    return;
-  }
-
-  response.type('json').set({'X-Uncompressed-Length': uncompressedByteCount});
-  if (encoding === 'gzip') {
-    response.set({
-      'Content-Encoding': 'gzip',
-      'Content-Length': gzipContent.length,
-    });
-    // server.close() destroys the socket of an ended response even if it has
-    // unsent bytes, so end the response only after the flush.
-    response.write(gzipContent, () => response.end());
-  } else {
-    response.set({'Content-Length': uncompressedByteCount});
-    // A client disconnect destroys both streams and needs no other handling.
-    pipeline(createGunzip().end(gzipContent), response, () => undefined);
-  }
-}
 
 export function createDatasetRouter(pool: pg.Pool, publicUrl: string): Router {
   // Concurrent downloads of one file share one query and one buffer.
@@ -72,7 +40,7 @@ export function createDatasetRouter(pool: pg.Pool, publicUrl: string): Router {
     if (!content) {
       throw new DatasetNotFoundError(`No dataset has the checksum ${checksum}`);
     }
-    sendContent(request, response, content);
+    await sendContent(request, response, content);
   });
 
   return router;
