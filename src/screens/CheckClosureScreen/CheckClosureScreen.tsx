@@ -48,7 +48,9 @@ export function CheckClosureScreen() {
       onApply={applyProposal}
     />
   ) : (
-    <SkeletonRows rowCount={2} />
+    <View className="-mx-5">
+      <SkeletonRows rowCount={2} />
+    </View>
   );
 
   return (

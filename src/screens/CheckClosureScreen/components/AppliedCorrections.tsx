@@ -44,9 +44,7 @@ export function AppliedCorrections({courses, onUndo}: AppliedCorrectionsProps) {
           <Figure>{formatBearing(bearingDeg)}</Figure>
           <Figure>{formatDistance(distance)}</Figure>
         </View>
-        <Text variant="caption">
-          {describeCorrection(correction)}. Reports say so.
-        </Text>
+        <Text variant="caption">{describeCorrection(correction)}</Text>
       </Card>
     );
   });
