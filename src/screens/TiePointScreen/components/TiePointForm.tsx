@@ -6,13 +6,13 @@ import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
 import {ScrollBody} from '@/components/ScrollBody';
 import {SplitView} from '@/components/SplitView';
+import {TypedTiePointCard} from '@/components/TypedTiePointCard';
 import type {Lot, TiePoint} from '@/domain/lot';
 import {typedTiePointSchema} from '@/domain/lot/tiePointEntry';
 import {useIsTablet} from '@/hooks/useIsTablet';
 
 import {useTiePointForm} from '../useTiePointForm';
 import {TiePointFields} from './TiePointFields';
-import {TypedTiePointCard} from './TypedTiePointCard';
 
 interface TiePointFormProps {
   header: ReactNode;

@@ -3,6 +3,7 @@ import {type ReactNode, useState} from 'react';
 import {Keyboard} from 'react-native';
 
 import {Button} from '@/components/Button';
+import {CandidateDetails} from '@/components/CandidateDetails';
 import {EmptyState} from '@/components/EmptyState';
 import {PointList} from '@/components/PointList';
 import {ScrollBody} from '@/components/ScrollBody';
@@ -13,8 +14,6 @@ import {type TiePoint, createTiePoint} from '@/domain/lot';
 import {EMPTY_POINT_FILTER, MAX_QUERY_LENGTH} from '@/domain/search';
 import {useIsTablet} from '@/hooks/useIsTablet';
 import {BottomSheet, useSheetAction} from '@/modals/BottomSheet';
-
-import {CandidateDetails} from './CandidateDetails';
 
 interface TiePointSearchProps {
   header: ReactNode;

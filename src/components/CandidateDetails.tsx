@@ -1,8 +1,9 @@
-import {PointConflictNotices} from '@/components/PointConflictNotices';
-import {PointCoordinateRows} from '@/components/PointCoordinateRows';
-import {PointHeading} from '@/components/PointHeading';
-import {PointRemarksNotice} from '@/components/PointRemarksNotice';
 import type {ControlPoint} from '@/domain/dataset';
+
+import {PointConflictNotices} from './PointConflictNotices';
+import {PointCoordinateRows} from './PointCoordinateRows';
+import {PointHeading} from './PointHeading';
+import {PointRemarksNotice} from './PointRemarksNotice';
 
 interface CandidateDetailsProps {
   point: ControlPoint;

@@ -1,11 +1,12 @@
-import {Card} from '@/components/Card';
-import {ZoneWarningNotice} from '@/components/CoordinateFields';
-import {Notice} from '@/components/Notice';
-import {PointBadges} from '@/components/PointBadges';
-import {PointCoordinateRows} from '@/components/PointCoordinateRows';
-import {Text} from '@/components/Text';
 import {getZoneWarning, unprojectGridPosition} from '@/domain/geodesy';
 import type {TiePoint} from '@/domain/lot';
+
+import {Card} from './Card';
+import {ZoneWarningNotice} from './CoordinateFields';
+import {Notice} from './Notice';
+import {PointBadges} from './PointBadges';
+import {PointCoordinateRows} from './PointCoordinateRows';
+import {Text} from './Text';
 
 interface TypedTiePointCardProps {
   tiePoint: TiePoint;
