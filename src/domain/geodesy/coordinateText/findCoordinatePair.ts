@@ -16,6 +16,8 @@ const ANGLE_NOTATIONS = [
 const SEPARATOR = String.raw`[\s,;/]{1,3}`;
 /** `121 61` is one mistyped angle, not a pair. */
 const DEGREES_AND_MINUTES = new RegExp(String.raw`^\d+ \d\d${FRACTION}$`);
+/** In `14.5,121,25` the last comma is not a decimal comma. */
+const COMMA_SEPARATED_TRIPLE = /^[\d.]+,[\d.]+,[\d.]+$/;
 
 interface PairPatterns {
   /** A compass letter before or after each value names its axis. */
@@ -128,18 +130,17 @@ export function findBarePair(
 ): AxisTexts | {error: string} | null {
   const [, firstLength, secondLength] = GRID_PATTERNS.bare.exec(text) ?? [];
   if (firstLength && secondLength) {
-    const [texts, otherOrder] = [
-      {easting: firstLength, northing: secondLength},
-      {easting: secondLength, northing: firstLength},
-    ].filter(order => isValidGridOrder(order, zone));
-    return texts && !otherOrder
-      ? {texts, hasMorePositions: false}
-      : {
+    const asWritten = {easting: firstLength, northing: secondLength};
+    const swapped = {easting: secondLength, northing: firstLength};
+    const isSwappedValid = isValidGridOrder(swapped, zone);
+    return isSwappedValid && isValidGridOrder(asWritten, zone)
+      ? {
           error:
             'The text does not say which value is the easting. Enter each value in its own field',
-        };
+        }
+      : {texts: isSwappedValid ? swapped : asWritten, hasMorePositions: false};
   }
-  if (DEGREES_AND_MINUTES.test(text)) {
+  if (DEGREES_AND_MINUTES.test(text) || COMMA_SEPARATED_TRIPLE.test(text)) {
     return null;
   }
   for (const {bare} of ANGLE_PATTERNS) {

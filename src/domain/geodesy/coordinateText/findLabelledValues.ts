@@ -35,7 +35,7 @@ export function findLabelledValues(text: string): AxisTexts | null {
       match.index + match[0].length,
       matches[index + 1]?.index,
     );
-    texts[axis] = segment.split(VALUE_END, 1)[0]?.replace(/[ ,.]+$/, '');
+    texts[axis] = segment.split(VALUE_END, 1)[0]?.replace(/[ ,.]{1,3}$/, '');
   }
   const hasPair =
     (texts.latitude && texts.longitude) || (texts.easting && texts.northing);

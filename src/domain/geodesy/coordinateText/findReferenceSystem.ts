@@ -7,7 +7,10 @@ const LABELLED_ZONE = new RegExp(
   String.raw`\bzone ?[:=] ?(${ZONE_NAME})\b`,
   'gi',
 );
-const ZONE = new RegExp(String.raw`\bzone[ :=-]{0,3}(${ZONE_NAME})\b`, 'gi');
+const ZONE = new RegExp(
+  String.raw`\b(?:zone(?: no\.?)?|PTM(?=[ -][IV1-5]{1,3}\b(?![ ,.]?\d)))[ :=-]{0,3}(${ZONE_NAME})\b`,
+  'gi',
+);
 const LABELLED_DATUM = new RegExp(
   String.raw`(?<!Luzon )\bdatum ?[:=] ?(${DATUM_PATTERN}|[a-z]\S*)`,
   'gi',
@@ -68,7 +71,9 @@ export function findReferenceSystem(
     parseZone,
     'zone',
   );
-  const otherSystem = /\bUTM\b|\bEPSG[ :]{0,2}\d+/i.exec(namedText)?.[0];
+  const otherSystem = /\bUTM\b|^5[0-2] ?[NPQ]\b|\bEPSG[ :]{0,2}\d+/i.exec(
+    namedText,
+  )?.[0];
   if (otherSystem && ('error' in zone || !zone.value)) {
     return {
       error: `${otherSystem.toUpperCase()} coordinates are not supported`,

@@ -120,6 +120,13 @@ test.each([
     'BLLM 1 (zone III, E 497 495.895, N 1 597 685.402, Luzon 1911)',
     {datum: 'Luzon 1911', zone: 3, grid},
   ],
+  ['PTM-4 N 1597685.402 E 497495.895', {zone: 4, grid}],
+  ['PTM 1 597 685.402 N 497 495.895 E, Zone No. 4', {zone: 4, grid}],
+  ['14Datum: WGS84 Lat 14.5 Lon 121.25', {datum: 'WGS84', geographic}],
+  [
+    'Datum: WGS84 (approximate) Lat 14.5 Lon 121.25',
+    {datum: 'WGS84', isApproximate: true, geographic},
+  ],
   ['Luzon Datum: Lat 14.5 Lon 121.25', {datum: 'Luzon 1911', geographic}],
 ])('keeps the datum and zone of %j', (text, expected) => {
   expect(parseCoordinateText(text)).toEqual({
@@ -139,6 +146,7 @@ test.each([
 test.each([
   ['560000.1 790000.2', 'which value is the easting'],
   ['Zone I-A E 497495.895 N 1097685.402', 'Palawan'],
+  ['51P 282000 E 1613000 N', 'not supported'],
   ['UTM 51N 282000 E 1613000 N', 'UTM coordinates are not supported'],
   ['282000,1613000 [EPSG:32651]', 'EPSG:32651 coordinates are not supported'],
   ['WGS84 E 282000 N 1613000', 'grid values on WGS84'],
@@ -171,6 +179,7 @@ test.each([
   '14 35 00',
   '14 35 61',
   '121 61',
+  '14.5,121,25',
   '1 612 706.933',
   'N 45 E',
 ])('finds no pair in %j', text => {
