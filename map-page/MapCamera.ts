@@ -13,6 +13,8 @@ import {projectBounds, toLatLng, toLatLngBounds} from './coordinates';
 
 /** Between a framed position and the app's controls: room for a pin and its label. */
 const FRAME_PADDING_PX = 44;
+/** Also clears the scale bar. */
+const BOTTOM_PADDING_PX = 68;
 /** On a short screen the controls can cover everything. Framing then overlaps them. */
 const MIN_FRAME_SIZE_PX = 48;
 
@@ -43,7 +45,7 @@ export class MapCamera {
       if (move.kind === 'restore') {
         this.map.setView(toLatLng(move.camera.center), move.camera.zoom);
       } else if (move.kind === 'fit') {
-        this.fitBounds(move.bounds, move.maxZoom);
+        this.fitBounds(move.bounds, move.maxZoom, move.sidePadding);
       } else {
         const currentZoom = this.hasView ? this.map.getZoom() : 0;
         this.fitBounds(
@@ -101,14 +103,21 @@ export class MapCamera {
     });
   }
 
-  private fitBounds(bounds: Bounds, maxZoom: number): void {
-    this.map.fitBounds(toLatLngBounds(bounds), {...this.getPadding(), maxZoom});
+  private fitBounds(
+    bounds: Bounds,
+    maxZoom: number,
+    sidePadding?: number,
+  ): void {
+    this.map.fitBounds(toLatLngBounds(bounds), {
+      ...this.getPadding(sidePadding),
+      maxZoom,
+    });
   }
 
-  private getPadding() {
+  private getPadding(sidePadding = FRAME_PADDING_PX) {
     const {x: width, y: height} = this.map.getSize();
     const bottom = Math.min(
-      this.insets.bottom + FRAME_PADDING_PX,
+      this.insets.bottom + BOTTOM_PADDING_PX,
       height - MIN_FRAME_SIZE_PX,
     );
     const top = Math.min(
@@ -116,12 +125,12 @@ export class MapCamera {
       height - bottom - MIN_FRAME_SIZE_PX,
     );
     const left = Math.min(
-      this.insets.left + FRAME_PADDING_PX,
-      width - FRAME_PADDING_PX - MIN_FRAME_SIZE_PX,
+      this.insets.left + sidePadding,
+      width - sidePadding - MIN_FRAME_SIZE_PX,
     );
     return {
       paddingTopLeft: L.point(left, top),
-      paddingBottomRight: L.point(FRAME_PADDING_PX, bottom),
+      paddingBottomRight: L.point(sidePadding, bottom),
     };
   }
 

@@ -1,4 +1,4 @@
-import {build} from 'esbuild';
+import {type Plugin, build} from 'esbuild';
 import {createHash} from 'node:crypto';
 import {mkdir, readFile, writeFile} from 'node:fs/promises';
 import path from 'node:path';
@@ -16,12 +16,22 @@ const PRINTABLE_ASCII = String.fromCharCode(
 /** Any other character falls back to the system font. */
 const FONT_CHARACTERS = `${PRINTABLE_ASCII}ÑñÁáÉéÍíÓóÚú°′″·…©`;
 
+/** A web view parses large data faster as JSON than as a JavaScript literal. */
+const JSON_PARSE_PLUGIN: Plugin = {
+  name: 'json-parse',
+  setup: bundler =>
+    bundler.onLoad({filter: /\.json$/}, async file => ({
+      contents: `export default JSON.parse(${JSON.stringify(await readFile(file.path, 'utf8'))})`,
+    })),
+};
+
 async function bundleFile(fileName: string): Promise<string> {
   const {outputFiles} = await build({
     entryPoints: [path.join(ROOT_DIRECTORY, 'map-page', fileName)],
     bundle: true,
     minify: true,
     write: false,
+    plugins: [JSON_PARSE_PLUGIN],
     // The web views of iOS 15.1 and of an Android phone last updated in 2020.
     target: ['safari15', 'chrome80'],
     // Leaflet's style sheet names images for controls that the page does not use.

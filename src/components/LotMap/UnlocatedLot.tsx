@@ -26,7 +26,7 @@ export function UnlocatedLot({hasTiePoint}: {hasTiePoint: boolean}) {
       {!hasTiePoint && (
         <Button
           variant="text"
-          label="Pick the tie point"
+          label="Choose a tie point"
           onPress={() => navigation.navigate('TiePoint')}
         />
       )}

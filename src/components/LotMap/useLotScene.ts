@@ -11,6 +11,8 @@ import {useLots} from '@/hooks/useLots';
 
 /** About 15 cm per pixel, at which a house lot fills a phone's map. */
 const MAX_FIT_ZOOM = 20;
+/** Clears the buttons in the top corners. */
+const SIDE_PADDING = 76;
 
 /** Returns null while the lot has no position on the ground. */
 export function useLotScene(
@@ -42,6 +44,7 @@ export function useLotScene(
           ...(isMonumentFramed ? [located.monument.position] : []),
         ]),
         maxZoom: MAX_FIT_ZOOM,
+        sidePadding: SIDE_PADDING,
       },
     [located, isMonumentFramed],
   );

@@ -47,7 +47,7 @@ describe('formatDistanceFromFix', () => {
     );
   });
 
-  test('omits the direction at zero distance', () => {
+  test('omits the direction inside the accuracy circle', () => {
     expect(formatDistanceFromFix({distance: 1, azimuthDeg: 40}, 5)).toBe('0 m');
   });
 });

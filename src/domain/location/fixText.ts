@@ -22,10 +22,6 @@ function getRoundingStep(accuracy: number): number {
   return ROUNDING_STEPS.find(step => step <= accuracy) ?? 1;
 }
 
-function isBelowResolution(distance: number, accuracy: number): boolean {
-  return distance < getRoundingStep(accuracy) / 2;
-}
-
 /**
  * `160 m` or `2.4 km`: `distance` rounded to the `accuracy` of the fix that it
  * was measured from. Both are in metres.
@@ -33,7 +29,7 @@ function isBelowResolution(distance: number, accuracy: number): boolean {
 export function formatFixDistance(distance: number, accuracy: number): string {
   const step = getRoundingStep(accuracy);
   // From a coarse fix, "0 m" would read as standing on the monument.
-  if (step > 10 && isBelowResolution(distance, accuracy)) {
+  if (step > 10 && distance < step / 2) {
     return `< ${formatRoundedDistance(step, step)}`;
   }
   return formatRoundedDistance(distance, step);
@@ -45,13 +41,13 @@ export function formatCompassDirection(azimuthDeg: number): string {
   return COMPASS_DIRECTIONS[index] ?? 'N';
 }
 
-/** `160 m NE`. A distance that rounds to zero has no direction. */
+/** `160 m NE`. Inside the accuracy circle there is no direction. */
 export function formatDistanceFromFix(
   {distance, azimuthDeg}: {distance: number; azimuthDeg: number},
   accuracy: number,
 ): string {
   const text = formatFixDistance(distance, accuracy);
-  return isBelowResolution(distance, accuracy)
+  return distance <= accuracy
     ? text
     : `${text} ${formatCompassDirection(azimuthDeg)}`;
 }

@@ -47,7 +47,13 @@ const insetsSchema = z.object({
 
 const cameraMoveSchema = z.discriminatedUnion('kind', [
   z.object({kind: z.literal('restore'), camera: cameraSchema}),
-  z.object({kind: z.literal('fit'), bounds: boundsSchema, maxZoom: z.number()}),
+  z.object({
+    kind: z.literal('fit'),
+    bounds: boundsSchema,
+    maxZoom: z.number(),
+    /** CSS pixels to keep clear on the left and right. */
+    sidePadding: z.optional(z.number()),
+  }),
   z.object({
     kind: z.literal('center'),
     position: positionSchema,
