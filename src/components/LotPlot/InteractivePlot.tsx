@@ -94,7 +94,7 @@ export function InteractivePlot({
     }
   };
 
-  // The middle of a lot is empty, so the buttons zoom on the selected or the nearest line.
+  // The middle of a lot is empty, so zooming in centres the selected or the nearest line.
   const zoomOnLine = (factor: number) => {
     const center = {x: size.width / 2, y: size.height / 2};
     const selectedLine = layout.visibleLines.find(
@@ -104,7 +104,10 @@ export function InteractivePlot({
       selectedLine ? [selectedLine] : layout.visibleLines,
       center,
     );
-    zoomBy(factor, line?.point ?? center);
+    if (line && factor > 1) {
+      panBy({x: center.x - line.point.x, y: center.y - line.point.y});
+    }
+    zoomBy(factor, center);
   };
 
   return (

@@ -30,7 +30,7 @@ const FORMAT_ROWS: {
     format: 'pdf',
     icon: LandPlot,
     title: 'Sketch plan (PDF)',
-    subtitle: 'A4, to scale, with the course table',
+    subtitle: 'A4, to scale, with courses',
   },
   {
     format: 'txt',
@@ -48,7 +48,7 @@ const FORMAT_ROWS: {
     format: 'kml',
     icon: Earth,
     title: 'Google Earth (KML)',
-    subtitle: 'Boundary and corners in WGS84',
+    subtitle: 'Boundary in WGS84',
   },
   {
     format: 'dxf',
@@ -60,8 +60,8 @@ const FORMAT_ROWS: {
 
 const MISSING_INPUT_MESSAGES: Record<MissingInput, string> = {
   courses: 'Needs at least three courses',
-  tiePoint: 'Needs a tie point to place the lot',
-  tieLine: 'Needs a tie line to place the lot',
+  tiePoint: 'Needs a tie point',
+  tieLine: 'Needs a tie line',
 };
 
 interface ShareLotSheetProps {
@@ -81,14 +81,17 @@ export function ShareLotSheet({lot, isVisible, onClose}: ShareLotSheetProps) {
       title="Share"
       subtitle={formatLotName(lot)}
       onClose={cancelShare}
-      onClosed={onClosed}>
-      {hasFailed && (
-        <Notice
-          tone="danger"
-          title="Could not create the file"
-          message="Check that this device has free storage, then try again."
-        />
-      )}
+      onClosed={onClosed}
+      footer={
+        hasFailed && (
+          <Notice
+            tone="danger"
+            title="Could not create the file"
+            message="Check that this device has free storage, then try again."
+            className="flex-1"
+          />
+        )
+      }>
       {lot.tiePoint?.isSample && (
         <Notice
           tone="warning"

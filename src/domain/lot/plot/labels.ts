@@ -131,16 +131,16 @@ export function listPointCandidates(
   const offsetX = radius + halfWidth + LABEL_FONT_SIZE / 2;
   const offsetY = radius + (texts.length * LINE_HEIGHT * LABEL_FONT_SIZE) / 2;
   const offsets = [
-    ...[0, 0.4, -0.4, 0.8, -0.8].flatMap(shift => [
-      {x: shift * halfWidth, y: offsetY},
-      {x: shift * halfWidth, y: -offsetY},
-    ]),
-    ...[0, offsetY, -offsetY].flatMap(y => [
-      {x: offsetX, y},
-      {x: -offsetX, y},
+    {x: 0, y: offsetY},
+    {x: offsetX, y: 0},
+    ...[0.4 * halfWidth, 0.8 * halfWidth, offsetX].flatMap(x => [
+      {x, y: offsetY},
+      {x: -x, y: offsetY},
     ]),
   ];
-  return offsets.map(offset =>
-    createLabelBlock(role, texts, movePoint(point, offset, 1)),
+  return offsets.flatMap(offset =>
+    [1, -1].map(sign =>
+      createLabelBlock(role, texts, movePoint(point, offset, sign)),
+    ),
   );
 }

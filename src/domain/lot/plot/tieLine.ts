@@ -135,7 +135,6 @@ export function drawTieLine(
       const end = movePoint(nearestEnd, direction, length);
       return (
         isInsideFrame(end, frame, MONUMENT_CLEARANCE) &&
-        collisions.isFree({start: nearestEnd, end, radius: 0}) &&
         collisions.isFree(createCircleCapsule(end, 2 * MONUMENT_RADIUS))
       );
     }) ?? 0;
