@@ -2,13 +2,25 @@ import {useEffect, useRef, useState} from 'react';
 import {TextInput, type TextInputKeyPressEvent} from 'react-native';
 
 import {
+  type CourseTarget,
   type KeypadKey,
   type PendingCourse,
   convertTextChangeToKeys,
 } from '@/domain/lot/editing';
 
+interface InputState {
+  text: string;
+  /** The course of the latest key, whose text begins at `startIndex`. */
+  target: CourseTarget | null;
+  startIndex: number;
+}
+
 /** Backspace is reported only when it has a character to delete. */
-const INITIAL_TEXT = ' '.repeat(500);
+const INITIAL_STATE: InputState = {
+  text: ' '.repeat(100),
+  target: null,
+  startIndex: 0,
+};
 
 /** Not every platform reports these keys; the separators and Enter work on all. */
 const ARROW_KEYS: Record<string, KeypadKey | undefined> = {
@@ -29,13 +41,8 @@ export function HardwareKeyInput({
   onEnter,
 }: HardwareKeyInputProps) {
   const inputRef = useRef<TextInput>(null);
-  // The text is never reset, because a reset races with fast typing.
-  // `startIndex` marks where the text of `target` begins.
-  const [{text, startIndex, target}, setInput] = useState({
-    text: INITIAL_TEXT,
-    startIndex: 0,
-    target: pendingCourse.target,
-  });
+  // The text is reset only on blur, because a reset races with fast typing.
+  const [{text, target, startIndex}, setInput] = useState(INITIAL_STATE);
 
   useEffect(() => {
     inputRef.current?.focus();
@@ -76,6 +83,7 @@ export function HardwareKeyInput({
       onChangeText={handleChangeText}
       onKeyPress={handleKeyPress}
       onSubmitEditing={() => onEnter()}
+      onBlur={() => setInput(INITIAL_STATE)}
       blurOnSubmit={false}
       showSoftInputOnFocus={false}
       autoCapitalize="none"

@@ -1,5 +1,6 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 import {View} from 'react-native';
+import {Gesture} from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
 import type {CourseTarget} from '@/domain/lot/editing';
@@ -11,6 +12,9 @@ import {CourseListFooter} from './CourseListFooter';
 import {CourseRow} from './CourseRow';
 import {TiePointRow} from './TiePointRow';
 import {useScrollToSelection} from './useScrollToSelection';
+
+/** Points at the left edge that the drag gesture leaves to swipe-back navigation. */
+const SWIPE_BACK_WIDTH = 100;
 
 export interface CourseListProps {
   actions: CourseActions;
@@ -39,6 +43,9 @@ export function CourseList({
   );
   const selectedIndex =
     selectedTarget?.kind === 'existing' ? selectedTarget.index : null;
+  const [panGesture] = useState(() =>
+    Gesture.Pan().hitSlop({left: -SWIPE_BACK_WIDTH}),
+  );
   const rowProps = {
     actions,
     onOpenMenu,
@@ -56,6 +63,7 @@ export function CourseList({
         // The list caches each cell's position by index, so a cell remounts when its index changes.
         keyExtractor={(course, index) => `${index}:${course.id}`}
         windowSize={5}
+        panGesture={panGesture}
         onReorder={({from, to}) => actions.moveCourse(from, to)}
         renderItem={({item, index}) => (
           <CourseRow
