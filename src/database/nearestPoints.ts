@@ -36,7 +36,7 @@ const SQUARED_CHORD_SQL = ['geocentric_x', 'geocentric_y', 'geocentric_z']
   .map(difference => `${difference} * ${difference}`)
   .join(' + ');
 
-/** Returns the `limit` matches with the shortest chords of at most `radius` metres. */
+/** Returns the `limit` matches with the shortest chords, from a box that contains the circle of `radius` metres. */
 function selectCandidates(
   executor: SqlExecutor,
   filter: PointFilter,
@@ -45,7 +45,6 @@ function selectCandidates(
   limit: number,
 ): Promise<Candidate[]> {
   const {x, y, z} = convertWgs84ToGeocentric(origin);
-  const chordParameters = [x, x, y, y, z, z];
   const conditions = [buildFilterCondition(filter)];
   if (radius < Infinity) {
     const span = computeMaximumLatitudeSpan(radius);
@@ -54,16 +53,10 @@ function selectCandidates(
       parameters: [origin.latitude - span, origin.latitude + span],
     });
     // The x axis runs mostly east to west in the Philippines, so it rejects most of the band.
-    conditions.push(
-      {
-        sql: 'geocentric_x BETWEEN ? AND ?',
-        parameters: [x - radius, x + radius],
-      },
-      {
-        sql: `${SQUARED_CHORD_SQL} <= CAST(? AS REAL)`,
-        parameters: [...chordParameters, radius * radius],
-      },
-    );
+    conditions.push({
+      sql: 'geocentric_x BETWEEN ? AND ?',
+      parameters: [x - radius, x + radius],
+    });
   }
   const {sql, parameters} = joinConditions(conditions);
   return executor.execute<Candidate>(
@@ -73,7 +66,7 @@ function selectCandidates(
        FROM points WHERE ${sql} ORDER BY squaredChord LIMIT ${limit}
      ) CROSS JOIN points ON points.rowid = point_rowid
      ORDER BY squaredChord`,
-    [...chordParameters, ...parameters],
+    [x, x, y, y, z, z, ...parameters],
   );
 }
 
@@ -97,7 +90,10 @@ async function rankByDistance(
     );
     const lastCandidate = candidates[limit - 1];
     const minimumUnreadDistance = lastCandidate
-      ? computeMinimumDistance(Math.sqrt(lastCandidate.squaredChord))
+      ? Math.min(
+          radius,
+          computeMinimumDistance(Math.sqrt(lastCandidate.squaredChord)),
+        )
       : radius;
     const confirmed = candidates
       .map(({id, ...position}) => ({
@@ -112,7 +108,7 @@ async function rankByDistance(
           left.distance - right.distance || (left.id < right.id ? -1 : 1),
       );
     }
-    if (lastCandidate) {
+    if (minimumUnreadDistance < radius) {
       limit *= 8;
     } else {
       radiusIndex++;

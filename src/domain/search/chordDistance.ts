@@ -1,6 +1,9 @@
-import {type GeographicPosition, RADIANS_PER_DEGREE} from '@/domain/geodesy';
-import {convertGeodeticToGeocentric} from '@/domain/geodesy/geocentric';
-import {WGS84_ELLIPSOID} from '@/domain/geodesy/parameters';
+import {
+  type GeographicPosition,
+  RADIANS_PER_DEGREE,
+  WGS84_ELLIPSOID,
+  convertGeodeticToGeocentric,
+} from '@/domain/geodesy';
 
 // SQLite 3.9 has no trigonometry, but it can compute the straight chord between
 // two geocentric positions. These bounds relate a chord to a geodesic distance.
