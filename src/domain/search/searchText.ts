@@ -1,4 +1,5 @@
 import type {PointRecord} from '@/domain/dataset';
+import {memoizeByText} from '@/domain/memoizeByText';
 
 import {
   abbreviatePlaceWord,
@@ -88,23 +89,14 @@ function indexSurvey(surveyNumber: string) {
   };
 }
 
-function memoize<Result>(compute: (text: string) => Result) {
-  const results = new Map<string, Result>();
-  return (text: string): Result => {
-    const result = results.get(text) ?? compute(text);
-    results.set(text, result);
-    return result;
-  };
-}
-
 /**
  * Returns a function that computes a record's search keys. Names and IDs repeat
  * in a dataset, so it caches each of them: use one per import.
  */
 export function createSearchKeyBuilder(): (record: PointRecord) => SearchKeys {
-  const getPlace = memoize(indexPlace);
-  const getMonument = memoize(indexMonument);
-  const getSurvey = memoize(indexSurvey);
+  const getPlace = memoizeByText(indexPlace);
+  const getMonument = memoizeByText(indexMonument);
+  const getSurvey = memoizeByText(indexSurvey);
 
   return record => {
     const province = getPlace(record.province);
