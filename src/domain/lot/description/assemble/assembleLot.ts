@@ -66,7 +66,7 @@ export function assembleLot(
   const {ties, warnings: tieWarnings} = readTies(section, text);
   const line = ties[0]?.line;
   const area = readArea(section);
-  const bearingBasis = readBearingBasis(section.span, text);
+  const bearingBasis = readBearingBasis(section.noteSpans, text);
   const warnings: DescriptionWarning[] = [
     ...tieWarnings,
     ...courses.flatMap((course, courseIndex) =>
@@ -92,7 +92,7 @@ export function assembleLot(
 
   return {
     name: readLotName(section, text),
-    locationText: readLocation(section.span, text),
+    locationText: readLocation(section.noteSpans, text),
     ties,
     tieLine: line && isReadableCourse(line) ? line : null,
     tiePointText: ties[0]?.pointText ?? null,

@@ -7,6 +7,8 @@ export interface LotSection extends LotClauses {
   span: TextSpan;
   /** From the first clause to the last boundary clause. */
   courseSpan: TextSpan;
+  /** The text before and after the boundary courses. */
+  noteSpans: TextSpan[];
   /** The first token of the first clause. */
   anchor: Token;
 }
@@ -32,7 +34,7 @@ export function locateSections(
   lots: readonly LotClauses[],
   text: string,
 ): LotSection[] {
-  const sections: LotSection[] = [];
+  const sections: Omit<LotSection, 'noteSpans'>[] = [];
   for (const lot of lots) {
     const clauses = [...lot.ties, ...lot.boundary];
     const [firstClause] = clauses;
@@ -57,5 +59,15 @@ export function locateSections(
     }
     sections.push({...lot, span, courseSpan, anchor: firstClause.first});
   }
-  return sections;
+  return sections.map(section => {
+    const {span, courseSpan, boundary} = section;
+    const boundaryStart = boundary[0]?.first.start ?? courseSpan.end;
+    return {
+      ...section,
+      noteSpans: [
+        {...span, end: boundaryStart},
+        {...span, start: courseSpan.end},
+      ],
+    };
+  });
 }

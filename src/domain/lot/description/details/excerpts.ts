@@ -33,6 +33,16 @@ export function findMatch(
   };
 }
 
+export function findMatchInSpans(
+  pattern: RegExp,
+  spans: readonly TextSpan[],
+  text: DescriptionText,
+): TextMatch | null {
+  return (
+    spans.map(span => findMatch(pattern, span, text)).find(Boolean) ?? null
+  );
+}
+
 /** Puts source text on one line, without table borders or quotation markers. */
 export function collapseLayout(text: string): string {
   return text

@@ -1,5 +1,5 @@
 import type {ParsedLot, Reading, TextSpan} from '../types';
-import {type DescriptionText, findMatch} from './excerpts';
+import {type DescriptionText, findMatchInSpans} from './excerpts';
 
 type StatedBasis = NonNullable<ParsedLot['bearingBasis']>;
 
@@ -22,11 +22,11 @@ const BASIS_PATTERNS: readonly [StatedBasis, RegExp][] = [
 ];
 
 export function readBearingBasis(
-  span: TextSpan,
+  spans: readonly TextSpan[],
   text: DescriptionText,
 ): Reading<StatedBasis> {
   for (const [value, pattern] of BASIS_PATTERNS) {
-    const match = findMatch(pattern, span, text);
+    const match = findMatchInSpans(pattern, spans, text);
     if (match && value === 'magnetic') {
       const message =
         'The bearings are magnetic. No declination is applied, so the lot may lie turned from its true position';

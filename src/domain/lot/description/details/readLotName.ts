@@ -1,7 +1,12 @@
 import {MAX_LOT_NAME_LENGTH} from '../../traverse';
 import type {LotSection} from '../assemble/locateSections';
 import type {TextSpan} from '../types';
-import {type DescriptionText, findMatch, getExcerpt} from './excerpts';
+import {
+  type DescriptionText,
+  findMatch,
+  findMatchInSpans,
+  getExcerpt,
+} from './excerpts';
 
 const IDENTIFIER = String.raw`[\s.,:]{0,3}(?:no\b[\s.,:]{0,3})?"?(\d{1,6}[a-z]?(?:-[a-z\d]{1,4}){0,9}\b|[ivx]{2,4}\b|\b[a-z](?:-[a-z\d]{1,4}){0,9}\b)`;
 const NAME_ROW = /\blot name[ \t]{0,30}[:,;\t]([^\n]{1,300})/i;
@@ -52,9 +57,9 @@ export function readLotName(
 }
 
 export function readLocation(
-  span: TextSpan,
+  spans: readonly TextSpan[],
   text: DescriptionText,
 ): string | null {
-  const match = findMatch(LOCATION, span, text);
+  const match = findMatchInSpans(LOCATION, spans, text);
   return match && getExcerpt(match.valueSpan, text);
 }

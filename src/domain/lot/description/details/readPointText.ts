@@ -1,6 +1,11 @@
 import type {Clause} from '../assemble/clause';
 import type {TextSpan} from '../types';
-import {type DescriptionText, findMatch, getExcerpt} from './excerpts';
+import {
+  type DescriptionText,
+  findMatch,
+  findMatchInSpans,
+  getExcerpt,
+} from './excerpts';
 
 const MAX_LENGTH = 400;
 const TIE_POINT_ROW =
@@ -24,14 +29,14 @@ function readName(
     : null;
 }
 
-/** Reads the monument in a "Tie point:" row of `sectionSpan`, or else in `fallbackSpan`. */
+/** Reads the monument in a "Tie point:" row of `spans`, or else in `fallbackSpan`. */
 export function readLabelledPointText(
-  sectionSpan: TextSpan,
+  spans: readonly TextSpan[],
   text: DescriptionText,
   fallbackSpan?: TextSpan,
 ): {excerpt: string; span: TextSpan} | null {
   const span =
-    findMatch(TIE_POINT_ROW, sectionSpan, text)?.valueSpan ?? fallbackSpan;
+    findMatchInSpans(TIE_POINT_ROW, spans, text)?.valueSpan ?? fallbackSpan;
   const excerpt = span && readName(span, text);
   return excerpt ? {excerpt, span} : null;
 }
@@ -90,9 +95,12 @@ export function readPointText(
 ): string | null {
   if (clause.from) {
     const name = readName(followingSpan, text);
-    return name ?? readLabelledPointText(sectionSpan, text)?.excerpt ?? null;
+    return name ?? readLabelledPointText([sectionSpan], text)?.excerpt ?? null;
   }
-  const valueStart = (clause.bearing ?? clause).first.start;
+  const surroundingSpans = [
+    {...sectionSpan, end: (clause.bearing ?? clause).first.start},
+    {...sectionSpan, start: clause.last.end},
+  ];
   // Numbers after the distance are further columns, and words on the next course's row are its label.
   const trailingName = findMatch(
     /^(?:[^\w\n]*|\W*(?=\w[^\n]*\n))(?:of\b)?( ?[a-z][^\n]*)/i,
@@ -100,9 +108,7 @@ export function readPointText(
     text,
   );
   return (
-    readLabelledPointText({...sectionSpan, end: valueStart}, text)?.excerpt ??
-    readLabelledPointText({...sectionSpan, start: clause.last.end}, text)
-      ?.excerpt ??
+    readLabelledPointText(surroundingSpans, text)?.excerpt ??
     readLeadingName(clause, sectionSpan.start, text) ??
     (trailingName && readName(trailingName.valueSpan, text))
   );

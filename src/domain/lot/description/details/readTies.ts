@@ -8,7 +8,7 @@ import type {
   ParsedTie,
   TextSpan,
 } from '../types';
-import {type DescriptionText, findMatch} from './excerpts';
+import {type DescriptionText, findMatch, findMatchInSpans} from './excerpts';
 import {readLabelledPointText, readPointText} from './readPointText';
 import {readTieCoordinates} from './readTieCoordinates';
 
@@ -39,7 +39,7 @@ function createTieLine(
 
 /** Handles a lot without a tie clause, whose text may still mention a tie line or a monument. */
 function readTieMention(
-  {span, courseSpan, boundary}: LotSection,
+  {noteSpans, courseSpan, boundary}: LotSection,
   text: DescriptionText,
 ) {
   const beginningEnd = boundary[0]?.beginning?.last.end ?? courseSpan.start;
@@ -48,9 +48,9 @@ function readTieMention(
     {start: beginningEnd, end: courseSpan.start},
     text,
   );
-  const point = readLabelledPointText(span, text, monument?.valueSpan);
+  const point = readLabelledPointText(noteSpans, text, monument?.valueSpan);
   const mentionSpan: TextSpan | undefined =
-    findMatch(TIE_LINE_MENTION, span, text)?.span ??
+    findMatchInSpans(TIE_LINE_MENTION, noteSpans, text)?.span ??
     (monument ? {start: beginningEnd, end: monument.span.end} : point?.span);
   return {pointText: point?.excerpt ?? null, mentionSpan};
 }

@@ -9,7 +9,8 @@ const DELIMITERS = ['\t', ';', ','];
 
 interface TableHeader {
   delimiter: string;
-  headings: string[];
+  /** One entry per column. */
+  isUnused: boolean[];
 }
 
 /** Splits a row, keeping every character except the delimiters. */
@@ -39,19 +40,22 @@ function readHeader(line: string): TableHeader | null {
   const headings = splitCells(line, delimiter);
   // An empty inner heading means merged cells: the headings do not line up with the rows.
   const isAligned = headings.slice(1, -1).every(heading => heading.trim());
-  return {delimiter, headings: isAligned ? headings : headings.map(() => '')};
+  return {
+    delimiter,
+    isUnused: headings.map(
+      heading => isAligned && UNUSED_HEADING.test(heading),
+    ),
+  };
 }
 
-function normalizeRow(line: string, {delimiter, headings}: TableHeader) {
+function normalizeRow(line: string, {delimiter, isUnused}: TableHeader) {
   const cells = splitCells(line, delimiter);
   const isProse = delimiter !== '\t' && /\b(?:thence|being|area)\b/i.test(line);
-  if (cells.length !== headings.length || isProse) {
+  if (cells.length !== isUnused.length || isProse) {
     return line;
   }
   return cells
-    .map((cell, index) =>
-      UNUSED_HEADING.test(headings[index] ?? '') ? maskText(cell) : cell,
-    )
+    .map((cell, index) => (isUnused[index] ? maskText(cell) : cell))
     .join('\t');
 }
 

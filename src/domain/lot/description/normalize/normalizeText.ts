@@ -19,17 +19,23 @@ const SYMBOL_REPLACEMENTS: readonly [RegExp, string][] = [
   [/[\u0395\u0415]/, 'E'],
 ];
 
-/** No replacement is longer than its match. */
-const MARKUP_REPLACEMENTS: readonly [RegExp, string][] = [
-  [/\r\n?|[\f\v]|<(?:br ?\/?|\/tr|\/p)>/gi, '\n'],
-  [/\||<\/t[dh]>/gi, '\t'],
+// No replacement in the next two lists is longer than its match.
+const LAYOUT_REPLACEMENTS: readonly [RegExp, string][] = [
+  [/\r\n?|[\f\v]/g, '\n'],
+  [/m²/gi, 'm2'],
+  [/\*\*|\\|[[(]sic[\])]|page \d{1,3}(?: of \d{1,3})?\b/gi, ' '],
+];
+
+/** HTML, and UTF-8 that was decoded as Windows-1252. Most texts have neither and skip these passes. */
+const ENCODING_MARKER = /[<&Ââï]/;
+const ENCODING_REPLACEMENTS: readonly [RegExp, string][] = [
+  [/<(?:br ?\/?|\/tr|\/p)>/gi, '\n'],
+  [/<\/t[dh]>/gi, '\t'],
   [/Â[°º]|&(?:deg|ordm|#176|#186);|<sup>[o0]<\/sup>/gi, '°'],
   [/â€[™˜²]|&(?:apos|[lr]squo|prime|#0?39|#821[67]|#8242);/g, "'"],
   [/â€[œ\u009D³]|&(?:quot|[lr]dquo|Prime|#34|#822[01]|#8243);/g, '"'],
   [/ï¿½/g, '\uFFFD'],
-  [/m²/gi, 'm2'],
-  [/&nbsp;|<\/?[a-z]{1,6}(?: [^<>]{0,200})?>|\*\*|\\/gi, ' '],
-  [/[[(]sic[\])]|\bpage \d{1,3}(?: of \d{1,3})?\b/gi, ' '],
+  [/&nbsp;|<\/?[a-z]{1,6}(?: [^<>]{0,200})?>/gi, ' '],
 ];
 
 function normalizeCharacter(character: string): string {
@@ -49,14 +55,19 @@ function normalizeCharacter(character: string): string {
  */
 export function normalizeText(source: string): string {
   const cache: Record<string, string> = {};
-  return MARKUP_REPLACEMENTS.reduce(
-    (text, [pattern, replacement]) =>
-      text.replace(pattern, match => replacement.padEnd(match.length)),
-    source,
-  ).replace(
-    /[^\t\n -_a-~°]/g,
-    character => (cache[character] ??= normalizeCharacter(character)),
-  );
+  const replacements = ENCODING_MARKER.test(source)
+    ? [...ENCODING_REPLACEMENTS, ...LAYOUT_REPLACEMENTS]
+    : LAYOUT_REPLACEMENTS;
+  return replacements
+    .reduce(
+      (text, [pattern, replacement]) =>
+        text.replace(pattern, match => replacement.padEnd(match.length)),
+      source.replaceAll('|', '\t'),
+    )
+    .replace(
+      /[^\t\n -_a-~°]/g,
+      character => (cache[character] ??= normalizeCharacter(character)),
+    );
 }
 
 /** Replaces everything but tabs and line breaks with spaces. */
