@@ -1,0 +1,5 @@
+export * from './computeReview';
+export * from './createStatedTiePoint';
+export * from './reviewRows';
+export * from './reviewState';
+export * from './tiePointSuggestions';
