@@ -1,0 +1,41 @@
+import {match} from 'ts-pattern';
+
+import {ScreenLayout} from '@/components/ScreenLayout';
+import {hasCorrections} from '@/domain/lot/titleReview';
+
+import {LotChoiceStep} from './components/LotChoiceStep';
+import {ReviewStep} from './components/ReviewStep';
+import {TextStep} from './components/TextStep';
+import {usePasteTitle} from './usePasteTitle';
+
+export function PasteTitleScreen() {
+  const {text, step, reviewState, changeText, readText, chooseLot, acceptLot} =
+    usePasteTitle();
+  const isCorrected = hasCorrections(reviewState);
+
+  return (
+    <ScreenLayout>
+      {match(step)
+        .with({name: 'text'}, ({error}) => (
+          <TextStep
+            text={text}
+            error={error}
+            isCorrected={isCorrected}
+            onChangeText={changeText}
+            onSubmit={readText}
+          />
+        ))
+        .with({name: 'lotChoice'}, ({lots}) => (
+          <LotChoiceStep
+            lots={lots}
+            correctedIndex={isCorrected ? reviewState.lotIndex : null}
+            onChoose={parsedLot => chooseLot(lots, parsedLot)}
+          />
+        ))
+        .with({name: 'review'}, ({parsedLot}) => (
+          <ReviewStep parsedLot={parsedLot} onAccept={acceptLot} />
+        ))
+        .exhaustive()}
+    </ScreenLayout>
+  );
+}

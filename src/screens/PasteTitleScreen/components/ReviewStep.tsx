@@ -1,0 +1,152 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+
+import {ActionBar} from '@/components/ActionBar';
+import {Button} from '@/components/Button';
+import {LotPlot} from '@/components/LotPlot';
+import {ScreenHeader} from '@/components/ScreenHeader';
+import {SegmentedControl} from '@/components/SegmentedControl';
+import {SplitView} from '@/components/SplitView';
+import {
+  type Lot,
+  MAX_COURSE_COUNT,
+  type ParsedLot,
+  formatLotName,
+} from '@/domain/lot';
+import type {ReviewRow} from '@/domain/lot/titleReview';
+import {useIsTablet} from '@/hooks/useIsTablet';
+
+import {AreaSheet} from '../modals/AreaSheet';
+import {BearingBasisSheet} from '../modals/BearingBasisSheet';
+import {CourseSheet} from '../modals/CourseSheet';
+import {useCourseForm} from '../useCourseForm';
+import {useTitleReview} from '../useTitleReview';
+import {CoursesTab} from './CoursesTab';
+import {ReviewVerdict} from './ReviewVerdict';
+import {TiePointTab} from './TiePointTab';
+
+const TABS = [
+  {value: 'courses', label: 'Courses'},
+  {value: 'tiePoint', label: 'Tie point'},
+] as const;
+
+interface ReviewStepProps {
+  parsedLot: ParsedLot;
+  onAccept: (lot: Lot) => void;
+}
+
+export function ReviewStep({parsedLot, onAccept}: ReviewStepProps) {
+  const isTablet = useIsTablet();
+  const review = useTitleReview(parsedLot);
+  const courseForm = useCourseForm(review);
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('courses');
+  const [selectedKey, setSelectedKey] = useState<string>();
+  const [isAreaSheetOpen, setIsAreaSheetOpen] = useState(false);
+  const [isBasisRequested, setIsBasisRequested] = useState(false);
+  const {lot, rows, flaggedRows, isAreaFlagged, state} = review;
+  const selectedRow = rows.find(({key}) => key === selectedKey);
+  const needsBasis = parsedLot.bearingBasis === 'true';
+
+  function openRow(row: ReviewRow) {
+    setTab('courses');
+    setSelectedKey(row.key);
+    courseForm.openRow(row);
+  }
+
+  /** The main button leads through whatever is still open before it accepts the lot. */
+  function getNextAction() {
+    const [flaggedRow] = flaggedRows;
+    if (flaggedRow) {
+      const noun = flaggedRows.length === 1 ? 'row' : 'rows';
+      return {
+        label: `Check ${flaggedRows.length} flagged ${noun}`,
+        onPress: () => openRow(flaggedRow),
+      };
+    }
+    if (isAreaFlagged) {
+      return {label: 'Check the area', onPress: () => setIsAreaSheetOpen(true)};
+    }
+    if (tab === 'courses' && parsedLot.ties.length > 0 && !state.tiePoint) {
+      return {label: 'Next: tie point', onPress: () => setTab('tiePoint')};
+    }
+    return {
+      label:
+        review.openLot.courses.length > 0
+          ? 'Replace the lot’s courses'
+          : 'Use this lot',
+      onPress: () => (needsBasis ? setIsBasisRequested(true) : onAccept(lot)),
+    };
+  }
+
+  const plot = (
+    <LotPlot
+      computation={review.computation}
+      tiePointName={lot.tiePoint?.name}
+      selectedCourseIndex={selectedRow?.courseIndex}
+      onSelectCourse={index =>
+        setSelectedKey(rows.find(({courseIndex}) => courseIndex === index)?.key)
+      }
+      isTieLineSelected={selectedRow?.rowIndex === null}
+      onSelectTieLine={() => setSelectedKey(rows[0]?.key)}
+    />
+  );
+
+  return (
+    <>
+      <ScreenHeader title="Review title" subtitle={formatLotName(lot)} />
+      <SplitView
+        primary={
+          <>
+            {!isTablet && tab === 'courses' && (
+              <View className="h-[30%]">{plot}</View>
+            )}
+            <SegmentedControl
+              label="Review"
+              segments={TABS}
+              value={tab}
+              onChange={setTab}
+              className="mx-5 my-3"
+            />
+            {tab === 'courses' ? (
+              <CoursesTab
+                review={review}
+                selectedRow={selectedRow}
+                onOpenRow={openRow}
+                onOpenArea={() => setIsAreaSheetOpen(true)}
+              />
+            ) : (
+              <TiePointTab review={review} />
+            )}
+            <ActionBar>
+              <Button
+                {...getNextAction()}
+                isDisabled={lot.courses.length > MAX_COURSE_COUNT}
+                className="flex-1"
+              />
+            </ActionBar>
+          </>
+        }
+        secondary={
+          <>
+            {plot}
+            <View className="px-5 py-3">
+              <ReviewVerdict review={review} />
+            </View>
+          </>
+        }
+      />
+      <CourseSheet courseForm={courseForm} />
+      <AreaSheet
+        review={review}
+        isVisible={isAreaSheetOpen}
+        onClose={() => setIsAreaSheetOpen(false)}
+      />
+      <BearingBasisSheet
+        lot={lot}
+        isVisible={isBasisRequested}
+        onChoose={bearingBasis => onAccept({...lot, bearingBasis})}
+        onClose={() => setIsBasisRequested(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import {View} from 'react-native';
+
+import {Button} from '@/components/Button';
+import {ListRow} from '@/components/ListRow';
+import {Notice} from '@/components/Notice';
+import {Separator} from '@/components/Separator';
+import {Text} from '@/components/Text';
+import {type DescriptionWarning, describeArea, formatArea} from '@/domain/lot';
+import {confirmBoundaryRows} from '@/domain/lot/titleReview';
+import {useIsTablet} from '@/hooks/useIsTablet';
+
+import type {TitleReview} from '../useTitleReview';
+import {ReviewVerdict} from './ReviewVerdict';
+import {SourceExcerpt} from './SourceExcerpt';
+
+/** Warnings that belong to no row. */
+const LOT_WARNING_KINDS: DescriptionWarning['kind'][] = [
+  'tooManyCourses',
+  'magneticBearings',
+  'azimuthOrigin',
+  'unusedCourse',
+];
+const MAX_NOTICE_COUNT = 6;
+
+interface ReviewSummaryProps {
+  review: TitleReview;
+  onOpenArea: () => void;
+}
+
+export function ReviewSummary({review, onOpenArea}: ReviewSummaryProps) {
+  const isTablet = useIsTablet();
+  const {
+    parsedLot,
+    lot,
+    computation,
+    rows,
+    flaggedRows,
+    areaWarning,
+    isAreaFlagged,
+    state,
+    setState,
+  } = review;
+  const warnings = LOT_WARNING_KINDS.flatMap(kind =>
+    parsedLot.warnings.filter(warning => warning.kind === kind),
+  );
+  const flaggedCourseCount = flaggedRows.filter(
+    ({rowIndex}) => rowIndex !== null,
+  ).length;
+  const computedArea = describeArea(computation);
+
+  return (
+    <View className="px-5">
+      <View className="gap-2">
+        {!isTablet && <ReviewVerdict review={review} />}
+        {warnings.slice(0, MAX_NOTICE_COUNT).map(({kind, message, span}) => (
+          <Notice
+            key={`${kind}:${span.start}`}
+            tone={kind === 'tooManyCourses' ? 'danger' : 'warning'}
+            title={message}>
+            <SourceExcerpt span={span} />
+          </Notice>
+        ))}
+        {warnings.length > MAX_NOTICE_COUNT && (
+          <Text variant="caption">
+            Lines also left out: {warnings.length - MAX_NOTICE_COUNT}
+          </Text>
+        )}
+        {isAreaFlagged && areaWarning && (
+          <Notice
+            tone="warning"
+            title={areaWarning.message}
+            onPress={onOpenArea}
+          />
+        )}
+        {flaggedCourseCount > 1 && computation.verdict === 'closes' && (
+          <Button
+            variant="tonal"
+            isCompact
+            label={`Keep ${flaggedCourseCount} flagged courses as read`}
+            onPress={() => setState(confirmBoundaryRows(state, rows))}
+          />
+        )}
+      </View>
+      <ListRow
+        title={
+          lot.declaredArea === null
+            ? 'No area on the title'
+            : `${formatArea(lot.declaredArea)} on the title`
+        }
+        subtitle={computedArea ? `The courses give ${computedArea}` : undefined}
+        onPress={onOpenArea}
+      />
+      <Separator />
+    </View>
+  );
+}

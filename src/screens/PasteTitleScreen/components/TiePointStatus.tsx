@@ -1,0 +1,48 @@
+import {Button} from '@/components/Button';
+import {Notice} from '@/components/Notice';
+import {formatZone} from '@/domain/geodesy';
+import {type TiePoint, formatTiePointName} from '@/domain/lot';
+
+interface TiePointStatusProps {
+  /** Chosen in this review. */
+  confirmed: TiePoint | null;
+  /** The open lot's own tie point. */
+  current: TiePoint | null;
+  onRemove: () => void;
+}
+
+export function TiePointStatus({
+  confirmed,
+  current,
+  onRemove,
+}: TiePointStatusProps) {
+  if (confirmed) {
+    return (
+      <Notice
+        tone="success"
+        title={`Tied to ${formatTiePointName(confirmed)}`}
+        message={`${confirmed.datum} · ${formatZone(confirmed.zone)}`}>
+        <Button
+          variant="text"
+          label="Remove"
+          accessibilityLabel="Remove the tie point"
+          onPress={onRemove}
+          className="-mb-2 self-start"
+        />
+      </Notice>
+    );
+  }
+  return current ? (
+    <Notice
+      tone="warning"
+      title={`The lot stays tied to ${formatTiePointName(current)}`}
+      message="Check that this is the monument on the title."
+    />
+  ) : (
+    <Notice
+      tone="neutral"
+      title="No tie point chosen"
+      message="You can also search for it or type its coordinates later, in the lot."
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export {PasteTitleScreen} from './PasteTitleScreen';
