@@ -4,6 +4,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {CheckClosureScreen} from '@/screens/CheckClosureScreen';
 import {ImportPointsScreen} from '@/screens/ImportPointsScreen';
 import {LotEditorScreen} from '@/screens/LotEditorScreen';
+import {PasteTitleScreen} from '@/screens/PasteTitleScreen';
 import {PointDetailScreen} from '@/screens/PointDetailScreen';
 import {StakeOutScreen} from '@/screens/StakeOutScreen';
 import {TiePointScreen} from '@/screens/TiePointScreen';
@@ -24,6 +25,7 @@ export function RootNavigator() {
         <Stack.Screen name="PointDetail" component={PointDetailScreen} />
         <Stack.Screen name="LotEditor" component={LotEditorScreen} />
         <Stack.Screen name="TiePoint" component={TiePointScreen} />
+        <Stack.Screen name="PasteTitle" component={PasteTitleScreen} />
         <Stack.Screen name="CheckClosure" component={CheckClosureScreen} />
         <Stack.Screen name="StakeOut" component={StakeOutScreen} />
         <Stack.Screen name="ImportPoints" component={ImportPointsScreen} />
