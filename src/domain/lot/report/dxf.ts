@@ -22,6 +22,9 @@ const TEXT_HEIGHT_RATIO = 1 / 80;
 /** Of a course's distance: the greatest height at which its bearing fits along it. */
 const COURSE_TEXT_HEIGHT_RATIO = 1 / 16;
 
+/** A corner number is shorter than a bearing, so it can be this much taller. */
+const NAME_HEIGHT_FACTOR = 4;
+
 /** Metres. A height that rounds to zero is invalid. */
 const MIN_TEXT_HEIGHT = 0.001;
 
@@ -44,6 +47,7 @@ function formatCourseLabels(
     MIN_TEXT_HEIGHT,
     Math.min(maxHeight, course.distance * COURSE_TEXT_HEIGHT_RATIO),
   );
+  const nameHeight = Math.min(maxHeight, NAME_HEIGHT_FACTOR * height);
   const angleDeg = -computeUprightAngle({
     x: end.easting - start.easting,
     y: start.northing - end.northing,
@@ -64,10 +68,10 @@ function formatCourseLabels(
     formatTextEntity('LABELS', {
       text: course.from,
       position: translatePosition(start, {
-        easting: height / 2,
-        northing: height / 2,
+        easting: nameHeight / 2,
+        northing: nameHeight / 2,
       }),
-      height,
+      height: nameHeight,
     }),
     formatLineText(course.bearingText, height),
     formatLineText(formatDistance(course.distance), -height),

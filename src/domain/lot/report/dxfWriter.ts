@@ -57,8 +57,8 @@ function escapeText(text: string): string {
     .replace(/[′‘’]/g, "'")
     .replace(/[″“”]/g, '"')
     .replace(/[–—]/g, '-')
-    .replace(/\^/g, '^ ')
-    .replace(/%{2,}/g, percentSigns => percentSigns.repeat(3))
+    .replace(/\^|%(?=%)/g, '$& ')
+
     .replace(
       /\\(?=[UuMm]\+)|[^ -\u00FF]/g,
       character =>
