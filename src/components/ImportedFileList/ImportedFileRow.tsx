@@ -1,4 +1,3 @@
-import dayjs from 'dayjs';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
@@ -6,6 +5,7 @@ import {useState} from 'react';
 import type {ImportedFile} from '@/database/importedFileRepository';
 import {formatPointCount} from '@/domain/search';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
+import {formatDate} from '@/utils/formatDate';
 
 import {IconButton} from '../IconButton';
 import {ListRow} from '../ListRow';
@@ -28,7 +28,7 @@ export function ImportedFileRow({
     <>
       <ListRow
         title={file.name}
-        subtitle={`${pointCountText} · ${dayjs(file.importedAt).format('D MMM YYYY')}`}
+        subtitle={`${pointCountText} · ${formatDate(file.importedAt)}`}
         icon={FileSpreadsheet}
         tone="success"
         trailing={

@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import type {StoredLotDraft} from '@/database/lotDraftRepository';
 import type {SavedLot} from '@/database/lotRepository';
 import {type Lot, formatTiePointName} from '@/domain/lot';
+import {formatDate} from '@/utils/formatDate';
 
 export interface LotEntry {
   /** The saved lot if there is one, otherwise the draft. */
@@ -46,7 +47,9 @@ export function formatModifiedDate(timestamp: string, now = dayjs()): string {
   if (date.isSame(now.subtract(1, 'day'), 'day')) {
     return 'Yesterday';
   }
-  return date.format(date.isSame(now, 'year') ? 'D MMM' : 'D MMM YYYY');
+  return date.isSame(now, 'year')
+    ? date.format('D MMM')
+    : formatDate(timestamp);
 }
 
 /** `BLLM 5, CAD-355, Tagaytay · Today` */

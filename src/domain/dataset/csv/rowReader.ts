@@ -4,6 +4,7 @@ import {
   parseDatum,
   parseZone,
 } from '@/domain/geodesy';
+import {memoizeByText} from '@/domain/memoizeByText';
 
 import {formatPlaceName} from '../placeName';
 import {findProvinceName} from '../province';
@@ -21,16 +22,6 @@ export interface PointDefaults {
   zone?: Zone | 'auto';
   province?: string;
   municipality?: string;
-}
-
-/** Places, datums and zones repeat in thousands of rows, so each text is parsed once. */
-function memoizeByText<Value>(parse: (text: string) => Value) {
-  const values = new Map<string, Value>();
-  return (text: string): Value => {
-    const value = values.get(text) ?? parse(text);
-    values.set(text, value);
-    return value;
-  };
 }
 
 function readOptionalText(label: string, text: string): string | null {
@@ -66,6 +57,7 @@ function readLocalDatum(text: string, headerDatum?: LocalDatum): LocalDatum {
 /** Returns a function that converts a row of `table`, or throws a RowError. */
 export function createRowReader(table: PointTable, defaults: PointDefaults) {
   const [headerDatum] = table.headerDatums;
+  // These texts repeat in thousands of rows, so each is parsed once.
   const readDatum = memoizeByText(text =>
     readLocalDatum(text || headerDatum || defaults.datum || '', headerDatum),
   );

@@ -50,8 +50,8 @@ export function DefaultsForm({
       <ScrollBody className="w-full max-w-[600px] self-center pt-2">
         <Notice
           tone="primary"
-          title="The file leaves this open"
-          message="Take it from the certificate or the survey plan. Each answer applies to every point in the file."
+          title="Some details are not in the file"
+          message="Take them from the certificate or the survey plan. Each answer applies to every point in the file."
         />
         {fields.includes('datum') && (
           <ChoiceField

@@ -9,9 +9,9 @@ import {Notice} from '@/components/Notice';
 import {SectionHeader} from '@/components/SectionHeader';
 import {SplitView} from '@/components/SplitView';
 import type {PointReadResult} from '@/domain/dataset/csv';
+import {formatItemCount} from '@/domain/formatItemCount';
 import {useIsTablet} from '@/hooks/useIsTablet';
 
-import {formatItemCount} from '../formatItemCount';
 import {usePointImport} from '../usePointImport';
 import {FirstPointCard} from './FirstPointCard';
 import {ProgressPanel} from './ProgressPanel';

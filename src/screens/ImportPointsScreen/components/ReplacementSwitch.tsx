@@ -1,7 +1,6 @@
 import {SwitchRow} from '@/components/SwitchRow';
+import {formatItemCount} from '@/domain/formatItemCount';
 import {useImportedFiles} from '@/hooks/useImportedFiles';
-
-import {formatItemCount} from '../formatItemCount';
 
 interface ReplacementSwitchProps {
   fileName: string;

@@ -1,10 +1,9 @@
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
 import type {PointReadResult} from '@/domain/dataset/csv';
+import {formatItemCount} from '@/domain/formatItemCount';
 import {formatCount} from '@/domain/search';
 import {useDatasetMeta} from '@/hooks/useDatasetMeta';
-
-import {formatItemCount} from '../formatItemCount';
 
 interface ReviewNoticesProps {
   result: PointReadResult;
