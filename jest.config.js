@@ -22,6 +22,13 @@ module.exports = {
       ...sharedConfig,
       displayName: 'native',
       preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      // Metro uses the source. The compiled build hides its worklets from Babel.
+      moduleNameMapper: {
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      },
+      setupFiles: ['<rootDir>/dev/testing/setupNativeLibraries.js'],
       testMatch: ['<rootDir>/src/services/native/*.test.ts', '**/*.test.tsx'],
     },
   ],

@@ -1,8 +1,11 @@
 import {Text as NativeText} from 'react-native';
 
+import {FONT_FAMILIES} from '@/constants/tokens';
+
 import {Text, type TextProps} from './Text';
 
 const DIGIT_GROUP_SEPARATOR = /(?<=\d)(\s)(?=\d{3})/;
+const SEPARATOR_STYLE = {fontFamily: FONT_FAMILIES.sans, letterSpacing: 2};
 
 interface FigureProps extends Omit<TextProps, 'variant' | 'children'> {
   children: string;
@@ -20,7 +23,7 @@ export function Figure({children, ...props}: FigureProps) {
         index % 2 === 0 ? (
           part
         ) : (
-          <NativeText key={index} className="font-sans">
+          <NativeText key={index} style={SEPARATOR_STYLE}>
             {part}
           </NativeText>
         ),
