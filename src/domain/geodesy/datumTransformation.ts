@@ -3,7 +3,7 @@ import {
   convertGeodeticToGeocentric,
 } from './geocentric';
 import {applyHelmert, applyInverseHelmert} from './helmert';
-import {CLARKE_1866, WGS84_ELLIPSOID} from './parameters';
+import {WGS84_TO_PRS92} from './parameters';
 import {unprojectGridPosition} from './projection';
 import type {
   GeodeticPosition,
@@ -12,12 +12,14 @@ import type {
   Zone,
 } from './types';
 
+const {wgs84Ellipsoid, prs92Ellipsoid} = WGS84_TO_PRS92;
+
 export function transformWgs84ToPrs92(
   position: GeodeticPosition,
 ): GeodeticPosition {
   return convertGeocentricToGeodetic(
-    applyHelmert(convertGeodeticToGeocentric(position, WGS84_ELLIPSOID)),
-    CLARKE_1866,
+    applyHelmert(convertGeodeticToGeocentric(position, wgs84Ellipsoid)),
+    prs92Ellipsoid,
   );
 }
 
@@ -25,8 +27,8 @@ export function transformPrs92ToWgs84(
   position: GeodeticPosition,
 ): GeodeticPosition {
   return convertGeocentricToGeodetic(
-    applyInverseHelmert(convertGeodeticToGeocentric(position, CLARKE_1866)),
-    WGS84_ELLIPSOID,
+    applyInverseHelmert(convertGeodeticToGeocentric(position, prs92Ellipsoid)),
+    wgs84Ellipsoid,
   );
 }
 

@@ -2,6 +2,10 @@ import {RADIANS_PER_DEGREE} from './angles';
 import type {Ellipsoid} from './parameters';
 import type {GeodeticPosition} from './types';
 
+// Local names: Hermes looks up a global or an import again at each use.
+const {atan, atan2, cos, sin, sqrt} = Math;
+const DEGREES_PER_RADIAN = 1 / RADIANS_PER_DEGREE;
+
 /** Earth-centred, earth-fixed metres. */
 export interface GeocentricPosition {
   x: number;
@@ -13,16 +17,15 @@ export function convertGeodeticToGeocentric(
   position: GeodeticPosition,
   {semiMajorAxis, eccentricitySquared}: Ellipsoid,
 ): GeocentricPosition {
-  const latitude = position.latitude * RADIANS_PER_DEGREE;
-  const longitude = position.longitude * RADIANS_PER_DEGREE;
-  const sinLatitude = Math.sin(latitude);
+  const latitude = position.latitude / DEGREES_PER_RADIAN;
+  const longitude = position.longitude / DEGREES_PER_RADIAN;
+  const sinLatitude = sin(latitude);
   const normalRadius =
-    semiMajorAxis /
-    Math.sqrt(1 - eccentricitySquared * sinLatitude * sinLatitude);
-  const axisDistance = (normalRadius + position.height) * Math.cos(latitude);
+    semiMajorAxis / sqrt(1 - eccentricitySquared * sinLatitude * sinLatitude);
+  const axisDistance = (normalRadius + position.height) * cos(latitude);
   return {
-    x: axisDistance * Math.cos(longitude),
-    y: axisDistance * Math.sin(longitude),
+    x: axisDistance * cos(longitude),
+    y: axisDistance * sin(longitude),
     z:
       (normalRadius * (1 - eccentricitySquared) + position.height) *
       sinLatitude,
@@ -38,27 +41,26 @@ export function convertGeocentricToGeodetic(
   {semiMajorAxis, flattening, eccentricitySquared}: Ellipsoid,
 ): GeodeticPosition {
   const axisRatio = 1 - flattening;
-  const axisDistance = Math.sqrt(x * x + y * y);
+  const axisDistance = sqrt(x * x + y * y);
   const tanReduced = z / (axisDistance * axisRatio);
   const tanReducedSquared = tanReduced * tanReduced;
   const secReducedSquared = 1 + tanReducedSquared;
   // The normal passes through the meridian's centre of curvature.
   const centreAxisDistance =
     (semiMajorAxis * eccentricitySquared) /
-    (secReducedSquared * Math.sqrt(secReducedSquared));
+    (secReducedSquared * sqrt(secReducedSquared));
   const centreDepth =
     (centreAxisDistance * tanReducedSquared * tanReduced) / axisRatio;
   const tanLatitude = (z + centreDepth) / (axisDistance - centreAxisDistance);
   const tanSquared = tanLatitude * tanLatitude;
   const secSquared = 1 + tanSquared;
   return {
-    latitude: Math.atan(tanLatitude) / RADIANS_PER_DEGREE,
-    longitude: Math.atan2(y, x) / RADIANS_PER_DEGREE,
+    latitude: atan(tanLatitude) * DEGREES_PER_RADIAN,
+    longitude: atan2(y, x) * DEGREES_PER_RADIAN,
     height:
       (axisDistance +
         z * tanLatitude -
-        semiMajorAxis *
-          Math.sqrt(secSquared - eccentricitySquared * tanSquared)) /
-      Math.sqrt(secSquared),
+        semiMajorAxis * sqrt(secSquared - eccentricitySquared * tanSquared)) /
+      sqrt(secSquared),
   };
 }

@@ -1,5 +1,7 @@
 import {PTM} from './parameters';
 
+const {asin, cos, exp, sin} = Math;
+
 // Krüger's series (1912) to the fourth power of the third flattening, n. The
 // omitted terms are below 0.005 mm within 10° of the central meridian.
 
@@ -91,15 +93,15 @@ export function evaluateSeries(
   xi: number,
   eta: number,
 ): SeriesValue {
-  const sin = Math.sin(2 * xi);
-  const cos = Math.cos(2 * xi);
-  const exponential = Math.exp(2 * eta);
-  const sinh = (exponential - 1 / exponential) / 2;
-  const cosh = exponential - sinh;
-  const sinReal = sin * cosh;
-  const sinImaginary = cos * sinh;
-  const cosReal = cos * cosh;
-  const cosImaginary = -sin * sinh;
+  const sin2Xi = sin(2 * xi);
+  const cos2Xi = cos(2 * xi);
+  const exponential = exp(2 * eta);
+  const sinh2Eta = (exponential - 1 / exponential) / 2;
+  const cosh2Eta = exponential - sinh2Eta;
+  const sinReal = sin2Xi * cosh2Eta;
+  const sinImaginary = cos2Xi * sinh2Eta;
+  const cosReal = cos2Xi * cosh2Eta;
+  const cosImaginary = -sin2Xi * sinh2Eta;
   const {real, imaginary} = evaluateCubic(series.sum, cosReal, cosImaginary);
   return {
     xi: xi + sinReal * real - sinImaginary * imaginary,
@@ -120,10 +122,11 @@ export function evaluateDerivative(
 /** Returns the geodetic latitude in radians, given the sine of the conformal latitude. */
 export function computeGeodeticLatitude(sinConformal: number): number {
   const {p0, p1, p2, p3} = LATITUDE_SERIES.sum;
-  const conformalLatitude = Math.asin(sinConformal);
-  const cos = 1 - 2 * sinConformal * sinConformal;
+  const conformalLatitude = asin(sinConformal);
+  const cosDouble = 1 - 2 * sinConformal * sinConformal;
   return (
     conformalLatitude +
-    Math.sin(2 * conformalLatitude) * (p0 + cos * (p1 + cos * (p2 + cos * p3)))
+    sin(2 * conformalLatitude) *
+      (p0 + cosDouble * (p1 + cosDouble * (p2 + cosDouble * p3)))
   );
 }

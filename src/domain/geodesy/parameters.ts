@@ -1,5 +1,3 @@
-import type {Zone} from './types';
-
 export interface Ellipsoid {
   /** Metres. */
   semiMajorAxis: number;
@@ -16,7 +14,7 @@ function createEllipsoid(semiMajorAxis: number, flattening: number): Ellipsoid {
 }
 
 /** The ellipsoid of PRS92 and Luzon 1911 (EPSG:7008), defined by its two axes. */
-export const CLARKE_1866 = createEllipsoid(
+const CLARKE_1866 = createEllipsoid(
   6378206.4,
   (6378206.4 - 6356583.8) / 6378206.4,
 );
@@ -32,15 +30,8 @@ export const PTM = {
   falseEasting: 500_000,
   /** Metres. */
   falseNorthing: 0,
-};
-
-/** Degrees east. */
-export const CENTRAL_MERIDIANS: Record<Zone, number> = {
-  1: 117,
-  2: 119,
-  3: 121,
-  4: 123,
-  5: 125,
+  /** Degrees east, by zone. */
+  centralMeridians: {1: 117, 2: 119, 3: 121, 4: 123, 5: 125},
 };
 
 /**
@@ -49,6 +40,8 @@ export const CENTRAL_MERIDIANS: Record<Zone, number> = {
  * still pass a round trip.
  */
 export const WGS84_TO_PRS92 = {
+  wgs84Ellipsoid: WGS84_ELLIPSOID,
+  prs92Ellipsoid: CLARKE_1866,
   /** Metres. */
   translation: {x: 127.62153, y: 67.24339, z: 47.04738},
   rotationArcSeconds: {x: -3.06803, y: 4.90297, z: 1.57807},

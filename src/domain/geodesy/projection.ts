@@ -8,7 +8,7 @@ import {
   evaluateDerivative,
   evaluateSeries,
 } from './kruegerSeries';
-import {CENTRAL_MERIDIANS, PTM} from './parameters';
+import {PTM} from './parameters';
 import type {
   GeographicPosition,
   GridFactors,
@@ -16,11 +16,16 @@ import type {
   Zone,
 } from './types';
 
+// Local names: Hermes looks up a global or an import again at each use.
+const {atan, atan2, atanh, cos, cosh, sin, sinh, sqrt, tanh} = Math;
+const DEGREES_PER_RADIAN = 1 / RADIANS_PER_DEGREE;
+
 // Transverse Mercator in three conformal steps: from the ellipsoid to a sphere,
 // from the sphere to a plane, and through Krüger's series to the grid.
 
+const {centralMeridians, falseEasting, falseNorthing} = PTM;
 const {semiMajorAxis, eccentricitySquared} = PTM.ellipsoid;
-const ECCENTRICITY = Math.sqrt(eccentricitySquared);
+const ECCENTRICITY = sqrt(eccentricitySquared);
 /** Grid metres per radian of ξ or η. */
 const GRID_RADIUS = PTM.scaleFactor * RECTIFYING_RADIUS;
 
@@ -47,13 +52,11 @@ function computeGridFactors(
   const seriesScaleSquared = real * real + imaginary * imaginary;
   return {
     convergenceDeg:
-      Math.atan2(
-        real * tanRotation - imaginary,
-        real + imaginary * tanRotation,
-      ) / RADIANS_PER_DEGREE,
+      atan2(real * tanRotation - imaginary, real + imaginary * tanRotation) *
+      DEGREES_PER_RADIAN,
     pointScale:
       (GRID_RADIUS / semiMajorAxis) *
-      Math.sqrt(sphereScaleSquared * planeScaleSquared * seriesScaleSquared),
+      sqrt(sphereScaleSquared * planeScaleSquared * seriesScaleSquared),
   };
 }
 
@@ -62,22 +65,20 @@ export function convertGeographicToGrid(
   {latitude, longitude}: GeographicPosition,
   zone: Zone,
 ): GridPosition & GridFactors {
-  const sinLatitude = Math.sin(latitude * RADIANS_PER_DEGREE);
-  const correction = Math.tanh(
-    ECCENTRICITY * Math.atanh(ECCENTRICITY * sinLatitude),
-  );
+  const sinLatitude = sin(latitude / DEGREES_PER_RADIAN);
+  const correction = tanh(ECCENTRICITY * atanh(ECCENTRICITY * sinLatitude));
   const sinConformal =
     (sinLatitude - correction) / (1 - sinLatitude * correction);
-  const cosConformal = Math.sqrt(1 - sinConformal * sinConformal);
+  const cosConformal = sqrt(1 - sinConformal * sinConformal);
   const longitudeOffset =
-    (longitude - CENTRAL_MERIDIANS[zone]) * RADIANS_PER_DEGREE;
-  const sinOffset = Math.sin(longitudeOffset);
-  const cosOffset = Math.cos(longitudeOffset);
+    (longitude - centralMeridians[zone]) / DEGREES_PER_RADIAN;
+  const sinOffset = sin(longitudeOffset);
+  const cosOffset = cos(longitudeOffset);
 
   const value = evaluateSeries(
     FORWARD_SERIES,
-    Math.atan2(sinConformal, cosConformal * cosOffset),
-    Math.atanh(cosConformal * sinOffset),
+    atan2(sinConformal, cosConformal * cosOffset),
+    atanh(cosConformal * sinOffset),
   );
   const {real, imaginary} = evaluateDerivative(FORWARD_SERIES, value);
   const {convergenceDeg, pointScale} = computeGridFactors(
@@ -88,8 +89,8 @@ export function convertGeographicToGrid(
     imaginary,
   );
   return {
-    easting: PTM.falseEasting + GRID_RADIUS * value.eta,
-    northing: PTM.falseNorthing + GRID_RADIUS * value.xi,
+    easting: falseEasting + GRID_RADIUS * value.eta,
+    northing: falseNorthing + GRID_RADIUS * value.xi,
     convergenceDeg,
     pointScale,
   };
@@ -98,19 +99,17 @@ export function convertGeographicToGrid(
 function convertGridToPlane({easting, northing}: GridPosition): SeriesValue {
   return evaluateSeries(
     INVERSE_SERIES,
-    (northing - PTM.falseNorthing) / GRID_RADIUS,
-    (easting - PTM.falseEasting) / GRID_RADIUS,
+    (northing - falseNorthing) / GRID_RADIUS,
+    (easting - falseEasting) / GRID_RADIUS,
   );
 }
 
 function computeLatitude(sinConformal: number): number {
-  return computeGeodeticLatitude(sinConformal) / RADIANS_PER_DEGREE;
+  return computeGeodeticLatitude(sinConformal) * DEGREES_PER_RADIAN;
 }
 
 function computeLongitude(tanLongitudeOffset: number, zone: Zone): number {
-  return (
-    CENTRAL_MERIDIANS[zone] + Math.atan(tanLongitudeOffset) / RADIANS_PER_DEGREE
-  );
+  return centralMeridians[zone] + atan(tanLongitudeOffset) * DEGREES_PER_RADIAN;
 }
 
 /** `convertGridToGeographic` without the cost of convergence and point scale. */
@@ -120,8 +119,8 @@ export function unprojectGridPosition(
 ): GeographicPosition {
   const {xi, eta} = convertGridToPlane(position);
   return {
-    latitude: computeLatitude(Math.sin(xi) / Math.cosh(eta)),
-    longitude: computeLongitude(Math.sinh(eta) / Math.cos(xi), zone),
+    latitude: computeLatitude(sin(xi) / cosh(eta)),
+    longitude: computeLongitude(sinh(eta) / cos(xi), zone),
   };
 }
 
@@ -131,14 +130,14 @@ export function convertGridToGeographic(
   zone: Zone,
 ): GeographicPosition & GridFactors {
   const value = convertGridToPlane(position);
-  const sinConformal = Math.sin(value.xi) / Math.cosh(value.eta);
-  const tanLongitudeOffset = Math.sinh(value.eta) / Math.cos(value.xi);
+  const sinConformal = sin(value.xi) / cosh(value.eta);
+  const tanLongitudeOffset = sinh(value.eta) / cos(value.xi);
   const latitude = computeLatitude(sinConformal);
   const {real, imaginary} = evaluateDerivative(INVERSE_SERIES, value);
   // The derivative toward the grid is the complex reciprocal.
   const magnitudeSquared = real * real + imaginary * imaginary;
   const {convergenceDeg, pointScale} = computeGridFactors(
-    Math.sin(latitude * RADIANS_PER_DEGREE),
+    sin(latitude / DEGREES_PER_RADIAN),
     sinConformal,
     tanLongitudeOffset,
     real / magnitudeSquared,

@@ -1,5 +1,5 @@
 import {normalizeSymbols} from './normalizeSymbols';
-import {CENTRAL_MERIDIANS} from './parameters';
+import {PTM} from './parameters';
 import type {ParseResult, Zone} from './types';
 
 export const ZONES: readonly Zone[] = [1, 2, 3, 4, 5];
@@ -17,8 +17,9 @@ const WARNING_OFFSET_DEG = 2;
 /** The zone with the nearest central meridian. A boundary goes to the lower zone. */
 export function detectZone(longitude: number): Zone {
   return (
-    ZONES.find(zone => longitude <= CENTRAL_MERIDIANS[zone] + HALF_WIDTH_DEG) ??
-    5
+    ZONES.find(
+      zone => longitude <= PTM.centralMeridians[zone] + HALF_WIDTH_DEG,
+    ) ?? 5
   );
 }
 
@@ -51,7 +52,7 @@ export function parseZone(text: string): ParseResult<Zone> {
 
 /** Returns a warning if `longitude` is more than 2° from the zone's central meridian. */
 export function getZoneWarning(longitude: number, zone: Zone): string | null {
-  const centralMeridian = CENTRAL_MERIDIANS[zone];
+  const centralMeridian = PTM.centralMeridians[zone];
   return Math.abs(longitude - centralMeridian) > WARNING_OFFSET_DEG
     ? `This position is more than ${WARNING_OFFSET_DEG}° from the central meridian of ${formatZone(zone)} (${centralMeridian}°\u00A0E). ${formatZone(detectZone(longitude))} is the nearest.`
     : null;
