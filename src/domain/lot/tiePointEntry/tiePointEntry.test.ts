@@ -31,7 +31,7 @@ test('grid values are kept on their datum', () => {
   expect(typedTiePointSchema.parse(entry)).toMatchObject({
     ...expectedPosition,
     pointId: null,
-    name: 'BLLM 5',
+    name: 'BLLM 5, CAD-355, Tagaytay',
     datum: 'Luzon 1911',
   });
 });

@@ -18,6 +18,7 @@ import {
   detectZone,
 } from '@/domain/geodesy';
 
+import {formatTiePointName} from '../traverse';
 import type {TiePoint} from '../types';
 
 export const MAX_TIE_POINT_NAME_LENGTH = 120;
@@ -101,7 +102,7 @@ export function createTiePointEntry(
       tiePoint ? {grid: tiePoint, zone: tiePoint.zone} : {},
       angleFormat,
     ),
-    name: tiePoint?.name ?? '',
+    name: tiePoint ? formatTiePointName(tiePoint) : '',
     datum: tiePoint?.datum ?? null,
     coordinateKind: 'grid',
   };
