@@ -10,7 +10,7 @@ import {EXACT_MISCLOSURE, computeCourseBetween} from '../traverse';
 import type {LotComputation, TiePoint} from '../types';
 
 /** The tie point, or a corner by its number, counted from 1. */
-export type LotPointId = 'tiePoint' | number;
+type LotPointId = 'tiePoint' | number;
 
 export interface StakeOutLine {
   target: LotPointId;

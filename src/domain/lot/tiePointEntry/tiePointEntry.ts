@@ -30,7 +30,7 @@ export const tiePointEntrySchema = coordinateEntrySchema.extend({
   coordinateKind: z.enum(['grid', 'geographic']),
 });
 
-export type TiePointEntry = z.infer<typeof tiePointEntrySchema>;
+type TiePointEntry = z.infer<typeof tiePointEntrySchema>;
 
 function projectGeographicEntry(
   entry: TiePointEntry,
