@@ -60,10 +60,12 @@ export class MapCamera {
   /** Uncovers `position` now and after each layout change. */
   setSelectedPosition(position: GeographicPosition | null): void {
     this.selectedPosition = position;
-    if (this.activeMove?.kind === 'fit' && position) {
+    const isCentered =
+      this.activeMove?.kind === 'center' &&
+      position &&
+      toLatLng(position).equals(toLatLng(this.activeMove.position));
+    if (position && !isCentered) {
       this.activeMove = null;
-    }
-    if (!this.activeMove) {
       this.revealSelection();
     }
   }

@@ -182,10 +182,15 @@ export class MapPage {
       sendMessage({type: 'coincidentPointsPressed', bounds});
       return;
     }
+    // Larger steps when zoomed out, so that a town is four taps from the country.
+    const minZoomStep = zoom < PLAIN_GRID_ZOOM ? 2 : 1;
     this.camera.applyMove({
       kind: 'center',
       position: getBoundsCenter(bounds),
-      minZoom: Math.max(zoom + 1, Math.log2(SPLIT_EXTENT_PX / extent)),
+      minZoom: Math.max(
+        zoom + minZoomStep,
+        Math.log2(SPLIT_EXTENT_PX / extent),
+      ),
     });
   }
 }

@@ -71,7 +71,7 @@ body,
 }
 
 .leaflet-bottom.leaflet-left .leaflet-control-scale {
-  margin: 0 88px 8px 14px;
+  margin: 0 88px 8px 20px;
   padding: 3px 6px;
   border-radius: 8px;
   background: var(--map-land);

@@ -5,6 +5,14 @@ import {
   expect,
 } from '@playwright/test';
 
+import {serializeDataset} from '@/domain/dataset';
+
+import {
+  createDataset,
+  createPointRecord,
+} from '../../dev/testing/generatePoints';
+import {bundleDataset} from './app';
+
 type MapName = 'Control point map' | 'Lot map';
 
 /** Longer than Leaflet's animations and the page's wait for cells. */
@@ -33,8 +41,8 @@ export function getSelectedPin(page: Page): Locator {
   return getMapFrame(page).getByRole('img', {name: /, selected$/});
 }
 
-export function getPointSummary(page: Page): Locator {
-  return page.getByTestId('point-summary');
+export function getMapCard(page: Page): Locator {
+  return page.getByTestId('map-card');
 }
 
 /** Returns the number of points in each pin and cluster, those just beyond the screen included. */
@@ -100,4 +108,12 @@ export async function dragMap(
   await page.mouse.move(width / 2 + offsetX, height / 2 + offsetY, {steps: 5});
   await page.waitForTimeout(DRAG_REST_MS);
   await page.mouse.up();
+}
+
+/** Bundles only BBM 1 to BBM 5, all at one position. */
+export function bundleCoincidentPoints(page: Page): Promise<void> {
+  const points = [1, 2, 3, 4, 5].map(number =>
+    createPointRecord({monumentId: `BBM ${number}`}),
+  );
+  return bundleDataset(page, serializeDataset(createDataset(points)));
 }

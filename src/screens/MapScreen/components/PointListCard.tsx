@@ -1,0 +1,99 @@
+import {useQuery} from '@tanstack/react-query';
+
+import {FixCaption} from '@/components/FixCaption';
+import {PointRow} from '@/components/PointRow';
+import {RowGroup} from '@/components/RowGroup';
+import {SkeletonRows} from '@/components/SkeletonRows';
+import {Text} from '@/components/Text';
+import type {Connection} from '@/database/connection';
+import {findPointsInBounds} from '@/database/mapRepository';
+import {findNearestPoints} from '@/database/nearestPoints';
+import type {ControlPoint} from '@/domain/dataset';
+import type {PointFilter} from '@/domain/search';
+import {useConnection} from '@/hooks/useConnection';
+import type {LocationFix} from '@/services/LocationProvider';
+
+import type {PointListPanel} from '../useMapScreen';
+import {MapCard} from './MapCard';
+import {ReadErrorNotice} from './ReadErrorNotice';
+
+const NEAREST_RANGE = {offset: 0, limit: 20};
+/** The list is not virtualized, and a faulty file can put every point at one position. */
+const MAX_ROW_COUNT = 50;
+
+interface PointListCardProps {
+  panel: PointListPanel;
+  filter: PointFilter;
+  fix: LocationFix | null;
+  onSelectPoint: (pointId: string) => void;
+  onClose: () => void;
+}
+
+async function loadPoints(
+  connection: Connection,
+  panel: PointListPanel,
+  filter: PointFilter,
+  fix: LocationFix | null,
+): Promise<ControlPoint[]> {
+  if (panel.kind === 'coincident') {
+    return findPointsInBounds(connection, filter, panel.bounds);
+  }
+  const nearest = fix
+    ? await findNearestPoints(connection, filter, fix, NEAREST_RANGE)
+    : [];
+  return nearest.map(({point}) => point);
+}
+
+/** Lists the points nearest to the fix, or the points that share a position. */
+export function PointListCard({
+  panel,
+  filter,
+  fix,
+  onSelectPoint,
+  onClose,
+}: PointListCardProps) {
+  const connection = useConnection();
+  const {
+    data: points,
+    isPending,
+    isError,
+    refetch,
+  } = useQuery({
+    queryKey: ['points', 'mapList', panel, filter, fix],
+    queryFn: () => loadPoints(connection, panel, filter, fix),
+  });
+
+  return (
+    <MapCard
+      onClose={onClose}
+      header={
+        <>
+          <Text variant="title" role="heading">
+            {panel.kind === 'nearest'
+              ? 'Nearest points'
+              : 'Points at this position'}
+          </Text>
+          {fix && <FixCaption fix={fix} />}
+        </>
+      }>
+      {isPending && <SkeletonRows rowCount={3} />}
+      {isError && <ReadErrorNotice onRetry={() => void refetch()} />}
+      {points && points.length > MAX_ROW_COUNT && (
+        <Text variant="caption">
+          These are the first {MAX_ROW_COUNT}. Search or filter to reach the
+          others.
+        </Text>
+      )}
+      <RowGroup>
+        {points?.slice(0, MAX_ROW_COUNT).map(point => (
+          <PointRow
+            key={point.id}
+            point={point}
+            fix={fix}
+            onPress={({id}) => onSelectPoint(id)}
+          />
+        ))}
+      </RowGroup>
+    </MapCard>
+  );
+}
