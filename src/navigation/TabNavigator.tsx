@@ -3,6 +3,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {useIsTablet} from '@/hooks/useIsTablet';
 import {ConverterScreen} from '@/screens/ConverterScreen';
 import {LotListScreen} from '@/screens/LotListScreen';
+import {MapScreen} from '@/screens/MapScreen';
 import {SearchScreen} from '@/screens/SearchScreen';
 
 import {TabBar} from './TabBar';
@@ -20,6 +21,7 @@ export function TabNavigator() {
         headerShown: false,
         tabBarPosition: isTablet ? 'left' : 'bottom',
       }}>
+      <Tab.Screen name="Map" component={MapScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Converter" component={ConverterScreen} />
       <Tab.Screen name="Lots" component={LotListScreen} />
