@@ -1,0 +1,67 @@
+import type {Page} from '@playwright/test';
+
+import {
+  getButton,
+  getVisibleText,
+  openTab,
+  setDatabaseFault,
+} from '../support/app';
+import {test} from '../support/fixtures';
+import {startUpdate} from '../support/settings';
+import {captureScreen} from './captureScreen';
+
+async function captureUpdateState(page: Page, text: string, name: string) {
+  await getVisibleText(page, text).evaluate(element =>
+    element.scrollIntoView({block: 'center'}),
+  );
+  await captureScreen(page, `settings-${name}`);
+}
+
+test('settings and about', async ({page, openApp}, {project}) => {
+  await openApp();
+  await openTab(page, 'Settings');
+  await captureScreen(page, 'settings-default');
+  if (project.name.startsWith('phone')) {
+    await getButton(page, /^About Sukat/).click();
+    await captureScreen(page, 'about-top');
+  }
+  await getVisibleText(page, 'Open Font License').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'about-credits');
+});
+
+test('a successful update', async ({page, openApp}) => {
+  await openApp({update: 'good'});
+  await setDatabaseFault(page, {
+    pattern: 'INSERT INTO dataset_meta',
+    effect: 'block',
+  });
+  await startUpdate(page);
+  await captureUpdateState(page, 'Installing', 'installing');
+  await setDatabaseFault(page, null);
+  await captureUpdateState(page, 'are ready', 'updated');
+  await startUpdate(page);
+  await captureUpdateState(page, 'Up to date', 'up-to-date');
+});
+
+test('a cancelled update', async ({page, openApp}) => {
+  await openApp({update: 'slow'});
+  await startUpdate(page);
+  await captureUpdateState(page, 'MB of', 'downloading');
+  await getButton(page, 'Cancel').click();
+  await captureUpdateState(page, 'Update cancelled', 'cancelled');
+});
+
+test('a failed update', async ({page, openApp}) => {
+  await openApp({update: 'corrupt'});
+  await startUpdate(page);
+  await captureUpdateState(page, 'Not updated', 'failed');
+});
+
+test('no updates', async ({page, openApp}) => {
+  await openApp({network: 'offline'});
+  await openTab(page, 'Settings');
+  await captureUpdateState(page, 'Updates need a signal', 'offline');
+  await openApp({update: 'none'});
+  await openTab(page, 'Settings');
+  await captureUpdateState(page, 'no update server', 'no-server');
+});

@@ -1,0 +1,1 @@
+export {AboutContent} from './AboutContent';
