@@ -1,6 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
+import {AboutScreen} from '@/screens/AboutScreen';
 import {CheckClosureScreen} from '@/screens/CheckClosureScreen';
 import {ImportPointsScreen} from '@/screens/ImportPointsScreen';
 import {LotEditorScreen} from '@/screens/LotEditorScreen';
@@ -29,6 +30,7 @@ export function RootNavigator() {
         <Stack.Screen name="CheckClosure" component={CheckClosureScreen} />
         <Stack.Screen name="StakeOut" component={StakeOutScreen} />
         <Stack.Screen name="ImportPoints" component={ImportPointsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -5,6 +5,7 @@ import {ConverterScreen} from '@/screens/ConverterScreen';
 import {LotListScreen} from '@/screens/LotListScreen';
 import {MapScreen} from '@/screens/MapScreen';
 import {SearchScreen} from '@/screens/SearchScreen';
+import {SettingsScreen} from '@/screens/SettingsScreen';
 
 import {TabBar} from './TabBar';
 import type {TabRoutes} from './routes';
@@ -25,6 +26,7 @@ export function TabNavigator() {
       <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Converter" component={ConverterScreen} />
       <Tab.Screen name="Lots" component={LotListScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }
