@@ -23,7 +23,7 @@ export function getNextTarget(lot: Lot, target: CourseTarget): CourseTarget {
   return {kind: isNew ? 'new' : 'existing', index};
 }
 
-export function exceedsCourseLimit(lot: Lot, target: CourseTarget): boolean {
+function exceedsCourseLimit(lot: Lot, target: CourseTarget): boolean {
   return target.kind === 'new' && lot.courses.length >= MAX_COURSE_COUNT;
 }
 

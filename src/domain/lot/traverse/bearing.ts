@@ -2,7 +2,7 @@ import {normalizeAzimuth} from '@/domain/geodesy';
 
 export type Quadrant = 'NE' | 'SE' | 'SW' | 'NW';
 
-export interface QuadrantBearing {
+interface QuadrantBearing {
   quadrant: Quadrant;
   /** Degrees from the meridian, in [0, 90]. */
   angleDeg: number;

@@ -178,6 +178,10 @@ describe('self-crossing', () => {
       'the crossing is corner 1',
       ['N, 10', 'E, 10', 'S, 10', 'W, 20', 'S, 10', 'E, 10', 'N, 10'],
     ],
+    [
+      'the boundary is entered twice',
+      [...RECTANGLE_COURSES, ...RECTANGLE_COURSES],
+    ],
   ])('is reported when %s', (_description, courseTexts) => {
     expect(computeCourses(courseTexts)).toMatchObject({
       verdict: 'closes',

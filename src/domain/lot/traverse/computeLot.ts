@@ -80,12 +80,11 @@ function isBoundarySelfCrossing(
   if (verdict === null) {
     return false;
   }
-  // An open boundary is tested as drawn: the line back to corner 1 is not part
-  // of it. A closed one repeats its first course, to test corner 1 as a vertex.
+  // An open boundary is tested as drawn: the line back to corner 1 is not part of it.
   return verdict === 'doesNotClose'
     ? hasSelfCrossing([...corners, endPoint], MIN_CROSSING_TOLERANCE)
     : hasSelfCrossing(
-        [...corners, ...corners.slice(0, 2)],
+        [...corners, ...corners.slice(0, 1)],
         Math.max(MIN_CROSSING_TOLERANCE, misclosure),
       );
 }

@@ -9,7 +9,7 @@ const UNITS_PER_DEGREE = {
   centisecond: 360_000,
 } as const;
 
-export type BearingPrecision = keyof typeof UNITS_PER_DEGREE;
+type BearingPrecision = keyof typeof UNITS_PER_DEGREE;
 
 export function roundBearing(
   bearingDeg: number,

@@ -5,7 +5,7 @@ export const MAX_COURSE_COUNT = 5000;
 export const COURSE_LIMIT_MESSAGE = 'A lot can have at most 5,000 courses';
 
 /** Metres. */
-export const MAX_DISTANCE = 100_000;
+const MAX_DISTANCE = 100_000;
 
 export const MAX_LOT_NAME_LENGTH = 120;
 

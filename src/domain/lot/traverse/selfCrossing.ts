@@ -3,7 +3,7 @@ import type {GridPosition} from '@/domain/geodesy';
 import {type Segment, hasMatchingPair} from './segmentTree';
 
 interface PathSegment extends Segment {
-  /** The vertex before `start`; undefined for the first segment. */
+  /** The vertex before `start`; undefined at the start of an open path. */
   previous: GridPosition | undefined;
 }
 
@@ -86,18 +86,35 @@ function crossesAtVertex(
   return !hasOverlap && isInSector(otherPrevious) !== isInSector(other.end);
 }
 
+/** A boundary entered twice closes, with double the area, and has no other intersection. */
+function isRetraced(
+  first: Segment,
+  second: Segment,
+  tolerance: number,
+): boolean {
+  return (
+    computeDistance(first.start, second.start) <= tolerance &&
+    computeDistance(first.end, second.end) <= tolerance &&
+    computeDistance(first.start, first.end) > 2 * tolerance
+  );
+}
+
 /**
  * Returns whether the polyline `path` passes through itself by more than
- * `tolerance` metres. Touching, or running out and back along one line, is not
- * a crossing.
+ * `tolerance` metres, or runs along one line twice in the same direction.
+ * Touching, or running out and back, is not a crossing. A closed path ends with
+ * its first element.
  */
 export function hasSelfCrossing(
   path: readonly GridPosition[],
   tolerance: number,
 ): boolean {
+  const vertexBeforeFirst = path.at(-1) === path[0] ? path.at(-2) : undefined;
   const segments = path.flatMap((start, index): PathSegment[] => {
     const end = path[index + 1];
-    return end ? [{previous: path[index - 1], start, end}] : [];
+    return end
+      ? [{previous: path[index - 1] ?? vertexBeforeFirst, start, end}]
+      : [];
   });
 
   return hasMatchingPair(segments, tolerance, (first, second) => {
@@ -107,6 +124,7 @@ export function hasSelfCrossing(
       !areAdjacent &&
       ((straddlesLine(first, second, tolerance) &&
         straddlesLine(second, first, tolerance)) ||
+        isRetraced(first, second, tolerance) ||
         crossesAtVertex(first, second, tolerance) ||
         crossesAtVertex(second, first, tolerance))
     );

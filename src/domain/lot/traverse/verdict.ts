@@ -45,11 +45,6 @@ export function classifyClosure(
     : 'doesNotClose';
 }
 
-/** Returns the largest difference, in square metres, that agrees with `declaredArea`. */
-export function computeAreaTolerance(declaredArea: number): number {
-  return Math.max(MIN_AREA_TOLERANCE, RELATIVE_AREA_TOLERANCE * declaredArea);
-}
-
 export function compareArea(
   area: number,
   declaredArea: number,
@@ -58,6 +53,8 @@ export function compareArea(
   return {
     declaredArea,
     difference,
-    isInAgreement: Math.abs(difference) <= computeAreaTolerance(declaredArea),
+    isInAgreement:
+      Math.abs(difference) <=
+      Math.max(MIN_AREA_TOLERANCE, RELATIVE_AREA_TOLERANCE * declaredArea),
   };
 }
