@@ -84,7 +84,7 @@ export function CourseKeypad({
     <View
       testID="course-keypad"
       className={mergeClasses(
-        'rounded-t-sheet border-t border-border bg-surface',
+        'border-t border-border bg-surface',
         isCompact ? 'gap-0.5 px-2 py-1' : 'gap-1.5 px-5 py-3',
       )}>
       <HardwareKeyInput
