@@ -1,5 +1,8 @@
 import type {Page} from '@playwright/test';
 
+import {MAX_COURSE_COUNT, formatCourse} from '@/domain/lot/traverse';
+
+import {generateBoundary} from '../dev/testing/generateBoundary';
 import {
   getButton,
   getVisibleText,
@@ -20,6 +23,7 @@ import {
   saveLot,
   tapKeys,
 } from './support/lotEditor';
+import {reviewTitle} from './support/pasteTitle';
 import {getPointRows} from './support/search';
 
 const RECTANGLE_DIRECTIONS = ['North', 'East', 'South', 'West'];
@@ -233,6 +237,21 @@ test('a failed save keeps the editor and names the cause', async ({page}) => {
 
   await setDatabaseFault(page, null);
   await saveLot(page);
+});
+
+test('refuses a course past the limit', async ({page}) => {
+  await reviewTitle(
+    page,
+    generateBoundary(MAX_COURSE_COUNT)
+      .map(course => `thence ${formatCourse(course)};`)
+      .join('\n'),
+  );
+  await getButton(page, 'Use this lot').click();
+  await getButton(page, 'Add course').click();
+  await expect(
+    getVisibleText(page, 'A lot can have at most 5,000 courses'),
+  ).toBeVisible();
+  await expect(page.getByTestId('course-keypad')).toBeHidden();
 });
 
 test('@tablet keeps the courses beside the plot while one is typed', async ({

@@ -1,12 +1,19 @@
-import {getButton, selectSegment, setDatabaseFault} from '../support/app';
+import {
+  getButton,
+  openTab,
+  selectSegment,
+  setDatabaseFault,
+} from '../support/app';
 import {test} from '../support/fixtures';
 import {
   TAGAYTAY_LOT,
   createLot,
+  enterLot,
   getCourseRow,
   openNewLot,
   tapKeys,
 } from '../support/lotEditor';
+import {getPointRows} from '../support/search';
 import {captureScreen} from './captureScreen';
 
 test.beforeEach(({openApp}) => openApp());
@@ -24,6 +31,26 @@ test('lot editor: results and tabs', async ({page}) => {
   });
   await getButton(page, 'Save').click();
   await captureScreen(page, 'lot-editor-save-failed');
+});
+
+test('lot editor: a tied and corrected lot', async ({page}) => {
+  await openTab(page, 'Search');
+  await getPointRows(page).first().click();
+  await getButton(page, 'Plot a lot').click();
+  await enterLot(page, {
+    ...TAGAYTAY_LOT,
+    courses: TAGAYTAY_LOT.courses.map(course =>
+      course.replace('24.83', '14.83'),
+    ),
+  });
+  await getButton(page, /^Does not close/).click();
+  await getButton(page, /^Use /).first().click();
+  await getButton(page, 'Back').click();
+  await getCourseRow(page, 'Course 3–4').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'lot-editor-corrected');
+  await getButton(page, 'Show map').click();
+  await page.getByTestId('tie-point-row').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'lot-editor-tie-point');
 });
 
 test('lot editor: keypad', async ({page}) => {
