@@ -20,7 +20,7 @@ const MAX_ZOOM_RANGE = [8, 2000] as const;
 /** Plot units that a line needs for its full label between two badges. */
 const FULLY_LABELLED_LENGTH = 200;
 
-export interface NearestLine {
+interface NearestLine {
   id: PlotLineId;
   point: Point;
   distance: number;

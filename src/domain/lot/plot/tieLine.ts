@@ -48,7 +48,7 @@ const BREAK_RADIUS = 5;
 const BREAK_TO_MONUMENT_DISTANCE = 19;
 const MAX_NAME_LENGTH = 18;
 
-export interface TieLineDrawing {
+interface TieLineDrawing {
   paths: PlotPaths;
   monument: Point;
   /** The part in the frame, up to the break mark if there is one. */

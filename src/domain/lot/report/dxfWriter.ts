@@ -13,11 +13,11 @@ const LAYER_COLORS = {
   NOTES: 7,
 };
 
-export type DxfLayer = keyof typeof LAYER_COLORS;
+type DxfLayer = keyof typeof LAYER_COLORS;
 
 type Group = readonly [code: number, value: string | number];
 
-export interface DxfText {
+interface DxfText {
   text: string;
   position: GridPosition;
   /** Metres. */

@@ -10,7 +10,7 @@ import type {LotReport, ReportTable} from './types';
 const METRE_DECIMAL_COUNT = 3;
 const DEGREE_DECIMAL_COUNT = 9;
 
-export function formatMetres(metres: number): string {
+function formatMetres(metres: number): string {
   return formatNumber(metres, METRE_DECIMAL_COUNT);
 }
 

@@ -24,7 +24,7 @@ import {
 import {drawPlan} from './drawPlan';
 import {TITLE_BLOCK_HEIGHT, drawTitleBlock} from './drawTitleBlock';
 
-export interface PdfAssets {
+interface PdfAssets {
   /** TrueType files. The standard PDF fonts cannot encode ′ or ″. */
   fonts: Record<PdfFontName, Uint8Array>;
   /** `#RRGGBB` */
