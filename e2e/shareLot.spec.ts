@@ -19,7 +19,13 @@ async function downloadExport(page: Page, formatName: RegExp) {
     page.waitForEvent('download'),
     getButton(page, formatName).click(),
   ]);
-  expect(await getButton(page, formatName).count()).toBe(0);
+  // The preview unmounts a sheet one render after it has left the screen.
+  const isSheetOnScreen = await getButton(page, /PDF/).evaluateAll(rows =>
+    rows.some(
+      row => row.isConnected && row.getBoundingClientRect().top < innerHeight,
+    ),
+  );
+  expect(isSheetOnScreen).toBe(false);
   return {
     fileName: download.suggestedFilename(),
     content: await readFile(await download.path()),
