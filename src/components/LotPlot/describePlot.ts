@@ -1,3 +1,4 @@
+import {formatItemCount} from '@/domain/formatItemCount';
 import {
   type LotComputation,
   SELF_CROSSING_MESSAGE,
@@ -7,9 +8,8 @@ import {
 
 /** Returns the plot's text alternative. The course list gives a screen reader each line. */
 export function describePlot(computation: LotComputation): string {
-  const courseCount = computation.courses.length;
   return [
-    `Plot of the lot, ${courseCount} ${courseCount === 1 ? 'course' : 'courses'}`,
+    `Plot of the lot, ${formatItemCount(computation.courses.length, 'course')}`,
     describeArea(computation),
     describeVerdict(computation),
     computation.isSelfCrossing && SELF_CROSSING_MESSAGE,
