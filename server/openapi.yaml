@@ -9,7 +9,7 @@ paths:
     get:
       operationId: getHealth
       summary: Reports whether the server can read its database.
-      responses:
+      responses: &healthResponses
         '200':
           description: The database is readable.
           content:
@@ -22,12 +22,14 @@ paths:
                   status: {type: string, enum: [ok]}
         '503': {$ref: '#/components/responses/Unavailable'}
         default: {$ref: '#/components/responses/Failure'}
+    head:
+      responses: *healthResponses
 
   /dataset/latest:
     get:
       operationId: getLatestManifest
       summary: Describes the dataset with the highest version.
-      responses:
+      responses: &manifestResponses
         '200':
           description: The manifest.
           content:
@@ -36,17 +38,19 @@ paths:
         '404': {$ref: '#/components/responses/NotFound'}
         '503': {$ref: '#/components/responses/Unavailable'}
         default: {$ref: '#/components/responses/Failure'}
+    head:
+      responses: *manifestResponses
 
   /dataset/files/{checksum}:
+    parameters:
+      - name: checksum
+        in: path
+        required: true
+        schema: {$ref: '#/components/schemas/Checksum'}
     get:
       operationId: getDatasetFile
       summary: Returns a published file. The content at this address never changes.
-      parameters:
-        - name: checksum
-          in: path
-          required: true
-          schema: {$ref: '#/components/schemas/Checksum'}
-      responses:
+      responses: &fileResponses
         '200':
           description: The file, gzip-encoded if the client accepts that.
           headers:
@@ -63,6 +67,8 @@ paths:
         '404': {$ref: '#/components/responses/NotFound'}
         '503': {$ref: '#/components/responses/Unavailable'}
         default: {$ref: '#/components/responses/Failure'}
+    head:
+      responses: *fileResponses
 
 components:
   responses:

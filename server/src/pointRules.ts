@@ -15,6 +15,9 @@ export type PointRow = [
   longitude: number,
 ];
 
+/** UTF-16 code units, as the app counts. The schema's maxLength counts code points. */
+const MAX_TEXT_LENGTH = 500;
+
 /** Metres. The app's limit is 0.005; the margin covers its different formula. */
 const MAX_PAIR_DISCREPANCY = 0.004;
 
@@ -51,6 +54,16 @@ export function validatePointRows(rows: readonly PointRow[]): void {
       latitude,
       longitude,
     ] = row;
+
+    if (
+      row.some(
+        field => typeof field === 'string' && field.length > MAX_TEXT_LENGTH,
+      )
+    ) {
+      throw new Error(
+        `Invalid dataset file: /points/${index} has text over ${MAX_TEXT_LENGTH} UTF-16 code units`,
+      );
+    }
 
     const projected = PTM_PROJECTIONS[zone].forward({
       x: longitude,

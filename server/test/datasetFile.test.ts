@@ -72,6 +72,14 @@ test('refuses a duplicate record, ignoring letter case and remarks', () => {
   );
 });
 
+test('counts a surrogate pair as two characters, as the app does', () => {
+  const points = [VALID_ROW.with(13, '\u{1F4CD}'.repeat(251))];
+
+  expect(() => parseDatasetFile(createDatasetFile({points}))).toThrow(
+    '/points/0 has text over 500',
+  );
+});
+
 test('refuses a short row', () => {
   const points = [VALID_ROW.slice(0, -1)];
 

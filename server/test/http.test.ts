@@ -119,6 +119,15 @@ test.each([
   },
 );
 
+test.each(['/health', '/dataset/latest', FILE_PATH])(
+  'HEAD %s responds 200',
+  async path => {
+    const {client} = await startServerWithDataset();
+
+    expect((await client.head(path)).status).toBe(200);
+  },
+);
+
 test('the health check passes before anything is published', async () => {
   const {client} = await startTestServer(await createTestDatabase());
 
