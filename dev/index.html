@@ -27,6 +27,10 @@
       div:has(+ input[role='switch']) {
         background-color: white !important;
       }
+      /* Otherwise a touch on the handle scrolls the page instead of dragging. */
+      [data-testid='drag-handle'] {
+        touch-action: none;
+      }
     </style>
   </head>
   <body>

@@ -46,7 +46,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(segment.value)}
             style={isSelected ? SHADOWS.raised : undefined}
             className={mergeClasses(
-              'min-h-10 min-w-10 shrink grow items-center justify-center rounded-segment px-2 active:opacity-70',
+              'min-h-10 min-w-10 shrink grow items-center justify-center rounded-segment px-1 active:opacity-70',
               isSelected && 'bg-surface dark:bg-border',
             )}>
             <Text
