@@ -18,6 +18,7 @@ import {
 import {routeDatasetRequests, test} from './support/datasetServer';
 import {expect} from './support/fixtures';
 import {RECTANGLE_LOT, enterLot, saveLot} from './support/lotEditor';
+import {countMapPoints} from './support/map';
 import {getPointRows, openPoint, typeSearchText} from './support/search';
 import {startUpdate} from './support/settings';
 
@@ -106,6 +107,8 @@ test('a published dataset reaches the open screens, and a lot keeps its moved ti
   await startUpdate(page);
 
   await expect(getRowValue(page, 'Version')).toHaveText('1.1.0');
+  await openTab(page, 'Map');
+  await expect.poll(() => countMapPoints(page)).toBe(2);
   await openTab(page, 'Search');
   await expect(getPointRows(page)).toHaveCount(2);
   await openTab(page, 'Lots');

@@ -1,6 +1,11 @@
 import {getButton} from '../support/app';
-import {CLOSURE_LOTS, checkNewLot} from '../support/checkClosure';
+import {
+  CLOSURE_LOTS,
+  checkNewLot,
+  openClosureCheck,
+} from '../support/checkClosure';
 import {test} from '../support/fixtures';
+import {createLot} from '../support/lotEditor';
 import {captureScreen} from './captureScreen';
 
 const {wrongDigit, smallError, ...otherLots} = CLOSURE_LOTS;
@@ -19,6 +24,13 @@ test('other possibilities', async ({page}) => {
   await getButton(page, /other possibilit/).click();
   await getButton(page, 'Show on the plot').first().click();
   await captureScreen(page, 'closure-otherPossibilities');
+});
+
+test('notChecked', async ({page}) => {
+  await createLot(page, {courses: ['Due North, 30', 'Due East, 40']});
+  await getButton(page, 'Close the lot').click();
+  await openClosureCheck(page);
+  await captureScreen(page, 'closure-notChecked');
 });
 
 for (const [name, lot] of Object.entries(otherLots)) {
