@@ -101,6 +101,7 @@ describe('bearings', () => {
     `S. 7 7 deg. 30' E`,
     `S. 77 deg. 3 0' E`,
     `S. 77 dog. 30' E`,
+    `S. 77 0 30' E`,
     'S. 77? 30? E',
     'S. 77 deg. 301 E',
     `5. 77 deg. 30' E`,
@@ -182,6 +183,7 @@ describe('distances', () => {
     ['30-50 m', 30.5],
     ['30 50 m', 30.5],
     ['30..50 m', 30.5],
+    ['30;50 m', 30.5],
     ['3 0.50 m', 30.5],
     ['3O.5O m', 30.5],
     ['30.5Om', 30.5],
@@ -199,6 +201,13 @@ describe('distances', () => {
       distance,
       warnings: ['doubtfulDistance'],
       flaggedTexts: [text],
+    });
+  });
+
+  it('does not take a footnote number for the distance', () => {
+    expect(parseDistanceText('[5] 30.50 m.')).toMatchObject({
+      distance: 30.5,
+      flaggedTexts: ['5'],
     });
   });
 

@@ -16,6 +16,8 @@ describe('tie lines', () => {
     'Beginning at corner 1, which is S. 40-15 W., 1250.75 m. of BBM 4;',
     'Beginning at point 1, being S. 40-15 W., 1250.75 m. BBM 4;',
     'Beginning at BBM 4; thence S. 40-15 W., 1250.75 m. to point 1;',
+    'Beginning at point 1, which bears S. 40-15 W., 1250.75 m. from BBM 4;',
+    'Beginning at point 1 on plan Psu-1-2, S. 40-15 W., 1250.75 m. from BBM 4;',
     'Commencing at BBM 4, thence S. 40-15 W., 1250.75 m. to the point of beginning;',
     'Tie line: from BBM 4 to corner 1, S. 40-15 W., 1250.75 m.;',
   ])('reads %j', tie => {

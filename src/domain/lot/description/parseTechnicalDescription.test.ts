@@ -187,16 +187,17 @@ describe('parseTechnicalDescription', () => {
     expect(warnings).toMatchObject([{kind: 'tooManyCourses'}]);
   });
 
-  it.each(['', 'Deed of absolute sale, 12 March 1998, for 250,000.00 pesos.'])(
-    'reports that %j has no courses',
-    text => {
-      expect(parseTechnicalDescription(text)).toMatchObject({
-        tieLine: null,
-        tiePointText: null,
-        courses: [],
-        declaredArea: null,
-        warnings: [{kind: 'noCourses'}],
-      });
-    },
-  );
+  it.each([
+    '',
+    'Deed of absolute sale, 12 March 1998, for 250,000.00 pesos.',
+    '1\t497089.237\t1562246.031\n2\t497096.701\t1562352.770',
+  ])('reports that %j has no courses', text => {
+    expect(parseTechnicalDescription(text)).toMatchObject({
+      tieLine: null,
+      tiePointText: null,
+      courses: [],
+      declaredArea: null,
+      warnings: [{kind: 'noCourses'}],
+    });
+  });
 });

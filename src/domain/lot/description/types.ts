@@ -8,7 +8,7 @@ export interface TextSpan {
   end: number;
 }
 
-export type WarningKind =
+type WarningKind =
   | 'unreadableBearing'
   | 'unreadableDistance'
   | 'doubtfulBearing'

@@ -44,16 +44,11 @@ export function assembleLot(
   const courses = createBoundary(section.boundary, text.source);
   const [firstClause] = section.boundary;
   if (firstClause && hasUnlabelledTieLine(section, courses)) {
-    const lot = assembleLot(
-      {
-        ...section,
-        ties: [firstClause],
-        boundary: section.boundary
-          .slice(1)
-          .map(clause => ({...clause, label: undefined})),
-      },
-      text,
-    );
+    // Row numbers that count the tie line are not corner numbers.
+    const boundary = section.boundary
+      .slice(1)
+      .map(clause => ({...clause, label: undefined}));
+    const lot = assembleLot({...section, ties: [firstClause], boundary}, text);
     lot.warnings.unshift({
       kind: 'doubtfulTieLine',
       message:

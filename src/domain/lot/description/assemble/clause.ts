@@ -49,11 +49,11 @@ export function endsAtBeginning(clause: Clause): boolean {
 
 /** Returns whether the wording of `clause` makes it a tie line. */
 export function isTieClause(clause: Clause): boolean {
-  const {tie, from, thence, label, destination} = clause;
+  const {beginning, tie, from, thence, label, destination} = clause;
   const isFromMonument =
     from !== undefined &&
     !thence &&
-    !label?.toCorner &&
+    (!label?.toCorner || beginning !== undefined) &&
     (destination?.corner ?? 1) === 1;
   return tie !== undefined || isFromMonument || label?.fromCorner === 0;
 }

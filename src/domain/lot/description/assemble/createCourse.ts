@@ -1,6 +1,6 @@
 import {formatDistance} from '../../traverse';
 import type {Course} from '../../types';
-import {getSpan} from '../tokenize/token';
+import {getSpan, isDirection} from '../tokenize/token';
 import type {DescriptionWarning, ParsedCourse, TextSpan} from '../types';
 import type {Clause} from './clause';
 
@@ -15,12 +15,28 @@ export function isReadableCourse(
 
 /** A clause that breaks off is extended over the rest of its row or sentence. */
 function getCourseSpan(clause: Clause, source: string): TextSpan {
-  const span = getSpan(clause);
+  const {first, last} = clause;
+  const span = getSpan({
+    first,
+    last: last.kind === 'from' ? last.previous : last,
+  });
   const remainder = source.slice(span.end, span.end + MAX_REMAINDER_LENGTH);
   const isBrokenOff = !clause.distance && !clause.destination && !clause.from;
   span.end +=
     (isBrokenOff ? /^[^;\r\n]*/ : /^["'”’]?/).exec(remainder)?.[0].length ?? 0;
   return span;
+}
+
+/** A compass letter between a bearing and its distance means that the bearing may have been cut short. */
+function hasSecondLastLetter({bearing, distance}: Clause): boolean {
+  const letter = distance?.first.previous;
+  return (
+    !!bearing &&
+    !!letter &&
+    letter.start > bearing.last.start &&
+    letter.text.length === 1 &&
+    isDirection(letter)
+  );
 }
 
 export function createCourse(clause: Clause, source: string): ParsedCourse {
@@ -41,6 +57,12 @@ export function createCourse(clause: Clause, source: string): ParsedCourse {
       message: 'The bearing could not be read',
       span: bearing ? getSpan(bearing) : span,
     });
+  } else if (hasSecondLastLetter(clause)) {
+    course.warnings.push({
+      kind: 'doubtfulBearing',
+      message: 'The bearing has an extra letter',
+      span,
+    });
   }
   if (course.distance === null) {
     course.warnings.push({
@@ -50,12 +72,18 @@ export function createCourse(clause: Clause, source: string): ParsedCourse {
     });
   } else if (
     extraDistance &&
-    extraDistance.last.kind === 'metres' &&
-    (clause.destination || clause.from || !distance?.hasUnit)
+    // A length in brackets restates the distance in another unit.
+    !(
+      extraDistance.last.kind === 'otherUnit' &&
+      extraDistance.first.separator.includes('(')
+    ) &&
+    (clause.destination ||
+      clause.from ||
+      distance?.hasUnit !== extraDistance.hasUnit)
   ) {
     course.warnings.push({
       kind: 'doubtfulDistance',
-      message: `There is a second distance. The first, ${formatDistance(course.distance)}, was used`,
+      message: `There are two distances. ${formatDistance(course.distance)} was used`,
       span: getSpan(extraDistance),
     });
   }

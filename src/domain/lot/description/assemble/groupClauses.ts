@@ -119,8 +119,15 @@ function addPhrase(clause: Clause, phrase: Phrase): void {
     case 'distance':
       // A number before the bearing is the distance only if none follows the bearing.
       if (clause.bearing && clause.distance && !hasLeadingDistance(clause)) {
-        clause.extraDistance = phrase;
-        return;
+        // Of two distances, the one with a unit wins: the other may be a footnote number.
+        const isPreferred =
+          phrase.hasUnit &&
+          !clause.distance.hasUnit &&
+          clause.distance.last.kind === 'integer';
+        clause.extraDistance = isPreferred ? clause.distance : phrase;
+        if (!isPreferred) {
+          return;
+        }
       }
       clause.distance = phrase;
       break;

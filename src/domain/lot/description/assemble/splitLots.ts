@@ -36,6 +36,7 @@ function startsLot(
   if (endsAtBeginning(previous)) {
     // A misprinted "to point 1" just before the last course.
     return (
+      !clause.bearing ||
       !clause.destination?.isBeginning ||
       previous.destination?.isBeginning === true
     );
@@ -80,7 +81,10 @@ function mergeShortGroups(groups: LotClauses[]): LotClauses[] {
       group.boundary.length === 0 && lot.ties.length === 0
         ? lot.ties
         : lot.unused;
-    for (const clause of [...group.ties, ...group.boundary]) {
+    for (const clause of [
+      ...group.ties,
+      ...group.boundary.filter(({bearing}) => bearing),
+    ]) {
       target.push(clause);
     }
   }

@@ -6,7 +6,7 @@ export interface DescriptionText {
   normalized: string;
 }
 
-export interface TextMatch {
+interface TextMatch {
   span: TextSpan;
   /** The first capture group, which must end the match; or the whole match. */
   valueSpan: TextSpan;

@@ -131,7 +131,10 @@ function readAreaMention(keyword: Token): Reading | null {
   const figure = valueStart.startsLine
     ? null
     : readFigure(words?.last.next ?? valueStart);
-  if (figure && (words || figure.last.next.startsLine)) {
+  if (
+    figure &&
+    (words || figure.last.next.startsLine || figure.last.next.kind === 'metres')
+  ) {
     return evaluateQuantity({
       ...figure,
       wordsValue: null,

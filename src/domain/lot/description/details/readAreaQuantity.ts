@@ -24,6 +24,7 @@ interface AreaTerm {
 const SQUARE_METRES_BY_WORD = new Map([
   ['sqm', 1],
   ['sqms', 1],
+  ['squaremeters', 1],
   ['decimeters', 0.01],
   ['ares', 100],
   ['centare', 1],

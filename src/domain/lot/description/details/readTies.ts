@@ -25,7 +25,11 @@ function createTieLine(
 ): ParsedCourse {
   const line = createCourse(clause, source);
   // "from which BLLM 1 bears N 45° E" runs from corner 1 to the monument.
-  if (clause.tie?.first.kind === 'bears' && line.bearingDeg !== null) {
+  if (
+    clause.tie?.first.kind === 'bears' &&
+    !clause.from &&
+    line.bearingDeg !== null
+  ) {
     line.bearingDeg = reverseBearing(line.bearingDeg);
     line.warnings.push({
       kind: 'doubtfulTieLine',

@@ -4,10 +4,9 @@ import {normalizeSymbols} from '@/domain/geodesy';
 const SYMBOL_REPLACEMENTS: readonly [RegExp, string][] = [
   [/[ᵒ◦∘øØ]/, '°'],
   // U+0091 to U+0097 are Windows-1252 punctuation decoded as Latin-1.
-  [/[\u0091\u0092‛‵¹²]/, "'"],
+  [/[\u0091\u0092‛‵ʻ¹²]/, "'"],
   [/[\u0093\u0094„‟˝³]/, '"'],
-  // What remains of a UTF-8 symbol that was decoded as Windows-1252.
-  [/[ÂÃâ€™œ˜¢¬‚\u0080-\u009F]/, ' '],
+
   [/[\u0096\u0097]/, '-'],
   [/[\u0085\u2028\u2029]/, '\n'],
   [/[│¦]/, '\t'],
@@ -17,6 +16,8 @@ const SYMBOL_REPLACEMENTS: readonly [RegExp, string][] = [
   [/\u039D/, 'N'],
   [/\u0405/, 'S'],
   [/[\u0395\u0415]/, 'E'],
+  // What a wrong encoding or a symbol font leaves of a mark. Spanish letters are real text.
+  [/(?![ñáéíóú])[\u0080-\u009F¡¢¬¸À-ž€™˜‚\uE000-\uF8FF]/i, ' '],
 ];
 
 // No replacement in the next two lists is longer than its match.

@@ -1,5 +1,6 @@
 import {normalizeAzimuth} from '@/domain/geodesy';
 
+import {MAX_DISTANCE} from '../../traverse';
 import {type Token, isNumber, joinTokens, startsCell} from '../tokenize/token';
 import {createAnglePhrase} from './createBearingPhrase';
 import {findAngleEnd} from './findAngleEnd';
@@ -31,7 +32,12 @@ export function readAzimuth(
     return null;
   }
   const distanceStart = skipDistanceIntroduction(last.next);
-  if (!isNumber(distanceStart) || distanceStart.startsLine) {
+  // A larger number is a coordinate after a corner number.
+  if (
+    !isNumber(distanceStart) ||
+    distanceStart.startsLine ||
+    Number(distanceStart.text) > MAX_DISTANCE
+  ) {
     return null;
   }
   const fields = joinTokens(first, last).match(/\d+(?:\.\d+)?/g) ?? [];

@@ -36,7 +36,7 @@ export function skipDistanceIntroduction(token: Token): Token {
   return keyword.kind === 'distance' ? skipOptional(keyword.next, 'of') : token;
 }
 
-/** Returns whether an unreadable character touches the digits, as in `2?.50` or `2x.50`. */
+/** Returns whether an unreadable character touches the digits, as in `2?.50` or `2x.50`. OCR reads the unit "m" as "rn" or "in". */
 function hasLostDigit({first, last}: Figure): boolean {
   const {previous} = first;
   const {next} = last;
@@ -46,6 +46,7 @@ function hasLostDigit({first, last}: Figure): boolean {
     (isNumber(next) && STRAY_SEPARATOR.test(next.separator)) ||
     ((next.kind === 'word' || next.kind === 'article') &&
       next.text.length <= 2 &&
+      !/^(?:rn|in)$/.test(next.text) &&
       /^\.?$/.test(next.separator)) ||
     ((previous.kind === 'word' || previous.kind === 'article') &&
       previous.text.length <= 2 &&
@@ -53,14 +54,18 @@ function hasLostDigit({first, last}: Figure): boolean {
   );
 }
 
-/** Rules out an angle, a length marked as feet, an area in `m2` and the width of a road. */
-function isOtherQuantity({last: {next}}: Figure): boolean {
+function hasAngleMark({last: {next}}: Figure): boolean {
+  return next.kind === 'degrees' || /^[°']/.test(next.separator);
+}
+
+/** Rules out an angle, an area and the width of a road. */
+function isOtherQuantity(figure: Figure): boolean {
+  const {kind, next} = figure.last;
   if (!isLengthUnit(next)) {
     return (
-      next.kind === 'degrees' ||
       next.kind === 'square' ||
       next.kind === 'hectares' ||
-      /^[°']/.test(next.separator)
+      (kind === 'integer' && hasAngleMark(figure))
     );
   }
   const {text, lowerText, separator} = next.next;
@@ -97,15 +102,10 @@ export function readDistance(
     return phrase;
   }
 
-  const hasLeadingPoint =
-    first.kind === 'integer' &&
-    first === figure.last &&
-    /[\s,]\.$/.test(first.separator.slice(-2));
-  phrase.value =
-    (hasLeadingPoint ? Number(`.${first.text}`) : figure.value) * unitLength;
+  phrase.value = figure.value * unitLength;
   const rangeError = validateDistance(phrase.value);
   const hasOtherUnit = hasUnit && unit?.kind === 'otherUnit';
-  if (rangeError || hasOtherUnit || figure.isDoubtful || hasLeadingPoint) {
+  if (rangeError || hasOtherUnit || figure.isDoubtful || hasAngleMark(figure)) {
     const cause = hasOtherUnit
       ? `The unit is “${unit.text}”`
       : 'The distance is unclear';

@@ -29,7 +29,7 @@ function isFigurePart(token: Token): boolean {
 }
 
 /** Returns whether a figure can start at `token`: a number, or a misread digit attached to one. */
-export function startsFigure(token: Token): boolean {
+function startsFigure(token: Token): boolean {
   const {next} = token;
   return (
     isNumber(token) ||
@@ -41,11 +41,17 @@ export function startsFigure(token: Token): boolean {
 }
 
 function continuesFigure(token: Token, hasDecimals: boolean): boolean {
-  if (!isFigurePart(token) || !INNER_SEPARATOR.test(token.separator)) {
+  const isSlipBeforeUnit =
+    /^[;/]$/.test(token.separator) && isLengthUnit(token.next);
+  if (
+    !isFigurePart(token) ||
+    !(INNER_SEPARATOR.test(token.separator) || isSlipBeforeUnit)
+  ) {
     return false;
   }
   return isNumber(token)
-    ? !(hasDecimals && token.kind === 'decimal')
+    ? !(hasDecimals && token.kind === 'decimal') &&
+        !/^, \d{4}/.test(token.separator + token.text)
     : /^[.,]?$/.test(token.separator);
 }
 
@@ -119,7 +125,11 @@ export function readFigure(first: Token): Figure | null {
       };
     }
   }
+  // The point in ` .50` may also be a stray full stop.
+  const hasLeadingPoint =
+    first.kind === 'integer' && /^[\s,(]\.$/.test(first.separator.slice(-2));
+  const value = Number(hasLeadingPoint ? `.${first.text}` : first.text);
   return isNumber(first)
-    ? {first, last: first, value: Number(first.text), isDoubtful: false}
+    ? {first, last: first, value, isDoubtful: hasLeadingPoint}
     : null;
 }

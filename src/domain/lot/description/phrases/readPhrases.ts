@@ -11,7 +11,7 @@ import {readDestination, readLabel} from './readCorners';
 import {readDistance, skipDistanceIntroduction} from './readDistance';
 import {readMarker} from './readMarker';
 
-export type BearingReader = (first: Token) => BearingPhrase | null;
+type BearingReader = (first: Token) => BearingPhrase | null;
 
 interface ScanState {
   readBearing: BearingReader;

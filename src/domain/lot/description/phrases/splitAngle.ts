@@ -12,7 +12,7 @@ const PLAIN_ANGLE =
   /^[\s.,]*(\d\d?)(?:°|\s?deg\.?|[\s-])\s*(\d\d)(?:['\s-]\s?(\d\d)"?|'?)\s*$/;
 /** Fields that have their own marks, or one kind of separator throughout. */
 const REGULAR_ANGLE =
-  /^[\s.,-]*\d+(?:[ .]?[° ][ ,]*\d+ ?'?|[ .]?[° ] ?\d+ ?' ?[\d.]+ ?"?|([-, ]+)\d+(?:\1[\d.]+)?)[\s.,"-]*$/;
+  /^[\s.,-]*\d+(?:[ .]?[° ][ ,]*\d+ ?'?|[ .]?[° ] ?\d+ ?' ?[\d.]+ ?"|([-, ]+)\d+(?:\1[\d.]+)?)[\s.,"-]*$/;
 const UNKNOWN_CHARACTER = /[^\d\s°'".,:;()[\]>-]/;
 
 /** Reduces unit words and their substitutes to `°`, `'` and `"`. */
@@ -86,14 +86,14 @@ function repairDigits(text: string): string {
     .replace(/^(\D*\d)[?\uFFFD](?= ?\d\d[^°]*$)/, '$1°')
     .replace(/^(\D*\d) (\d\s*°)/, '$1$2')
     .replace(/(°\D*\d) (\d\s*')/, '$1$2')
-    .replace(/^(\D*\d\d)0(\d\d\s*'\D*)$/, '$1°$2')
+    .replace(/^(\D*\d\d) ?0 ?(\d\d\s*'\D*)$/, '$1°$2')
     .replace(/(°\D*[0-5]\d)1([\s.,]*)$/, "$1'$2");
 }
 
 /** An unknown character is harmless only where a mark belongs: after two digits, with minutes present. */
 function hasLostDigit(text: string): boolean {
   const shape = text.replace(new RegExp(UNKNOWN_CHARACTER, 'g'), '?');
-  const fieldCount = shape.match(/\d+/g)?.length ?? 0;
+  const fieldCount = shape.match(/\d\d?/g)?.length ?? 0;
   return (
     shape.includes('?') &&
     (fieldCount < 2 || /(?:^|\D)\d\?|\?\d(?!\d)/.test(shape))
