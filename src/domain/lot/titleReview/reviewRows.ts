@@ -13,7 +13,7 @@ import type {Course} from '../types';
 import {type ReviewState, getInsertionKey} from './reviewState';
 
 /** A `flagged` row must be confirmed, corrected or left out before the lot is accepted. */
-export type RowStatus = 'clean' | 'flagged' | 'confirmed' | 'leftOut';
+type RowStatus = 'clean' | 'flagged' | 'confirmed' | 'leftOut';
 
 export interface ReviewRow {
   key: string;

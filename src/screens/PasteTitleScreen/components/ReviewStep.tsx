@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {ActionBar} from '@/components/ActionBar';
 import {Button} from '@/components/Button';
+import {ClosureBadge} from '@/components/ClosureBadge';
 import {LotPlot} from '@/components/LotPlot';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {SegmentedControl} from '@/components/SegmentedControl';
@@ -93,20 +94,22 @@ export function ReviewStep({parsedLot, onAccept}: ReviewStepProps) {
 
   return (
     <>
-      <ScreenHeader title="Review title" subtitle={formatLotName(lot)} />
+      <ScreenHeader title="Review" subtitle={formatLotName(lot)}>
+        <ClosureBadge computation={review.computation} />
+      </ScreenHeader>
       <SplitView
         primary={
           <>
-            {!isTablet && tab === 'courses' && (
-              <View className="h-[30%]">{plot}</View>
-            )}
             <SegmentedControl
               label="Review"
               segments={TABS}
               value={tab}
               onChange={setTab}
-              className="mx-5 my-3"
+              className="mx-5 mb-3"
             />
+            {!isTablet && tab === 'courses' && (
+              <View className="h-[30%]">{plot}</View>
+            )}
             {tab === 'courses' ? (
               <CoursesTab
                 review={review}

@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {View} from 'react-native';
 
 import {Button} from '@/components/Button';
@@ -12,6 +13,7 @@ import {useIsTablet} from '@/hooks/useIsTablet';
 import type {TitleReview} from '../useTitleReview';
 import {ReviewVerdict} from './ReviewVerdict';
 import {SourceExcerpt} from './SourceExcerpt';
+import {StatusLine} from './StatusLine';
 
 /** Warnings that belong to no row. */
 const LOT_WARNING_KINDS: DescriptionWarning['kind'][] = [
@@ -49,7 +51,7 @@ export function ReviewSummary({review, onOpenArea}: ReviewSummaryProps) {
   const computedArea = describeArea(computation);
 
   return (
-    <View className="px-5">
+    <View className="px-5 pt-3">
       <View className="gap-2">
         {!isTablet && <ReviewVerdict review={review} />}
         {warnings.slice(0, MAX_NOTICE_COUNT).map(({kind, message, span}) => (
@@ -57,7 +59,7 @@ export function ReviewSummary({review, onOpenArea}: ReviewSummaryProps) {
             key={`${kind}:${span.start}`}
             tone={kind === 'tooManyCourses' ? 'danger' : 'warning'}
             title={message}>
-            <SourceExcerpt span={span} />
+            {kind === 'unusedCourse' && <SourceExcerpt span={span} />}
           </Notice>
         ))}
         {warnings.length > MAX_NOTICE_COUNT && (
@@ -65,13 +67,7 @@ export function ReviewSummary({review, onOpenArea}: ReviewSummaryProps) {
             Lines also left out: {warnings.length - MAX_NOTICE_COUNT}
           </Text>
         )}
-        {isAreaFlagged && areaWarning && (
-          <Notice
-            tone="warning"
-            title={areaWarning.message}
-            onPress={onOpenArea}
-          />
-        )}
+
         {flaggedCourseCount > 1 && computation.verdict === 'closes' && (
           <Button
             variant="tonal"
@@ -90,6 +86,15 @@ export function ReviewSummary({review, onOpenArea}: ReviewSummaryProps) {
         subtitle={computedArea ? `The courses give ${computedArea}` : undefined}
         onPress={onOpenArea}
       />
+      {isAreaFlagged && areaWarning && (
+        <View className="pb-3">
+          <StatusLine
+            icon={CircleAlert}
+            tone="warning"
+            text={areaWarning.message}
+          />
+        </View>
+      )}
       <Separator />
     </View>
   );

@@ -4,6 +4,7 @@ import {type TextInput, View} from 'react-native';
 
 import {Button} from '@/components/Button';
 import {Card} from '@/components/Card';
+import {Figure} from '@/components/Figure';
 import {Text} from '@/components/Text';
 import {TextField} from '@/components/TextField';
 import {formatBearing, formatDistance} from '@/domain/lot';
@@ -97,12 +98,17 @@ export function CourseSheet({courseForm}: {courseForm: CourseForm}) {
         }
       />
       {remainingCourse && (
-        <Text className="text-secondary">
-          The other courses leave a gap of{' '}
-          {formatBearing(remainingCourse.bearingDeg, 'minute')},{' '}
-          {formatDistance(remainingCourse.distance)}. Confirm the values against
-          the title or the plan.
-        </Text>
+        <View>
+          <Text variant="caption">
+            The other courses leave this gap. Check it against the plan.
+          </Text>
+          <View className="flex-row flex-wrap justify-between gap-x-3">
+            <Figure>
+              {formatBearing(remainingCourse.bearingDeg, 'minute')}
+            </Figure>
+            <Figure>{formatDistance(remainingCourse.distance)}</Figure>
+          </View>
+        </View>
       )}
       {rowIndex !== null && (
         <View className="-my-2 flex-row flex-wrap gap-x-6">
