@@ -45,7 +45,7 @@ test('a title is pasted, reviewed, corrected, saved and shared', async ({
     `N. 12 deg. 30' N`,
   );
   await confirmFlaggedRow(page, 'n12-30e');
-  await expect(getVisibleText(page, /^Does not close/)).toBeVisible();
+  await expect(getVisibleText(page, /^Does not close:/)).toBeVisible();
 
   await getButton(page, 'Next: tie point').click();
   await expect(getButton(page, /^SAMPLE-MET-24/)).toHaveCount(2);
@@ -137,7 +137,7 @@ test('a text with two lots asks which one, and Back returns to the question', as
   await expect(getButton(page, 'Check 2 flagged rows')).toBeVisible();
   await getButton(page, 'Back').click();
   await getButton(page, /Lot 8, Psd/).click();
-  await expect(getVisibleText(page, /^Closes/)).toBeVisible();
+  await expect(getVisibleText(page, /^Closes · Exact/)).toBeVisible();
 });
 
 test('coordinates in the text need a datum and a zone', async ({page}) => {
@@ -183,5 +183,5 @@ test('text that is too long or has no courses is refused with the cause', async 
 test('the plot follows the text as it is typed @tablet', async ({page}) => {
   await openPasteTitle(page);
   await getTitleInput(page).fill(RECTANGLE_LOT.courses.join('\n'));
-  await expect(getVisibleText(page, /^Closes/)).toBeVisible();
+  await expect(getVisibleText(page, /^Closes · Exact/)).toBeVisible();
 });

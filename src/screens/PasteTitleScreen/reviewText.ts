@@ -3,11 +3,6 @@ import {
   type ReviewRow,
   computeTrueBearingShift,
 } from '@/domain/lot/titleReview';
-import {formatCount} from '@/domain/search';
-
-export function formatCourseCount(count: number): string {
-  return `${formatCount(count)} ${count === 1 ? 'course' : 'courses'}`;
-}
 
 export function formatRowTitle({rowIndex, status, label}: ReviewRow): string {
   if (rowIndex === null) {

@@ -3,6 +3,7 @@ import {useAtom} from 'jotai';
 import {useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 
+import {formatItemCount} from '@/domain/formatItemCount';
 import {
   DESCRIPTION_LIMIT_MESSAGE,
   type Lot,
@@ -15,7 +16,6 @@ import {useOpenLot} from '@/hooks/useOpenLot';
 import {useToast} from '@/hooks/useToast';
 
 import {reviewStateAtom, titleTextAtom} from './atoms';
-import {formatCourseCount} from './reviewText';
 
 type Step =
   | {name: 'text'; error?: string}
@@ -87,7 +87,9 @@ export function usePasteTitle() {
     editLot(() => lot);
     // A text with several lots stays, for the next of them.
     storeText(reviewState.lotIndex === null ? '' : text);
-    toast.showSuccess(`${formatCourseCount(lot.courses.length)} pasted`);
+    toast.showSuccess(
+      `${formatItemCount(lot.courses.length, 'course')} pasted`,
+    );
     navigation.goBack();
   }
 

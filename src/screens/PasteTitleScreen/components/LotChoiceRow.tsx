@@ -6,10 +6,9 @@ import {Badge} from '@/components/Badge';
 import {ClosureBadge} from '@/components/ClosureBadge';
 import {LotThumbnail} from '@/components/LotThumbnail';
 import {Text} from '@/components/Text';
+import {formatItemCount} from '@/domain/formatItemCount';
 import {type ParsedLot, createLot, formatArea} from '@/domain/lot';
 import {INITIAL_REVIEW_STATE, computeReview} from '@/domain/lot/titleReview';
-
-import {formatCourseCount} from '../reviewText';
 
 interface LotChoiceRowProps {
   parsedLot: ParsedLot;
@@ -24,7 +23,7 @@ export function LotChoiceRow({parsedLot, index, onPress}: LotChoiceRowProps) {
     [parsedLot],
   );
   const facts = [
-    formatCourseCount(courses.length),
+    formatItemCount(courses.length, 'course'),
     declaredArea && `${formatArea(declaredArea)} on the title`,
   ];
 

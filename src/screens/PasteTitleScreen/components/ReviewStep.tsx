@@ -8,6 +8,7 @@ import {LotPlot} from '@/components/LotPlot';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {SegmentedControl} from '@/components/SegmentedControl';
 import {SplitView} from '@/components/SplitView';
+import {formatItemCount} from '@/domain/formatItemCount';
 import {
   type Lot,
   MAX_COURSE_COUNT,
@@ -58,9 +59,8 @@ export function ReviewStep({parsedLot, onAccept}: ReviewStepProps) {
   function getNextAction() {
     const [flaggedRow] = flaggedRows;
     if (flaggedRow) {
-      const noun = flaggedRows.length === 1 ? 'row' : 'rows';
       return {
-        label: `Check ${flaggedRows.length} flagged ${noun}`,
+        label: `Check ${formatItemCount(flaggedRows.length, 'flagged row')}`,
         onPress: () => openRow(flaggedRow),
       };
     }
