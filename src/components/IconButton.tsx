@@ -14,7 +14,7 @@ const VARIANT_STYLES = {
     color: 'primary',
   },
   floating: {
-    containerClass: 'h-12 w-12 rounded-full bg-surface',
+    containerClass: 'h-12 w-12 rounded-full border border-border bg-surface',
     color: 'primary',
   },
 } as const;

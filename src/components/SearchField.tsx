@@ -32,7 +32,7 @@ export function SearchField({
       style={isFloating ? SHADOWS.floating : undefined}
       className={mergeClasses(
         'pr-0.5',
-        isFloating && 'border-surface bg-surface',
+        isFloating && 'border border-border bg-surface',
         className,
       )}
       leading={
