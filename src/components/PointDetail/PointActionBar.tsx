@@ -31,7 +31,7 @@ export function PointActionBar({point}: {point: ControlPoint}) {
             onPress={actions.sendToConverter}
           />
           <ActionTile
-            label="Map"
+            label="Centre"
             accessibilityLabel="Centre on map"
             icon={MapPin}
             onPress={actions.centreOnMap}

@@ -1,1 +1,2 @@
+export {PointActionBar} from './PointActionBar';
 export {PointDetail} from './PointDetail';

@@ -1,4 +1,5 @@
 import type {ControlPoint, PointRecord} from '@/domain/dataset';
+import {formatItemCount} from '@/domain/formatItemCount';
 import {
   type AngleFormat,
   computeDistanceAndAzimuth,
@@ -18,7 +19,7 @@ export function formatCount(count: number): string {
 
 /** `1 control point` or `44,552 control points`. */
 export function formatPointCount(count: number): string {
-  return `${formatCount(count)} control ${count === 1 ? 'point' : 'points'}`;
+  return formatItemCount(count, 'control point');
 }
 
 /** `Las Piñas, Metro Manila`. */
