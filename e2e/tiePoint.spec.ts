@@ -45,7 +45,7 @@ test('the other record of a monument can be compared before choosing', async ({
   await page.getByTestId('tie-point-row').click();
   await typeSearchText(page, 'bllm 1 capas');
   await expect(
-    getPointRows(page).filter({hasText: 'Another record'}),
+    getPointRows(page).filter({hasText: 'Conflicting record'}),
   ).toHaveCount(2);
   await getPointRows(page).first().click();
   const firstEasting = await getRowValue(page, 'Easting').innerText();
