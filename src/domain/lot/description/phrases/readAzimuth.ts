@@ -1,6 +1,5 @@
 import {normalizeAzimuth} from '@/domain/geodesy';
 
-import {MAX_DISTANCE} from '../../traverse';
 import {type Token, isNumber, joinTokens, startsCell} from '../tokenize/token';
 import {createAnglePhrase} from './createBearingPhrase';
 import {findAngleEnd} from './findAngleEnd';
@@ -32,11 +31,11 @@ export function readAzimuth(
     return null;
   }
   const distanceStart = skipDistanceIntroduction(last.next);
-  // A larger number is a coordinate after a corner number.
+  // A number with six or more digits is a coordinate after a corner number.
   if (
     !isNumber(distanceStart) ||
     distanceStart.startsLine ||
-    Number(distanceStart.text) > MAX_DISTANCE
+    /^\d{6}/.test(distanceStart.text)
   ) {
     return null;
   }
