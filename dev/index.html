@@ -31,6 +31,11 @@
       [data-testid='drag-handle'] {
         touch-action: none;
       }
+      /* A covered screen keeps its size, as on a phone. At zero size a list renders every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
