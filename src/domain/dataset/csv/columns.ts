@@ -21,7 +21,8 @@ const HEADER_NAMES: [PointField, string][] = [
   ],
   ['barangay', 'barangay barangayname brgy bgy barrio'],
   ['datum', 'datum horizontaldatum referencesystem'],
-  ['zone', 'zone zoneno'],
+  // A UTM zone is read so that its rows are refused: UTM values look like PTM values.
+  ['zone', 'zone zoneno utmzone'],
   ['easting', 'easting eastings eastingx xeasting east e x'],
   ['northing', 'northing northings northingy ynorthing north n y'],
   ['latitude', 'latitude latituden lat latn'],

@@ -144,6 +144,11 @@ describe('readPoints', () => {
     expect(refusedRows).toMatchObject([{reason: 'Datum is empty'}]);
   });
 
+  it('refuses grid values that have a UTM zone', async () => {
+    const {refusedRows} = await readCsv(`ID,E,N,UTM Zone\nA,${GRID},51`);
+    expect(refusedRows[0]?.reason).toContain('Zone “51”');
+  });
+
   it('takes the datum from the coordinate headers', async () => {
     const {points} = await readCsv(`ID,E (PRS92),N (PRS92)\nA,${GRID}`);
     expect(points).toMatchObject([{datum: 'PRS92'}]);

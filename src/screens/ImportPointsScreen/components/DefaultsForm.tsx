@@ -56,7 +56,7 @@ export function DefaultsForm({
         {fields.includes('datum') && (
           <ChoiceField
             label="Datum"
-            hint="A monument’s values differ by 2–20 m between the two. Convert WGS84 (GPS) positions to PRS92 first."
+            hint="A monument’s values typically differ by 2–20 metres between the two. Convert WGS84 (GPS) positions to PRS92 first."
             segments={DATUM_SEGMENTS}
             value={defaults.datum ?? null}
             onChange={datum => onChange({datum})}
@@ -67,7 +67,7 @@ export function DefaultsForm({
             label="Zone"
             hint={
               hasGridValues
-                ? 'The PTM zone of the eastings and northings. The next zone is over 200 km away.'
+                ? 'The PTM zone of the eastings and northings. The next zone is over 200 kilometres away.'
                 : 'Eastings and northings are computed in this zone. Auto takes the nearest to each point.'
             }
             segments={
