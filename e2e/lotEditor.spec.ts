@@ -22,6 +22,7 @@ import {
   openNewLot,
   saveLot,
   tapKeys,
+  waitForKeypadFocus,
 } from './support/lotEditor';
 import {reviewTitle} from './support/pasteTitle';
 import {getPointRows} from './support/search';
@@ -115,6 +116,7 @@ test('takes a course in 12 taps with the plot in view at 320 × 568', async ({
 test('takes hardware keys, also after a tap on the keypad', async ({page}) => {
   await openNewLot(page);
   await tapKeys(page, ['Add course', 'SW']);
+  await waitForKeypadFocus(page);
   await page.keyboard.type('8922859.99');
   await page.keyboard.press('Backspace');
   await page.keyboard.type('1 m\nn 4 05 30 e 107\n\n');

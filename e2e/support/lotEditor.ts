@@ -55,9 +55,13 @@ export async function tapKeys(
   }
 }
 
+export function waitForKeypadFocus(page: Page): Promise<void> {
+  return expect(page.getByLabel('Type the course on a keyboard')).toBeFocused();
+}
+
 /** Types one course into the open keypad and goes on to the next. */
 export async function enterCourse(page: Page, course: string): Promise<void> {
-  await expect(page.getByLabel('Type the course on a keyboard')).toBeFocused();
+  await waitForKeypadFocus(page);
   await page.keyboard.insertText(course);
   await page.keyboard.press('Enter');
 }

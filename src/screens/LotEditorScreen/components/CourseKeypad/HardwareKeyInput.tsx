@@ -44,8 +44,10 @@ export function HardwareKeyInput({
   // The text is reset only on blur, because a reset races with fast typing.
   const [{text, target, startIndex}, setInput] = useState(INITIAL_STATE);
 
+  // A pressed key can take the focus. The timeout restores it after the redraw.
   useEffect(() => {
-    inputRef.current?.focus();
+    const timeoutId = setTimeout(() => inputRef.current?.focus(), 0);
+    return () => clearTimeout(timeoutId);
   }, [pendingCourse]);
 
   const handleChangeText = (nextText: string) => {
@@ -78,6 +80,7 @@ export function HardwareKeyInput({
     <TextInput
       ref={inputRef}
       aria-label="Type the course on a keyboard"
+      autoFocus
       value={text}
       selection={{start: text.length, end: text.length}}
       onChangeText={handleChangeText}
