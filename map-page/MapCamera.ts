@@ -15,8 +15,8 @@ import {projectBounds, toLatLng, toLatLngBounds} from './coordinates';
 const FRAME_PADDING_PX = 44;
 /** Also clears the scale bar. */
 const BOTTOM_PADDING_PX = 68;
-/** On a short screen the controls can cover everything. Framing then overlaps them. */
-const MIN_FRAME_SIZE_PX = 48;
+/** The most that one padding takes of the uncovered width or height. */
+const MAX_PADDING_RATIO = 0.35;
 
 /** Moves the view within the part of the map that the app's controls leave uncovered. */
 export class MapCamera {
@@ -71,14 +71,8 @@ export class MapCamera {
   }
 
   setInsets(insets: MapInsets): void {
-    const isMoreCovered =
-      insets.top > this.insets.top ||
-      insets.bottom > this.insets.bottom ||
-      insets.left > this.insets.left;
     this.insets = insets;
-    if (isMoreCovered) {
-      this.followLayout();
-    }
+    this.followLayout();
   }
 
   updateSize(): void {
@@ -117,22 +111,25 @@ export class MapCamera {
   }
 
   private getPadding(sidePadding = FRAME_PADDING_PX) {
-    const {x: width, y: height} = this.map.getSize();
-    const bottom = Math.min(
-      this.insets.bottom + BOTTOM_PADDING_PX,
-      height - MIN_FRAME_SIZE_PX,
-    );
-    const top = Math.min(
-      this.insets.top + FRAME_PADDING_PX,
-      height - bottom - MIN_FRAME_SIZE_PX,
-    );
-    const left = Math.min(
-      this.insets.left + sidePadding,
-      width - sidePadding - MIN_FRAME_SIZE_PX,
-    );
+    const {top, bottom, left} = this.insets;
+    const maxPadding = this.map
+      .getSize()
+      .subtract([left, top + bottom])
+      .multiplyBy(MAX_PADDING_RATIO);
+    // The controls cover everything, and Leaflet cannot fit a negative size.
+    if (maxPadding.x <= 0 || maxPadding.y <= 0) {
+      return {};
+    }
+    const x = Math.min(sidePadding, maxPadding.x);
     return {
-      paddingTopLeft: L.point(left, top),
-      paddingBottomRight: L.point(sidePadding, bottom),
+      paddingTopLeft: L.point(
+        left + x,
+        top + Math.min(FRAME_PADDING_PX, maxPadding.y),
+      ),
+      paddingBottomRight: L.point(
+        x,
+        bottom + Math.min(BOTTOM_PADDING_PX, maxPadding.y),
+      ),
     };
   }
 

@@ -36,6 +36,7 @@ test('map cards', async ({page, openApp}) => {
   await waitForMapIdle(page);
   await captureScreen(page, 'map-summary');
 
+  await getButton(page, 'Close').click();
   await typeSearchText(page, 'bell tower');
   await getPin(page, 'Bell Tower (Old)').click();
   await waitForMapIdle(page);

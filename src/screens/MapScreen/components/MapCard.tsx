@@ -4,9 +4,11 @@ import {ScrollView, View} from 'react-native';
 
 import {IconButton} from '@/components/IconButton';
 
+import {useIsShortWindow} from '../useIsShortWindow';
+
 interface MapCardProps {
   header: ReactNode;
-  /** Stays in view under the scrolling content. */
+  /** Stays in view under the content, except in a short window, where it scrolls with it. */
   footer?: ReactNode;
   onClose: () => void;
   children: ReactNode;
@@ -14,6 +16,8 @@ interface MapCardProps {
 
 /** The content of the card over the map. It is not modal: the map stays usable beside it. */
 export function MapCard({header, footer, onClose, children}: MapCardProps) {
+  const isShortWindow = useIsShortWindow();
+
   return (
     <View testID="map-card" onAccessibilityEscape={onClose} className="shrink">
       <ScrollView
@@ -29,8 +33,9 @@ export function MapCard({header, footer, onClose, children}: MapCardProps) {
           />
         </View>
         {children}
+        {isShortWindow && <View className="-mx-5">{footer}</View>}
       </ScrollView>
-      {footer}
+      {!isShortWindow && footer}
     </View>
   );
 }

@@ -8,16 +8,17 @@ import {useIsOnline} from '@/hooks/useIsOnline';
 import {useIsTablet} from '@/hooks/useIsTablet';
 import {mergeClasses} from '@/utils/mergeClasses';
 
+import {useIsShortWindow} from '../useIsShortWindow';
 import {OfflineBanner} from './OfflineBanner';
 
 /** The column of the search field and the side card, margins included. */
-const SIDE_COLUMN_WIDTH = 420;
+const SIDE_COLUMN_WIDTH = 432;
 
 interface MapLayoutProps {
   renderMap: (insets: MapInsets) => ReactNode;
   header: ReactNode;
   card: ReactNode;
-  /** Lets a bottom card cover most of the map instead of under half of it. */
+  /** Lets the card cover most of the map. In a short window it then replaces the header. */
   isCardTall: boolean;
   locateButton: ReactNode;
 }
@@ -38,6 +39,7 @@ export function MapLayout({
   const {width, height} = useWindowDimensions();
   const isTablet = useIsTablet();
   const isOnline = useIsOnline();
+  const isHeaderHidden = useIsShortWindow() && isCardTall;
   const [headerHeight, setHeaderHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -55,7 +57,7 @@ export function MapLayout({
   return (
     <View className="flex-1">
       {renderMap({
-        top: padding.paddingTop + headerHeight,
+        top: padding.paddingTop + (isHeaderHidden ? 0 : headerHeight),
         bottom: padding.paddingBottom + footerHeight,
         left: padding.paddingLeft + (sideCard ? SIDE_COLUMN_WIDTH : 0),
       })}
@@ -67,7 +69,7 @@ export function MapLayout({
           <View
             pointerEvents="box-none"
             onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
-            className="gap-1 pt-3">
+            className={mergeClasses('gap-1 pt-3', isHeaderHidden && 'hidden')}>
             {header}
           </View>
           {sideCard && (
@@ -81,7 +83,11 @@ export function MapLayout({
         <View
           pointerEvents="box-none"
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-          className={mergeClasses('max-h-[42%]', isCardTall && 'max-h-[60%]')}>
+          className={mergeClasses(
+            'max-h-[42%]',
+            isCardTall && 'max-h-[64%]',
+            isHeaderHidden && 'max-h-[80%]',
+          )}>
           {bottomCard ? (
             <View
               style={SHADOWS.floating}

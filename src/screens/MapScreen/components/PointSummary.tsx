@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {Notice} from '@/components/Notice';
 import {PointConflictNotices} from '@/components/PointConflictNotices';
 import {PointCoordinateRows} from '@/components/PointCoordinateRows';
-import {PointActionBar} from '@/components/PointDetail/PointActionBar';
+import {PointActionBar} from '@/components/PointDetail';
 import {PointHeading} from '@/components/PointHeading';
 import {PointRemarksNotice} from '@/components/PointRemarksNotice';
 import {SkeletonRows} from '@/components/SkeletonRows';
