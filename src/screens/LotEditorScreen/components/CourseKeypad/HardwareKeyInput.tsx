@@ -15,9 +15,9 @@ interface InputState {
   startIndex: number;
 }
 
-/** Backspace is reported only when it has a character to delete. */
+/** Backspace is reported only when it has a character to delete. Zero-width ones cause no scrolling. */
 const INITIAL_STATE: InputState = {
-  text: ' '.repeat(100),
+  text: '\u200B'.repeat(100),
   target: null,
   startIndex: 0,
 };
