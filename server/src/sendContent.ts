@@ -4,7 +4,7 @@ import {createGunzip} from 'node:zlib';
 
 import type {DatasetContent} from './datasetRepository';
 
-const CHUNK_BYTE_COUNT = 64 * 1024;
+const CHUNK_BYTE_COUNT = 16 * 1024;
 
 let lastWriteSlot: Promise<void> = Promise.resolve();
 
