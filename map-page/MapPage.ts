@@ -45,6 +45,8 @@ export class MapPage {
   private fix: MapFix | null = null;
   private lotScene: LotScene | null = null;
   private viewportId = 0;
+  private reportedBounds: L.LatLngBounds | null = null;
+  private isAwaitingCells = false;
   private layoutTimer = 0;
 
   private readonly tileLayers = L.layerGroup();
@@ -60,7 +62,9 @@ export class MapPage {
     this.map = map;
     this.camera = camera;
     // Registered first, so that the app queries while the base map is drawn.
-    map.on('moveend', () => this.reportViewport());
+    map.on('moveend', () => this.handleMoveEnd());
+    // Leaflet takes its final view right after this event, so the app can query during the animation.
+    map.on('zoomanim', () => queueMicrotask(() => this.reportViewport()));
     map.on('move', () => this.edgeLabels.drawLabels(camera.insets));
     map.on('click', () => sendMessage({type: 'backgroundPressed'}));
     map
@@ -98,6 +102,7 @@ export class MapPage {
           return;
         }
         this.cells = message.cells;
+        this.isAwaitingCells = false;
         break;
       case 'setInsets':
         this.camera.setInsets(message.insets);
@@ -132,6 +137,11 @@ export class MapPage {
   }
 
   private reportViewport(): void {
+    if (this.reportedBounds?.equals(this.map.getBounds())) {
+      return;
+    }
+    this.reportedBounds = this.map.getBounds();
+    this.isAwaitingCells = !this.lotScene;
     const {lat: latitude, lng: longitude} = this.map.getCenter();
     sendMessage({
       type: 'viewportChanged',
@@ -141,10 +151,14 @@ export class MapPage {
         bounds: getViewportBounds(this.map),
       },
     });
+  }
+
+  private handleMoveEnd(): void {
+    this.reportViewport();
     clearTimeout(this.layoutTimer);
     this.layoutTimer = window.setTimeout(
       () => this.layOutMarkers(),
-      this.lotScene ? 0 : CELL_TIMEOUT_MS,
+      this.isAwaitingCells ? CELL_TIMEOUT_MS : 0,
     );
   }
 

@@ -29,6 +29,10 @@ body,
   z-index: 100;
 }
 
+.leaflet-names-pane {
+  z-index: 150;
+}
+
 .leaflet-grid-pane {
   z-index: 450;
 }

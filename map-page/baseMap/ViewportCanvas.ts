@@ -28,8 +28,12 @@ export class ViewportCanvas {
     map.createPane('base').append(this.canvas);
     map.on('zoomanim', ({center, zoom}) => this.followZoom(center, zoom));
     map.on('zoom', () => this.followZoom(map.getCenter(), map.getZoom()));
-    map.on('move', () => this.followPan());
-    map.on('moveend', () => this.redraw());
+    map.on('move', () => {
+      if (this.frame?.zoom === map.getZoom()) {
+        this.coverView();
+      }
+    });
+    map.on('moveend', () => this.coverView());
   }
 
   redraw(): void {
@@ -58,12 +62,18 @@ export class ViewportCanvas {
     this.drawFrame(this.frame);
   }
 
-  private followPan(): void {
+  /** Redraws only if the view has left the canvas or its zoom. */
+  private coverView(): void {
     const {frame, map} = this;
     if (
       frame?.zoom === map.getZoom() &&
-      !frame.pixelBounds.contains(map.getPixelBounds())
+      frame.pixelBounds.contains(map.getPixelBounds())
     ) {
+      L.DomUtil.setPosition(
+        this.canvas,
+        frame.pixelBounds.getTopLeft().subtract(map.getPixelOrigin()),
+      );
+    } else {
       this.redraw();
     }
   }

@@ -14,10 +14,9 @@ const NAME_OFFSETS_PX = [0, 14, -14, 28, -28];
 /** About 8 km. Any farther, a name would read as that of the next town or province. */
 const MAX_NAME_OFFSET_DEG = 0.075;
 
-interface LabelRequest {
+interface LabelRequest extends Pick<MarkerSpec, 'position' | 'isUnderTiles'> {
   text: string;
   style: LabelStyle;
-  position: GeographicPosition;
   /** Pixels. Puts the label beside a symbol of this size, instead of on `position`. */
   symbolSize?: number;
 }
@@ -80,7 +79,7 @@ export class MarkerLayout {
 
   /** Adds a label if it is in the viewport and there is room for it. */
   tryAddLabel(request: LabelRequest): void {
-    const {text, style, position} = request;
+    const {text, style, position, isUnderTiles} = request;
     const offset =
       isInBounds(position, this.bounds) && this.reserveLabelBox(request);
     if (!offset) {
@@ -89,6 +88,7 @@ export class MarkerLayout {
     this.markers.push({
       contentKey: `${style} ${text} ${offset.x} ${offset.y}`,
       position,
+      isUnderTiles,
       createContent: () => createLabelElement(text, style, offset),
     });
   }

@@ -12,6 +12,8 @@ export interface MarkerSpec {
   createContent: () => HTMLElement;
   onPress?: () => void;
   zIndexOffset?: number;
+  /** For place names, since tiles have their own. */
+  isUnderTiles?: boolean;
 }
 
 function createMarker(spec: MarkerSpec): L.Marker {
@@ -24,6 +26,7 @@ function createMarker(spec: MarkerSpec): L.Marker {
     interactive: Boolean(spec.onPress),
     // The content is a button, which the browser makes focusable.
     keyboard: false,
+    pane: spec.isUnderTiles ? 'names' : 'markerPane',
     zIndexOffset: spec.zIndexOffset ?? 0,
   });
   return spec.onPress ? marker.on('click', spec.onPress) : marker;
@@ -36,6 +39,7 @@ export class MarkerSet {
 
   constructor(map: L.Map) {
     this.map = map;
+    map.createPane('names');
   }
 
   replaceMarkers(specs: readonly MarkerSpec[]): void {

@@ -17,6 +17,8 @@ const MAX_LABEL_LENGTH = 28;
 export type LabelStyle = keyof typeof LABEL_STYLES;
 
 const measuringContext = document.createElement('canvas').getContext('2d');
+/** Widths at a font size of 1 pixel. */
+const widthsByCharacter = new Map<string, number>();
 
 function getFont(style: LabelStyle): string {
   return `${LABEL_STYLES[style].fontSize}px/${LINE_HEIGHT_PX}px MapLabel, sans-serif`;
@@ -34,20 +36,35 @@ export function loadLabelFont(): Promise<unknown> {
 }
 
 /** Measures on a canvas, because measuring an element would force a layout. */
+function measureCharacter(character: string): number {
+  let width = widthsByCharacter.get(character);
+  if (width === undefined) {
+    if (!measuringContext) {
+      throw new Error('The canvas has no 2d context');
+    }
+    measuringContext.font = getFont('town');
+    width =
+      measuringContext.measureText(character).width /
+      LABEL_STYLES.town.fontSize;
+    widthsByCharacter.set(character, width);
+  }
+  return width;
+}
+
+/** Sums character widths, which is much faster than shaping each name. It ignores kerning. */
 export function measureLabel(
   text: string,
   style: LabelStyle,
 ): {width: number; height: number} {
-  if (!measuringContext) {
-    throw new Error('The canvas has no 2d context');
-  }
-  measuringContext.font = getFont(style);
+  const {fontSize, letterSpacing} = LABEL_STYLES[style];
   const lineWidths = truncateLabel(text)
     .split('\n')
-    .map(
-      line =>
-        measuringContext.measureText(line).width +
-        line.length * LABEL_STYLES[style].letterSpacing,
+    .map(line =>
+      [...line].reduce(
+        (sum, character) =>
+          sum + measureCharacter(character) * fontSize + letterSpacing,
+        0,
+      ),
     );
   return {
     width: Math.max(...lineWidths),

@@ -46,7 +46,12 @@ export function addPlaceNames(layout: MarkerLayout): void {
       continue;
     }
     for (const [text, longitude, latitude] of rows) {
-      layout.tryAddLabel({text, style, position: {latitude, longitude}});
+      layout.tryAddLabel({
+        text,
+        style,
+        position: {latitude, longitude},
+        isUnderTiles: true,
+      });
     }
   }
 }

@@ -95,7 +95,8 @@ export function MapLayout({
               {bottomCard}
             </View>
           ) : (
-            !isOnline && (
+            !isOnline &&
+            !isHeaderHidden && (
               <View pointerEvents="none" className="pb-5 pl-5 pr-20">
                 <OfflineBanner />
               </View>

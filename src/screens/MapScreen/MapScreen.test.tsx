@@ -1,0 +1,53 @@
+// The browser preview has no hardware Back button. e2e/map.spec.ts covers the rest.
+import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
+
+import {App} from '../../../App';
+import {createTestServices} from '../../../dev/testing/createTestServices';
+import {
+  createDataset,
+  createPointRecord,
+} from '../../../dev/testing/generatePoints';
+
+jest.useFakeTimers();
+
+const WAIT_OPTIONS = {timeout: 30_000};
+
+/** Returns a function that presses Back as Android does, newest handler first, and tells whether one took it. */
+function installBackButton(): () => boolean {
+  const handlers = new Set<() => boolean>();
+  jest
+    .spyOn(BackHandler, 'addEventListener')
+    .mockImplementation((_eventName, handler) => {
+      handlers.add(handler);
+      return {remove: () => handlers.delete(handler)};
+    });
+  return () => {
+    let isHandled = false;
+    act(() => {
+      isHandled = [...handlers].reverse().some(handler => handler());
+    });
+    return isHandled;
+  };
+}
+
+function findButton(name: string | RegExp) {
+  return screen.findByRole('button', {name}, WAIT_OPTIONS);
+}
+
+test('Back closes the summary, then the list, and only then leaves the app', async () => {
+  const pressBack = installBackButton();
+  render(
+    <App services={createTestServices(createDataset([createPointRecord()]))} />,
+  );
+  fireEvent.press(await findButton('Locate me'));
+  fireEvent.press(await findButton(/BLLM 1/));
+  await findButton('Plot a lot');
+
+  expect(pressBack()).toBe(true);
+  expect(screen.queryByText('Plot a lot')).toBeNull();
+  expect(screen.getByText('Nearest points')).toBeOnTheScreen();
+
+  expect(pressBack()).toBe(true);
+  expect(pressBack()).toBe(false);
+});
