@@ -106,6 +106,8 @@ describe('bearings', () => {
     'S. 77 deg. 301 E',
     `5. 77 deg. 30' E`,
     `S. 77 deg. 30' F`,
+    'S 77 30? 0? E',
+    'S77 30 OOE',
   ])('reads the damaged %j and flags it', bearing => {
     expect(parseBearingText(bearing)).toMatchObject({
       bearingDeg: 102.5,
@@ -113,6 +115,39 @@ describe('bearings', () => {
       warnings: ['doubtfulBearing'],
       flaggedTexts: [bearing],
     });
+  });
+
+  it.each([
+    [`S.77'E`, 103],
+    ['S 77-E', 103],
+    [`S 7- deg. 30' E`, 172.5],
+    [`S 730'00" E`, 172.5],
+  ])(
+    'flags %j, which may have lost a digit or a field',
+    (bearing, bearingDeg) => {
+      expect(parseBearingText(bearing)).toMatchObject({
+        bearingDeg,
+        warnings: ['doubtfulBearing'],
+      });
+    },
+  );
+
+  it('keeps the thousands of a distance after an unreadable bearing', () => {
+    expect(
+      parseSecondCourse('thence S 7730?, 12,030.50 m. to point 3;'),
+    ).toMatchObject({bearingDeg: null, distance: 12030.5});
+  });
+
+  it('does not extend a bearing without its last letter into the next course', () => {
+    const {courses} = parseTechnicalDescription(
+      '1-2 N12 30E 20.00\n2-3 S77 30 30.50\n3-4 S12 30W 20.00\n4-1 N77 30W 30.50',
+    );
+    expect(courses.map(({bearingDeg}) => bearingDeg)).toEqual([
+      12.5,
+      null,
+      192.5,
+      282.5,
+    ]);
   });
 
   it.each([
@@ -192,6 +227,7 @@ describe('distances', () => {
     ['1.030.50 m', 1030.5],
     ['1,030,50 m', 1030.5],
     ['1, 030.50 m', 1030.5],
+    ['1,03050 m', 1030.5],
     ['30.50 cm', 30.5],
     ['100 feet', 30.48],
     ['1.5 km', 1500],
@@ -202,6 +238,21 @@ describe('distances', () => {
       warnings: ['doubtfulDistance'],
       flaggedTexts: [text],
     });
+  });
+
+  it('flags a distance that follows the end point of its course', () => {
+    expect(
+      parseDistanceText('to a post that stands 30.50 m. off the road,')
+        .warnings,
+    ).toEqual(['doubtfulDistance']);
+  });
+
+  it('warns once if every distance has a comma that may be a decimal point', () => {
+    expect(
+      parseTechnicalDescription(
+        'N 12 30 E 2,000\nS 77 30 E 3,050\nS 12 30 W 2,000\nN 77 30 W 3,050',
+      ).warnings,
+    ).toMatchObject([{kind: 'doubtfulDistance', courseIndex: 0}]);
   });
 
   it('does not take a footnote number for the distance', () => {
@@ -243,6 +294,8 @@ describe('course wording', () => {
     'thenceS.77-30E.,30.50m.topoint3;',
     'thence 30.50 m. S. 77-30 E. to point 3;',
     'thence to point 3, S. 77-30 E., 30.50 m.;',
+    'thence to point 3 with a distance of 30.50 m., bearing S. 77-30 E.;',
+    'thence S. 77-30 E., 30.50 m. to point 2-f;',
     'from point 2, S. 77-30 E., 30.50 m. to point 3;',
     'thence S. 77-30 E., 30.50 m. from point 2 to point 3;',
     'thence S. 77-30 E.,\n\nPage 2 of 3\n\n30.50 m. to point 3;',

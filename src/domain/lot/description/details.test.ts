@@ -19,6 +19,8 @@ describe('tie lines', () => {
     'Beginning at point 1, which bears S. 40-15 W., 1250.75 m. from BBM 4;',
     'Beginning at point 1 on plan Psu-1-2, S. 40-15 W., 1250.75 m. from BBM 4;',
     'Commencing at BBM 4, thence S. 40-15 W., 1250.75 m. to the point of beginning;',
+    'Beginning from BBM 4 S. 40-15 W., 1250.75 m. to point 1;',
+    'Sheet CM 14-26 N 120-59 E. Beginning at point 1, being S. 40-15 W., 1250.75 m. from BBM 4;',
     'Tie line: from BBM 4 to corner 1, S. 40-15 W., 1250.75 m.;',
   ])('reads %j', tie => {
     expect(parseTitle({tie})).toMatchObject({
@@ -54,6 +56,17 @@ describe('tie lines', () => {
       tieLine: SAMPLE_TIE_LINE,
       tiePointText: 'BBM 4',
       warnings: [{kind: 'doubtfulTieLine'}],
+    });
+  });
+
+  it('flags a distance that has a split fraction and no unit', () => {
+    expect(
+      parseTitle({
+        tie: 'Beginning at point 1, being S. 40-15 W., 1250. 75 from BBM 4;',
+      }),
+    ).toMatchObject({
+      tieLine: SAMPLE_TIE_LINE,
+      warnings: [{kind: 'doubtfulDistance'}],
     });
   });
 
@@ -287,6 +300,7 @@ describe('name and location', () => {
     ],
     ['A parcel of land (a portion of Lot 900).', 'Portion of Lot 900'],
     ['A parcel of land. Bounded on the N. by Lot 13.', null],
+    ['A parcel of land within Cad. 999.', null],
     ['Lot name,"Piñas, ""East"" farm"\n', 'Piñas, "East" farm'],
   ])('names %j', (heading, name) => {
     expect(parseTitle({heading}).name).toBe(name);

@@ -82,7 +82,8 @@ export function createBoundary(
   return boundary.map((clause, index) => {
     const course = createCourse(clause, source);
     const commaWarning = checkAmbiguousComma(clause, unambiguousLength);
-    if (commaWarning) {
+    // If every distance has such a comma, the doubt concerns the whole lot and is stated once.
+    if (commaWarning && (unambiguousLength > 0 || index === 0)) {
       course.warnings.push(commaWarning);
     }
     const message = sequenceErrors[index];

@@ -39,6 +39,18 @@ function hasSecondLastLetter({bearing, distance}: Clause): boolean {
   );
 }
 
+/** Returns whether the distance follows a "to", where it may locate the end point instead of measuring the line. */
+function hasDetachedDistance(
+  {bearing, distance}: Clause,
+  source: string,
+): boolean {
+  return (
+    !!bearing &&
+    !!distance &&
+    /\bto\b/i.test(source.slice(bearing.last.end, distance.first.start))
+  );
+}
+
 export function createCourse(clause: Clause, source: string): ParsedCourse {
   const {bearing, distance, extraDistance} = clause;
   const span = getCourseSpan(clause, source);
@@ -85,6 +97,12 @@ export function createCourse(clause: Clause, source: string): ParsedCourse {
       kind: 'doubtfulDistance',
       message: `There are two distances. ${formatDistance(course.distance)} was used`,
       span: getSpan(extraDistance),
+    });
+  } else if (hasDetachedDistance(clause, source)) {
+    course.warnings.push({
+      kind: 'doubtfulDistance',
+      message: 'The distance may belong to another line',
+      span,
     });
   }
   return course;

@@ -5,6 +5,8 @@ import type {Clause} from './clause';
 const MAX_GAP_LENGTH = 300;
 /** Room for ", more or less, " between a distance and its "from". */
 const MAX_FROM_GAP_LENGTH = 24;
+/** The words between a leading distance and its bearing: "20 m, with a bearing of N 45° E". */
+const BEARING_INTRODUCTION = /^[., ]{0,3}(?:\w{1,4} ){0,2}bearing(?: of)? $/i;
 
 function hasValues({bearing, distance}: Clause): boolean {
   return bearing !== undefined || distance !== undefined;
@@ -61,6 +63,9 @@ function continuesClause(clause: Clause, phrase: Phrase, gap: string): boolean {
       if (clause.bearing) {
         return false;
       }
+      if (clause.distance && BEARING_INTRODUCTION.test(gap)) {
+        return !isComplete(clause);
+      }
       if (clause.destination) {
         return (
           !clause.distance &&
@@ -74,7 +79,10 @@ function continuesClause(clause: Clause, phrase: Phrase, gap: string): boolean {
       return !clause.label || !/\w.*\n/.test(gap);
     case 'distance':
       if (!clause.distance) {
-        return !isComplete(clause);
+        return (
+          !isComplete(clause) ||
+          (!clause.bearing && /^[^;]*distance of $/i.test(gap))
+        );
       }
       return (
         !isComplete(clause) &&

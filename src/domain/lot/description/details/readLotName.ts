@@ -47,11 +47,13 @@ export function readLotName(
   const nameSpan =
     portion && !isPortion ? {...header, end: portion.span.start} : header;
   const block = findMatch(BLOCK, nameSpan, text);
+  const plan = findMatch(PLAN, nameSpan, text)?.value;
   const parts = [
     subject &&
       `${isPortion ? 'Portion of ' : ''}${lot ? 'Lot' : 'Parcel'} ${subject.value}`,
     block && `Block ${block.value}`,
-    findMatch(PLAN, nameSpan, text)?.value,
+    // A cadastre covers a whole town, so it names no lot by itself.
+    (subject || !/cad/i.test(plan ?? '')) && plan,
   ];
   return parts.filter(Boolean).join(', ').slice(0, MAX_LOT_NAME_LENGTH) || null;
 }

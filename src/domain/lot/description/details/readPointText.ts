@@ -48,7 +48,7 @@ function readLeadingName(
   text: DescriptionText,
 ) {
   const {beginning, tie, thence, bearing, first} = clause;
-  if (beginning && thence) {
+  if (beginning && (thence || clause.destination) && !tie) {
     return readName({start: beginning.last.end, end: first.start}, text);
   }
   const end = bearing?.first.start ?? first.start;
@@ -66,7 +66,8 @@ function readLeadingName(
     lookback,
     text,
   );
-  if (beginning || !row || tie?.first.kind === 'being') {
+  const isTruncated = row?.valueSpan.start === end - MAX_LENGTH;
+  if (beginning || !row || isTruncated || tie?.first.kind === 'being') {
     return null;
   }
   const label = findMatch(
@@ -102,11 +103,13 @@ export function readPointText(
     {...sectionSpan, start: clause.last.end},
   ];
   // Numbers after the distance are further columns, and words on the next course's row are its label.
-  const trailingName = findMatch(
-    /^(?:[^\w\n]*|\W*(?=\w[^\n]*\n))(?:of\b)?( ?[a-z][^\n]*)/i,
-    followingSpan,
-    text,
-  );
+  const trailingName = clause.destination?.isBeginning
+    ? null
+    : findMatch(
+        /^(?:[^\w\n]*|\W*(?=\w[^\n]*\n))(?:of\b)?( ?[a-z][^\n]*)/i,
+        followingSpan,
+        text,
+      );
   return (
     readLabelledPointText(surroundingSpans, text)?.excerpt ??
     readLeadingName(clause, sectionSpan.start, text) ??

@@ -25,7 +25,16 @@ const GRID_PAIR = new RegExp(
   'gi',
 );
 
+/** A cadastral map sheet is named after its position in whole minutes: `CM 14-35 N 121-02 E`. */
+const MAP_SHEET = new RegExp(
+  String.raw`${LATITUDE_DEGREES}\D{1,7}\d\d\W{0,3}N\W{1,4}${LONGITUDE_DEGREES}[^\d.]\D{0,6}\d\d\W{0,3}E\b`,
+  'g',
+);
+
 /** Masks positions, since `14°35' N 121°02' E` contains the form of a bearing. Preserves offsets. */
 export function maskCoordinatePairs(text: string): string {
-  return text.replace(GEOGRAPHIC_PAIR, maskText).replace(GRID_PAIR, maskText);
+  return text
+    .replace(GEOGRAPHIC_PAIR, maskText)
+    .replace(GRID_PAIR, maskText)
+    .replace(MAP_SHEET, maskText);
 }

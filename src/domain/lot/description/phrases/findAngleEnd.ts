@@ -19,7 +19,15 @@ function isSubfield(token: Token): boolean {
   if (!isNumber(token) || isLengthUnit(next)) {
     return false;
   }
-  if (next.kind === 'degrees' || next.separator.includes('°')) {
+  const startsThousands =
+    next.separator === ',' &&
+    /^\d{3}\b/.test(next.text) &&
+    token.separator !== ',';
+  if (
+    startsThousands ||
+    next.kind === 'degrees' ||
+    next.separator.includes('°')
+  ) {
     return false;
   }
   if (hasAngleMark(token) || token.separator === '-') {

@@ -78,7 +78,7 @@ export function readDestination(first: Token): DestinationPhrase | null {
   const suffix = number?.last.next;
   const hasSuffix =
     suffix?.kind !== 'boundary' &&
-    /^-?[a-d]$/i.test(`${suffix?.separator}${suffix?.text}`);
+    /^(?:-[a-z]|[a-d])$/i.test(`${suffix?.separator}${suffix?.text}`);
   return {
     kind: 'destination',
     first,

@@ -2,6 +2,7 @@ import {parseNumber} from '@/domain/geodesy';
 
 import {
   type Token,
+  type TokenKind,
   type TokenRange,
   isLengthUnit,
   isNumber,
@@ -23,6 +24,16 @@ const MAX_LENGTH = 24;
 const GROUPED_RANGE = {min: 1000, max: Infinity};
 /** Square brackets mark a court's own insertion: `20[,]692`. */
 const INNER_SEPARATOR = /^(?: ?[-.,':]{1,2}[ \n]{0,2}| ?|\[[.,]\])$/;
+const FIGURE_TERMINATORS: readonly TokenKind[] = [
+  'to',
+  'from',
+  'point',
+  'thence',
+  'square',
+  'hectares',
+];
+/** `1,03050` has a thousands comma and has lost its decimal point. */
+const LOST_DECIMAL_POINT = /^(\d{1,2},\d{3})(\d{2,3})$/;
 
 function isFigurePart(token: Token): boolean {
   return isNumber(token) || isDigitLookalike(token.text);
@@ -59,7 +70,7 @@ function continuesFigure(token: Token, hasDecimals: boolean): boolean {
 function endsFigure(token: Token): boolean {
   return (
     isLengthUnit(token) ||
-    ['to', 'square', 'hectares'].includes(token.kind) ||
+    FIGURE_TERMINATORS.includes(token.kind) ||
     token.lowerText === 'sqm' ||
     token.separator.trimStart().startsWith(')')
   );
@@ -103,6 +114,10 @@ export function readFigure(first: Token): Figure | null {
     const text = joinTokens(first, last);
     if (text.length > MAX_LENGTH) {
       continue;
+    }
+    if (LOST_DECIMAL_POINT.test(text)) {
+      const value = repairFigure(text.replace(LOST_DECIMAL_POINT, '$1.$2'));
+      return {first, last, value, isDoubtful: true};
     }
     // Digit groups have three digits, except after a decimal comma.
     const value =

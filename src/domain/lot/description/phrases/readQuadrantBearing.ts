@@ -6,6 +6,7 @@ import {
   isLengthUnit,
   isNumber,
   joinTokens,
+  startsCell,
 } from '../tokenize/token';
 import {createAnglePhrase} from './createBearingPhrase';
 import {findAngleEnd} from './findAngleEnd';
@@ -71,9 +72,14 @@ function isAnglePart(token: Token): boolean {
     case 'word':
     case 'article':
       return token.text.length <= MAX_STRAY_WORD_LENGTH;
-    // A misread 5, or the seconds of `45d30m15s`.
+    // A misread 5, or the seconds of `45d30m15s`. Before two digits it starts the next bearing.
     case 'south':
-      return token.separator === '' || token.next.separator === '';
+      return (
+        token.separator === '' ||
+        (token.next.separator === '' &&
+          token.next.text.length === 1 &&
+          !startsCell(token))
+      );
     case 'metres':
       return token.previous.previous.lowerText === 'd';
     default:

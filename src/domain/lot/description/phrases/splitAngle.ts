@@ -35,11 +35,12 @@ function splitSingleNumber(digits: string, text: string): AngleFields | null {
     return {fields: [digits], isDoubtful: /°\s*'/.test(text)};
   }
   // In titles `11.08` is 11°08′; in a spreadsheet it may be decimal degrees.
-  if (/^\d+\.[0-5]\d$/.test(digits) || /\.\d\d\s*'/.test(text)) {
+  if (/^\d+\.[0-5]\d$/.test(digits) || /\d\.\d\d\s*'/.test(text)) {
     return {fields: digits.split('.'), isDoubtful: !text.includes("'")};
   }
   if (digits.includes('.') || digits.length <= 2) {
-    return {fields: [digits], isDoubtful: text.includes("'")};
+    // A minute mark or a trailing hyphen means that a field was lost.
+    return {fields: [digits], isDoubtful: /'|^[^-]*\d-/.test(text)};
   }
   // The degree mark was dropped: `3250′`. An odd digit count can be split in two ways.
   const isOdd = digits.length % 2 === 1;
@@ -47,9 +48,11 @@ function splitSingleNumber(digits: string, text: string): AngleFields | null {
   return fields.length > 3 ? null : {fields, isDoubtful: isOdd};
 }
 
-/** Two lone digits in a row may be one field split by a stray character, unless the separators are regular. */
+/** A lone digit may be half of a field: before another lone digit, or before a stray hyphen as in `2-°`. */
 function hasSplitField(text: string): boolean {
-  return /(?:^|\D)\d\D+\d(?!\d)/.test(text) && !REGULAR_ANGLE.test(text);
+  return (
+    /(?:^|\D)\d(?:\D+\d(?!\d)|- ?°)/.test(text) && !REGULAR_ANGLE.test(text)
+  );
 }
 
 function splitNumbers(text: string): AngleFields | null {
@@ -64,10 +67,12 @@ function splitNumbers(text: string): AngleFields | null {
   if (rest.length === 0) {
     return splitSingleNumber(degrees, text);
   }
-  if (degrees.length === 4 && rest.length === 1 && !text.includes('°')) {
+  // The degree mark was dropped before the minutes: `0846′59″` or `846′59″`.
+  const hasJoinedMinutes = degrees.length === 4 || /^\D*\d{3}'.*"/.test(text);
+  if (hasJoinedMinutes && rest.length === 1 && !text.includes('°')) {
     return {
-      fields: [degrees.slice(0, 2), degrees.slice(2), ...rest],
-      isDoubtful: !text.includes('"'),
+      fields: [degrees.slice(0, -2), degrees.slice(-2), ...rest],
+      isDoubtful: degrees.length === 3 || !text.includes('"'),
     };
   }
   // A raised zero used as the degree mark falls onto the line: `450 30′`.
@@ -83,6 +88,7 @@ function repairDigits(text: string): string {
     .replace(/[a-z]+/gi, word =>
       isDigitLookalike(word) ? restoreDigits(word) : word,
     )
+    .replace(/(\d \d\d?)[?\uFFFD]( [\d.]+)[?\uFFFD]/, '$1\'$2"')
     .replace(/^(\D*\d)[?\uFFFD](?= ?\d\d[^°]*$)/, '$1°')
     .replace(/^(\D*\d) (\d\s*°)/, '$1$2')
     .replace(/(°\D*\d) (\d\s*')/, '$1$2')

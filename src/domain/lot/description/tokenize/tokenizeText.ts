@@ -1,4 +1,4 @@
-import type {Token, TokenKind} from './token';
+import {type Token, type TokenKind, isNumber} from './token';
 import {KEYWORDS, findMisspeltKeyword} from './vocabulary';
 
 /** The capture group makes `split` alternate between separators and tokens. */
@@ -10,7 +10,7 @@ const JOINED_WORD =
 
 const MAX_JOINED_LENGTH = 30;
 
-/** Matches a unit letter or a misread digit between a number and a keyword: `5Om`, `15sE`. */
+/** Matches a unit letter or a misread digit between a number and a keyword: `5Om`, `15sE`, `45 OOW`. */
 const NUMBER_SUFFIX = /^(?:[oOIl]{1,2}(?=(?:[mMEW]|deg)$)|[dms](?=[EW]$))/;
 
 function createBoundary(offset: number, separator: string): Token {
@@ -47,7 +47,7 @@ function appendTokens(previous: Token, separator: string, text: string): Token {
 
   if (!kind) {
     const prefix = (JOINED_WORD.exec(text) ??
-      (/^\.?$/.test(separator) ? NUMBER_SUFFIX.exec(text) : null))?.[0];
+      (isNumber(previous) ? NUMBER_SUFFIX.exec(text) : null))?.[0];
     if (prefix && text.length <= MAX_JOINED_LENGTH) {
       const head = appendTokens(previous, separator, prefix);
       return appendTokens(head, '', text.slice(prefix.length));
