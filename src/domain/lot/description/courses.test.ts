@@ -30,6 +30,7 @@ describe('bearings', () => {
     `S. 77 deg., 30'E.`,
     `S. 77. deg. 30 E.`,
     `S.77deg.30'E`,
+    'S. 77 deg. 30 m. E.',
     'S. 77-30 E.',
     'S-77-30-E',
     'S 77 30 E',
@@ -120,6 +121,8 @@ describe('bearings', () => {
   it.each([
     [`S.77'E`, 103],
     ['S 77-E', 103],
+    [`S 77 deg. (3' E`, 102.95],
+    ['S 77.3 00 E', 102.95],
     [`S 7- deg. 30' E`, 172.5],
     [`S 730'00" E`, 172.5],
   ])(
@@ -129,6 +132,13 @@ describe('bearings', () => {
         bearingDeg,
         warnings: ['doubtfulBearing'],
       });
+    },
+  );
+
+  it.each([`N. S. 77 deg. 30' E`, `S. 77 deg. 30' E. W`])(
+    'flags the extra letter in %j',
+    bearing => {
+      expect(parseBearingText(bearing).warnings).toEqual(['doubtfulBearing']);
     },
   );
 
@@ -247,12 +257,20 @@ describe('distances', () => {
     ).toEqual(['doubtfulDistance']);
   });
 
-  it('warns once if every distance has a comma that may be a decimal point', () => {
-    expect(
-      parseTechnicalDescription(
-        'N 12 30 E 2,000\nS 77 30 E 3,050\nS 12 30 W 2,000\nN 77 30 W 3,050',
-      ).warnings,
-    ).toMatchObject([{kind: 'doubtfulDistance', courseIndex: 0}]);
+  it.each([
+    ['prose', 'thence ', '2,000', 0],
+    ['a list with shorter sides', '', '900', 0],
+    ['a list that may have decimal commas throughout', '', '2,000', 4],
+  ])('judges the thousands commas in %s', (_, prefix, width, warningCount) => {
+    const text = [
+      `N 12 30 E ${width}`,
+      'S 77 30 E 3,050',
+      `S 12 30 W ${width}`,
+      'N 77 30 W 3,050',
+    ]
+      .map(course => prefix + course)
+      .join('\n');
+    expect(parseTechnicalDescription(text).warnings).toHaveLength(warningCount);
   });
 
   it('does not take a footnote number for the distance', () => {
@@ -272,17 +290,23 @@ describe('distances', () => {
     expect(parseDistanceText(text).warnings).toEqual(['distanceOutOfRange']);
   });
 
-  it.each(['', 'm.', '3?.50 m.', '?0.50 m.', '3x.50 m.', '30 varas'])(
-    'keeps the row and bearing of the unreadable %j',
-    text => {
-      expect(parseDistanceText(text)).toMatchObject({
-        courseCount: 4,
-        bearingDeg: 102.5,
-        distance: null,
-        warnings: ['unreadableDistance'],
-      });
-    },
-  );
+  it.each([
+    '',
+    'm.',
+    '3?.50 m.',
+    '?0.50 m.',
+    '3x.50 m.',
+    'T,030.50 m.',
+    '3E.50',
+    '30 varas',
+  ])('keeps the row and bearing of the unreadable %j', text => {
+    expect(parseDistanceText(text)).toMatchObject({
+      courseCount: 4,
+      bearingDeg: 102.5,
+      distance: null,
+      warnings: ['unreadableDistance'],
+    });
+  });
 });
 
 describe('course wording', () => {
@@ -296,6 +320,9 @@ describe('course wording', () => {
     'thence to point 3, S. 77-30 E., 30.50 m.;',
     'thence to point 3 with a distance of 30.50 m., bearing S. 77-30 E.;',
     'thence S. 77-30 E., 30.50 m. to point 2-f;',
+    'thence S. 77-30 E., 30.50 m. to point 3, identical to corner 8 of Lot 2;',
+    'thence S. 77-30 E., 30.50 m. to point 3, which is N. 10-00 E., 5.00 m. from BM 7;',
+    'S. 77-30 E., 30.50 m. Thence to point 3;',
     'from point 2, S. 77-30 E., 30.50 m. to point 3;',
     'thence S. 77-30 E., 30.50 m. from point 2 to point 3;',
     'thence S. 77-30 E.,\n\nPage 2 of 3\n\n30.50 m. to point 3;',

@@ -104,6 +104,18 @@ describe('tie lines', () => {
     });
   });
 
+  it('does not take a line to corner 2 for a tie line', () => {
+    const text = createTitleText({tie: 'Beginning at point 1, being'}).replace(
+      /being\s+thence/,
+      'being',
+    );
+    expect(parseTechnicalDescription(text)).toMatchObject({
+      ties: [],
+      courses: SAMPLE_COURSES,
+      warnings: [],
+    });
+  });
+
   it('gives no warning when there is no tie line', () => {
     expect(
       parseTitle({

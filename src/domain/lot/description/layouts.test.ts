@@ -45,6 +45,11 @@ describe('tables and spreadsheet rows', () => {
         ),
     ],
     [
+      'corner and line numbers',
+      'Corner\tLine\tBearing\tDistance',
+      row => `${row.from}\t${row.from}\t${row.bearing}\t${row.distance}`,
+    ],
+    [
       'a line per cell',
       'Line\nBearing\nDistance',
       row => `${row.from}-${row.to}\n${row.bearing}\n${Number(row.distance)}`,
@@ -236,6 +241,22 @@ describe('tables and spreadsheet rows', () => {
     });
   });
 
+  it('adds no row for closing words after a list that closes', () => {
+    expect(
+      parseTechnicalDescription(
+        `${PLAIN_LIST}\nThence to the point of beginning.`,
+      ),
+    ).toMatchObject({courses: SAMPLE_COURSES, warnings: []});
+  });
+
+  it('reads the monument in the first cell of a quoted table', () => {
+    expect(
+      parseTechnicalDescription(
+        `Beginning at corner 1:\n> | BBM No. 4-1 | S 40 15 W | 1250.75 |\n${PLAIN_TABLE}`,
+      ),
+    ).toMatchObject({tieLine: SAMPLE_TIE_LINE, tiePointText: 'BBM No. 4'});
+  });
+
   it('reads a tie line that follows the table', () => {
     expect(
       parseTechnicalDescription(
@@ -287,6 +308,24 @@ DECLINATION:`;
       name: 'Lot 7, Block 3, PSD-04-123456',
       tiePointText: 'BLLM NO. 1, CAD-999, LAS PIÑAS CADASTRE',
       tieLine: SAMPLE_TIE_LINE,
+      courses: SAMPLE_COURSES,
+      declaredArea: 610,
+      bearingBasis: 'true',
+      warnings: [],
+    });
+  });
+});
+
+describe('a title in Spanish', () => {
+  it('is read in full', () => {
+    const text = `Partiendo de un punto marcado 1, que se halla al S. 40 gds. 15' O., 1250.75 m. del mojón No. 4;
+      y desde dicho punto 1 N. 12 gds. 30' E., 20.00 m. al punto 2; de aquí S. 77 gds. 30' E., 30.50 m. al punto 3;
+      desde este punto Sur 12° 30' Oeste, 20.00 metros al punto 4; de aquí N. 77 gds. 30'O., 30.50 mts. al punto de partida;
+      con una extensión superficial de seiscientos diez metros cuadrados (610).
+      La orientación es la verdadera, con una declinación magnética de 0 gds. 55' E.`;
+    expect(parseTechnicalDescription(text)).toMatchObject({
+      tieLine: SAMPLE_TIE_LINE,
+      tiePointText: 'mojón No. 4',
       courses: SAMPLE_COURSES,
       declaredArea: 610,
       bearingBasis: 'true',

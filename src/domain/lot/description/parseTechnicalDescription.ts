@@ -3,6 +3,7 @@ import type {DescriptionText} from './details/excerpts';
 import {maskCoordinatePairs} from './normalize/coordinatePairs';
 import {normalizeTables} from './normalize/normalizeTables';
 import {normalizeText} from './normalize/normalizeText';
+import {translateSpanish} from './normalize/translateSpanish';
 import {readAzimuth} from './phrases/readAzimuth';
 import {readBearing} from './phrases/readBearing';
 import {readPhrases} from './phrases/readPhrases';
@@ -62,7 +63,7 @@ function readAzimuthLots(
 }
 
 function readLots(source: string): ParsedLot[] {
-  const text = {source, normalized: normalizeText(source)};
+  const text = {source, normalized: translateSpanish(normalizeText(source))};
   const firstToken = tokenizeText(
     maskCoordinatePairs(normalizeTables(text.normalized)),
   );
@@ -82,7 +83,7 @@ function readLots(source: string): ParsedLot[] {
  * Never throws, and takes time linear in the length of `text`.
  *
  * Each stage has a directory:
- * 1. `normalize` unifies symbols and table layouts without changing offsets.
+ * 1. `normalize` unifies symbols, language and table layouts without changing offsets.
  * 2. `tokenize` splits the text into numbers and classified words.
  * 3. `phrases` reads bearings, distances and corner numbers from the tokens.
  * 4. `assemble` groups phrases into courses and courses into lots.

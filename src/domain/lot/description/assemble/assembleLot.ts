@@ -1,39 +1,25 @@
-import {
-  COURSE_LIMIT_MESSAGE,
-  MAX_COURSE_COUNT,
-  classifyClosure,
-  computeClosure,
-} from '../../traverse';
-import type {Course} from '../../types';
+import {COURSE_LIMIT_MESSAGE, MAX_COURSE_COUNT} from '../../traverse';
 import type {DescriptionText} from '../details/excerpts';
 import {readArea} from '../details/readArea';
 import {readBearingBasis} from '../details/readBearingBasis';
 import {readLocation, readLotName} from '../details/readLotName';
 import {readTies} from '../details/readTies';
 import {getSpan} from '../tokenize/token';
-import type {DescriptionWarning, ParsedCourse, ParsedLot} from '../types';
-import {getEndCorner} from './clause';
+import type {DescriptionWarning, ParsedLot} from '../types';
+import {getClosureVerdict, getEndCorner} from './clause';
 import {createBoundary} from './createBoundary';
 import {isReadableCourse} from './createCourse';
 import type {LotSection} from './locateSections';
 
-function getVerdict(courses: readonly Course[]) {
-  return classifyClosure(courses, computeClosure(courses));
-}
-
 /** Returns whether the first of a list of unlabelled courses is a tie line: the lot closes only without it. */
-function hasUnlabelledTieLine(
-  {ties, boundary}: LotSection,
-  courses: readonly ParsedCourse[],
-): boolean {
+function hasUnlabelledTieLine({ties, boundary}: LotSection): boolean {
   return (
     ties.length === 0 &&
     boundary.every(clause => getEndCorner(clause) === null) &&
-    courses.every(isReadableCourse) &&
     // A first course that is written twice is a blunder.
-    courses[0]?.distance !== courses[1]?.distance &&
-    getVerdict(courses) === 'doesNotClose' &&
-    getVerdict(courses.slice(1)) === 'closes'
+    boundary[0]?.distance?.value !== boundary[1]?.distance?.value &&
+    getClosureVerdict(boundary) === 'doesNotClose' &&
+    getClosureVerdict(boundary.slice(1)) === 'closes'
   );
 }
 
@@ -41,9 +27,8 @@ export function assembleLot(
   section: LotSection,
   text: DescriptionText,
 ): ParsedLot {
-  const courses = createBoundary(section.boundary, text.source);
   const [firstClause] = section.boundary;
-  if (firstClause && hasUnlabelledTieLine(section, courses)) {
+  if (firstClause && hasUnlabelledTieLine(section)) {
     // Row numbers that count the tie line are not corner numbers.
     const boundary = section.boundary
       .slice(1)
@@ -58,6 +43,7 @@ export function assembleLot(
     return lot;
   }
 
+  const courses = createBoundary(section.boundary, text.source);
   const {ties, warnings: tieWarnings} = readTies(section, text);
   const line = ties[0]?.line;
   const area = readArea(section);

@@ -1,3 +1,4 @@
+import {classifyClosure, computeClosure} from '../../traverse';
 import type {
   BearingPhrase,
   DestinationPhrase,
@@ -30,6 +31,23 @@ export interface LotClauses {
   unused: Clause[];
 }
 
+export function hasValues({bearing, distance}: Clause): boolean {
+  return bearing !== undefined || distance !== undefined;
+}
+
+/** Returns null if a value is unreadable or `clauses` are too few to enclose a lot. */
+export function getClosureVerdict(clauses: readonly Clause[]) {
+  const courses = clauses.map(({bearing, distance}) => ({
+    bearingDeg: bearing?.value ?? NaN,
+    distance: distance?.value ?? NaN,
+  }));
+  return courses.some(course =>
+    Number.isNaN(course.bearingDeg + course.distance),
+  )
+    ? null
+    : classifyClosure(courses, computeClosure(courses));
+}
+
 export function getEndCorner({label, destination}: Clause): number | null {
   return label?.toCorner ?? destination?.corner ?? null;
 }
@@ -55,5 +73,8 @@ export function isTieClause(clause: Clause): boolean {
     !thence &&
     (!label?.toCorner || beginning !== undefined) &&
     (destination?.corner ?? 1) === 1;
-  return tie !== undefined || isFromMonument || label?.fromCorner === 0;
+  // "Beginning at point 1, being due south 20 m to point 2" is the first course.
+  const isIntroduced =
+    tie !== undefined && (from !== undefined || destination?.corner !== 2);
+  return isIntroduced || isFromMonument || label?.fromCorner === 0;
 }

@@ -1,3 +1,4 @@
+import {formatDistance} from '../../traverse';
 import {getSpan} from '../tokenize/token';
 import type {ParsedCourse} from '../types';
 import {
@@ -6,7 +7,11 @@ import {
   getEndCorner,
   getStartCorner,
 } from './clause';
-import {checkAmbiguousComma, createCourse} from './createCourse';
+import {createCourse} from './createCourse';
+import {removeEmptyClauses} from './removeEmptyClauses';
+
+/** Halfway, on a logarithmic scale, between the two readings of `25,500`. */
+const MAX_SIDE_RATIO = Math.sqrt(1000);
 
 /** Returns, for each clause, the message for a break in the corner numbers, or null. */
 function findSequenceErrors(boundary: readonly Clause[]): (string | null)[] {
@@ -68,23 +73,43 @@ function resolveRowNumbers(boundary: readonly Clause[]): readonly Clause[] {
   }));
 }
 
+function sumDistances(clauses: readonly Clause[]): number {
+  return clauses.reduce((sum, {distance}) => sum + (distance?.value ?? 0), 0);
+}
+
+/** Returns the length in metres above which a side written as `25,500` is more likely to have a decimal comma. */
+function getMaxGroupedDistance(boundary: readonly Clause[]): number {
+  const halfPerimeter = sumDistances(boundary) / 2;
+  const ungroupedLength = sumDistances(
+    boundary.filter(({distance}) => !distance?.hasAmbiguousComma),
+  );
+  // A spreadsheet may have decimal commas throughout. Philippine prose does not.
+  return ungroupedLength === 0 && boundary.some(({thence}) => thence)
+    ? halfPerimeter
+    : Math.min(halfPerimeter, MAX_SIDE_RATIO * ungroupedLength);
+}
+
 /** Creates the boundary courses, with the warnings that depend on the courses around them. */
 export function createBoundary(
-  boundary: readonly Clause[],
+  clauses: readonly Clause[],
   source: string,
 ): ParsedCourse[] {
+  const boundary = removeEmptyClauses(clauses);
   const sequenceErrors = findSequenceErrors(resolveRowNumbers(boundary));
-  const unambiguousLength = boundary.reduce(
-    (sum, {distance}) =>
-      distance?.hasAmbiguousComma ? sum : sum + (distance?.value ?? 0),
-    0,
-  );
+  const maxGroupedDistance = getMaxGroupedDistance(boundary);
   return boundary.map((clause, index) => {
     const course = createCourse(clause, source);
-    const commaWarning = checkAmbiguousComma(clause, unambiguousLength);
-    // If every distance has such a comma, the doubt concerns the whole lot and is stated once.
-    if (commaWarning && (unambiguousLength > 0 || index === 0)) {
-      course.warnings.push(commaWarning);
+    const {distance} = clause;
+    if (
+      distance?.hasAmbiguousComma &&
+      distance.value &&
+      distance.value > maxGroupedDistance
+    ) {
+      course.warnings.push({
+        kind: 'doubtfulDistance',
+        message: `The comma may be a decimal point. It was read as ${formatDistance(distance.value)}`,
+        span: getSpan(distance),
+      });
     }
     const message = sequenceErrors[index];
     if (message) {

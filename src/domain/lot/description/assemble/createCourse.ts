@@ -1,6 +1,11 @@
 import {formatDistance} from '../../traverse';
 import type {Course} from '../../types';
-import {getSpan, isDirection} from '../tokenize/token';
+import {
+  type Token,
+  type TokenRange,
+  getSpan,
+  isNumber,
+} from '../tokenize/token';
 import type {DescriptionWarning, ParsedCourse, TextSpan} from '../types';
 import type {Clause} from './clause';
 
@@ -27,28 +32,57 @@ function getCourseSpan(clause: Clause, source: string): TextSpan {
   return span;
 }
 
-/** A compass letter between a bearing and its distance means that the bearing may have been cut short. */
-function hasSecondLastLetter({bearing, distance}: Clause): boolean {
-  const letter = distance?.first.previous;
+/** Returns whether `token` may be a detached part of the bearing or the distance beside it. */
+function isFragment(token: Token): boolean {
+  const {separator} = token.next;
+  return isNumber(token)
+    ? /^°?[.,]?$/.test(separator)
+    : /^[NSEW]$/.test(token.text) && /^[., ]{0,3}$/.test(separator);
+}
+
+/** Returns whether a fragment lies directly before the bearing, or between it and the distance. */
+function hasFragment({thence, tie, label, bearing, distance}: Clause): boolean {
+  const hasFragmentBefore = (
+    phrase?: TokenRange,
+    previousPhrase?: TokenRange,
+  ) =>
+    !!phrase &&
+    !!previousPhrase &&
+    phrase.first.previous.start > previousPhrase.last.start &&
+    isFragment(phrase.first.previous);
   return (
-    !!bearing &&
-    !!letter &&
-    letter.start > bearing.last.start &&
-    letter.text.length === 1 &&
-    isDirection(letter)
+    hasFragmentBefore(bearing, label ?? tie ?? thence) ||
+    hasFragmentBefore(distance, bearing)
   );
 }
 
-/** Returns whether the distance follows a "to", where it may locate the end point instead of measuring the line. */
-function hasDetachedDistance(
-  {bearing, distance}: Clause,
+/** Returns the message for the user if the clause leaves open which number is its distance. */
+function findDistanceAmbiguity(
+  {bearing, distance, extraDistance, destination, from}: Clause,
   source: string,
-): boolean {
-  return (
-    !!bearing &&
-    !!distance &&
-    /\bto\b/i.test(source.slice(bearing.last.end, distance.first.start))
-  );
+): string | null {
+  if (!distance?.value) {
+    return null;
+  }
+  // A length in brackets restates the distance in another unit.
+  const isRestated =
+    extraDistance?.last.kind === 'otherUnit' &&
+    extraDistance.first.separator.includes('(');
+  if (
+    extraDistance &&
+    !isRestated &&
+    (destination || from || distance.hasUnit !== extraDistance.hasUnit)
+  ) {
+    return `There are two distances. ${formatDistance(distance.value)} was used`;
+  }
+  // After "to", a length may locate the end point instead of measuring the line.
+  const gap = bearing
+    ? source.slice(bearing.last.end, distance.first.start)
+    : '';
+  return /\bto (?:a|the|point|corner|monument)\b/i.test(gap) &&
+    !/distance/i.test(gap)
+    ? 'The distance may belong to another line'
+    : null;
 }
 
 export function createCourse(clause: Clause, source: string): ParsedCourse {
@@ -61,66 +95,33 @@ export function createCourse(clause: Clause, source: string): ParsedCourse {
       ? source.slice(bearing.first.start, bearing.last.end)
       : '',
     span,
-    warnings: (bearing?.warnings ?? []).concat(distance?.warnings ?? []),
+    warnings: bearing?.warnings.slice() ?? [],
   };
+  const addWarning = (
+    kind: DescriptionWarning['kind'],
+    message: string,
+    range?: TokenRange,
+  ) =>
+    course.warnings.push({kind, message, span: range ? getSpan(range) : span});
+
   if (course.bearingDeg === null) {
-    course.warnings.unshift({
-      kind: 'unreadableBearing',
-      message: 'The bearing could not be read',
-      span: bearing ? getSpan(bearing) : span,
-    });
-  } else if (hasSecondLastLetter(clause)) {
-    course.warnings.push({
-      kind: 'doubtfulBearing',
-      message: 'The bearing has an extra letter',
-      span,
-    });
+    addWarning('unreadableBearing', 'The bearing could not be read', bearing);
+  } else if (hasFragment(clause)) {
+    addWarning(
+      'doubtfulBearing',
+      'There is an extra letter or number beside the bearing',
+    );
   }
+  course.warnings.push(...(distance?.warnings ?? []));
+  const ambiguity = findDistanceAmbiguity(clause, source);
   if (course.distance === null) {
-    course.warnings.push({
-      kind: 'unreadableDistance',
-      message: 'The distance could not be read',
-      span: distance ? getSpan(distance) : span,
-    });
-  } else if (
-    extraDistance &&
-    // A length in brackets restates the distance in another unit.
-    !(
-      extraDistance.last.kind === 'otherUnit' &&
-      extraDistance.first.separator.includes('(')
-    ) &&
-    (clause.destination ||
-      clause.from ||
-      distance?.hasUnit !== extraDistance.hasUnit)
-  ) {
-    course.warnings.push({
-      kind: 'doubtfulDistance',
-      message: `There are two distances. ${formatDistance(course.distance)} was used`,
-      span: getSpan(extraDistance),
-    });
-  } else if (hasDetachedDistance(clause, source)) {
-    course.warnings.push({
-      kind: 'doubtfulDistance',
-      message: 'The distance may belong to another line',
-      span,
-    });
+    addWarning(
+      'unreadableDistance',
+      'The distance could not be read',
+      distance,
+    );
+  } else if (ambiguity) {
+    addWarning('doubtfulDistance', ambiguity, extraDistance);
   }
   return course;
-}
-
-/** Warns of a distance such as `25,500` that is too long for the lot unless its comma is a decimal point. */
-export function checkAmbiguousComma(
-  {distance}: Clause,
-  /** Metres: the sum of the boundary distances that have no such comma. */
-  unambiguousLength: number,
-): DescriptionWarning | null {
-  return distance?.hasAmbiguousComma &&
-    distance.value &&
-    distance.value > unambiguousLength
-    ? {
-        kind: 'doubtfulDistance',
-        message: `The comma may be a decimal point. It was read as ${formatDistance(distance.value)}`,
-        span: getSpan(distance),
-      }
-    : null;
 }

@@ -1,5 +1,5 @@
 import type {MarkerPhrase, Phrase} from '../phrases/phrase';
-import type {Clause} from './clause';
+import {type Clause, hasValues} from './clause';
 
 /** Characters of other text that may lie between two phrases of a clause. */
 const MAX_GAP_LENGTH = 300;
@@ -7,10 +7,6 @@ const MAX_GAP_LENGTH = 300;
 const MAX_FROM_GAP_LENGTH = 24;
 /** The words between a leading distance and its bearing: "20 m, with a bearing of N 45° E". */
 const BEARING_INTRODUCTION = /^[., ]{0,3}(?:\w{1,4} ){0,2}bearing(?: of)? $/i;
-
-function hasValues({bearing, distance}: Clause): boolean {
-  return bearing !== undefined || distance !== undefined;
-}
 
 /** Returns whether `clause` is clearly a course, so that other words may come before its destination. */
 function opensCourse({thence, tie, bearing, distance}: Clause): boolean {
@@ -51,7 +47,11 @@ function continuesClause(clause: Clause, phrase: Phrase, gap: string): boolean {
         !/\w/.test(gap)
       );
     case 'tie':
-      return !hasValues(clause) && !clause.label?.toCorner;
+      return (
+        !hasValues(clause) &&
+        !clause.label?.toCorner &&
+        !(clause.destination && gap.includes('\n'))
+      );
     case 'label':
       return (
         !hasValues(clause) &&

@@ -122,6 +122,29 @@ function isDamagedCourse(
   return isBetweenCourses && Boolean(bearing || (distance && !reachedCorner));
 }
 
+/** Recognises a line that only locates the corner just reached: "to corner 3, which is N 45° E, 5 m from BM 7". */
+function isCornerReference(
+  clause: Clause,
+  previous: Clause | undefined,
+  next: Clause | undefined,
+): boolean {
+  if (
+    !clause.from ||
+    !isTieClause(clause) ||
+    clause.beginning ||
+    !previous ||
+    !next
+  ) {
+    return false;
+  }
+  const reachedCorner = getEndCorner(previous);
+  return (
+    reachedCorner !== null &&
+    !endsAtBeginning(previous) &&
+    (getStartCorner(next) === reachedCorner || endsAtBeginning(next))
+  );
+}
+
 /** Keeps the clauses that are courses, readable or not. */
 export function selectCourseClauses(clauses: readonly Clause[]): Clause[] {
   const definiteClauses = clauses.filter(isDefiniteCourse);
@@ -132,13 +155,15 @@ export function selectCourseClauses(clauses: readonly Clause[]): Clause[] {
   for (const clause of clauses) {
     // A "Beginning at" before a discarded fragment passes to the next clause.
     clause.beginning ??= beginning;
-    const next = definiteClauses[nextIndex];
-    const isCourse =
-      clause === next ||
-      isDamagedCourse(clause, selected[selected.length - 1], next);
-    if (clause === next) {
+    const isDefinite = clause === definiteClauses[nextIndex];
+    if (isDefinite) {
       nextIndex++;
     }
+    const next = definiteClauses[nextIndex];
+    const previous = selected[selected.length - 1];
+    const isCourse = isDefinite
+      ? !isCornerReference(clause, previous, next)
+      : isDamagedCourse(clause, previous, next);
     if (isCourse) {
       selected.push(clause);
     }

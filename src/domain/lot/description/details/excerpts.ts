@@ -46,7 +46,7 @@ export function findMatchInSpans(
 /** Puts source text on one line, without table borders or quotation markers. */
 export function collapseLayout(text: string): string {
   return text
-    .replace(/(?:[\s|]|-{3,}|(?<=\s)>)+/g, ' ')
+    .replace(/(?:[\s|]|-{3,}|(?<!\S)>)+/g, ' ')
     .replace(/[\u0091\u0092]/g, '’');
 }
 

@@ -98,8 +98,13 @@ function evaluateQuantity(quantity: AreaQuantity): Reading {
   const isStartCertain =
     NUMBER_INTRODUCTION.test(first.previous.lowerText) ||
     /[:(]/.test(first.separator);
+  // A short word or a number with no space after it may be the start of the figure: `G,611`.
+  const delimiter =
+    isNumber(first.previous) || first.previous.text.length === 1
+      ? /\s/
+      : /[\s,;"=~-]$/;
   const touchesUnknownText =
-    !isStartCertain && !/[\s,;"=~-]/.test(first.separator.slice(-1));
+    !isStartCertain && !delimiter.test(first.separator.slice(-2));
 
   // The words often leave out the decimals.
   const hasMismatch = wordsValue !== null && Math.abs(wordsValue - value) >= 1;

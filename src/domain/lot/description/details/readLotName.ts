@@ -47,11 +47,11 @@ export function readLotName(
   const nameSpan =
     portion && !isPortion ? {...header, end: portion.span.start} : header;
   const block = findMatch(BLOCK, nameSpan, text);
-  const plan = findMatch(PLAN, nameSpan, text)?.value;
+  const plan = findMatch(PLAN, nameSpan, text)?.value.replace(/- /, '-');
   const parts = [
     subject &&
       `${isPortion ? 'Portion of ' : ''}${lot ? 'Lot' : 'Parcel'} ${subject.value}`,
-    block && `Block ${block.value}`,
+    subject && block && `Block ${block.value}`,
     // A cadastre covers a whole town, so it names no lot by itself.
     (subject || !/cad/i.test(plan ?? '')) && plan,
   ];

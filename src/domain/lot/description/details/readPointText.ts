@@ -67,7 +67,12 @@ function readLeadingName(
     text,
   );
   const isTruncated = row?.valueSpan.start === end - MAX_LENGTH;
-  if (beginning || !row || isTruncated || tie?.first.kind === 'being') {
+  if (
+    (beginning && !clause.label) ||
+    !row ||
+    isTruncated ||
+    tie?.first.kind === 'being'
+  ) {
     return null;
   }
   const label = findMatch(

@@ -21,7 +21,6 @@ function labelCoordinates(excerpt: string): string {
     angle.replace(/o|(?<=^\d+)(?=\d\d ?')/i, '°').replace('".', '.');
   return excerpt
     .replace(/ +/g, ' ')
-
     .replace(
       GEOGRAPHIC_PAIR,
       (_, latitude: string, longitude: string) =>

@@ -1,12 +1,13 @@
 import {normalizeSymbols} from '@/domain/geodesy';
 
+import {type Replacement, applyReplacements} from './applyReplacements';
+
 /** Substitutes that scans and wrong encodings produce, beyond those of `normalizeSymbols`. */
 const SYMBOL_REPLACEMENTS: readonly [RegExp, string][] = [
   [/[ᵒ◦∘øØ]/, '°'],
   // U+0091 to U+0097 are Windows-1252 punctuation decoded as Latin-1.
   [/[\u0091\u0092‛‵ʻ¹²]/, "'"],
   [/[\u0093\u0094„‟˝³]/, '"'],
-
   [/[\u0096\u0097]/, '-'],
   [/[\u0085\u2028\u2029]/, '\n'],
   [/[│¦]/, '\t'],
@@ -20,8 +21,7 @@ const SYMBOL_REPLACEMENTS: readonly [RegExp, string][] = [
   [/(?![ñáéíóú])[\u0080-\u009F¡¢¬¸À-ž€™˜‚\uE000-\uF8FF]/i, ' '],
 ];
 
-// No replacement in the next two lists is longer than its match.
-const LAYOUT_REPLACEMENTS: readonly [RegExp, string][] = [
+const LAYOUT_REPLACEMENTS: readonly Replacement[] = [
   [/\r\n?|[\f\v]/g, '\n'],
   [/m²/gi, 'm2'],
   [/\*\*|\\|[[(]sic[\])]|page \d{1,3}(?: of \d{1,3})?\b/gi, ' '],
@@ -29,7 +29,7 @@ const LAYOUT_REPLACEMENTS: readonly [RegExp, string][] = [
 
 /** HTML, and UTF-8 that was decoded as Windows-1252. Most texts have neither and skip these passes. */
 const ENCODING_MARKER = /[<&Ââï]/;
-const ENCODING_REPLACEMENTS: readonly [RegExp, string][] = [
+const ENCODING_REPLACEMENTS: readonly Replacement[] = [
   [/<(?:br ?\/?|\/tr|\/p)>/gi, '\n'],
   [/<\/t[dh]>/gi, '\t'],
   [/Â[°º]|&(?:deg|ordm|#176|#186);|<sup>[o0]<\/sup>/gi, '°'],
@@ -59,16 +59,10 @@ export function normalizeText(source: string): string {
   const replacements = ENCODING_MARKER.test(source)
     ? [...ENCODING_REPLACEMENTS, ...LAYOUT_REPLACEMENTS]
     : LAYOUT_REPLACEMENTS;
-  return replacements
-    .reduce(
-      (text, [pattern, replacement]) =>
-        text.replace(pattern, match => replacement.padEnd(match.length)),
-      source.replaceAll('|', '\t'),
-    )
-    .replace(
-      /[^\t\n -_a-~°]/g,
-      character => (cache[character] ??= normalizeCharacter(character)),
-    );
+  return applyReplacements(source.replaceAll('|', '\t'), replacements).replace(
+    /[^\t\n -_a-~°]/g,
+    character => (cache[character] ??= normalizeCharacter(character)),
+  );
 }
 
 /** Replaces everything but tabs and line breaks with spaces. */

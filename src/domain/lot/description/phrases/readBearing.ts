@@ -26,8 +26,8 @@ function canStartCardinal({
   previous,
   startsLine,
 }: Token): boolean {
-  const followsAngle =
-    /^\s?[°'][^;]*$/.test(separator) && previous.previous.kind !== 'point';
+  const followsCorner = previous.previous.kind === 'point';
+  const followsAngle = /^\s?[°'][^;]*$/.test(separator) && !followsCorner;
   if (previous.kind === 'article' || isDirection(previous) || followsAngle) {
     return false;
   }
@@ -35,6 +35,7 @@ function canStartCardinal({
     startsLine ||
     previous.kind === 'thence' ||
     previous.kind === 'being' ||
+    followsCorner ||
     /[;\t]/.test(separator) ||
     text.length > 1
   );

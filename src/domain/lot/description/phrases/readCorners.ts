@@ -10,6 +10,8 @@ import {restoreDigits} from './digitLookalikes';
 import type {DestinationPhrase, LabelPhrase} from './phrase';
 
 const MAX_CORNER_LENGTH = 5;
+/** "Identical to corner 5" names a corner of another survey. */
+const COMPARISON = /^(?:identical|equivalent|equal|corresponding|adjacent)$/;
 
 function isCornerPart({kind, text}: Token): boolean {
   return kind === 'integer' || (kind === 'word' && /^[lIO]{1,2}$/.test(text));
@@ -53,6 +55,9 @@ export function findBeginningEnd(first: Token): Token | null {
 
 /** Reads "to point 4", "to corner F", "to 4" or "to the point of beginning". "To" may be missing after a unit. */
 export function readDestination(first: Token): DestinationPhrase | null {
+  if (COMPARISON.test(first.previous.lowerText)) {
+    return null;
+  }
   const noun = skipOptional(skipOptional(first, 'to'), 'article');
   const beginningEnd = findBeginningEnd(noun);
   if (beginningEnd) {
@@ -74,11 +79,11 @@ export function readDestination(first: Token): DestinationPhrase | null {
   if (!isComplete && !(number && followsUnit)) {
     return null;
   }
-  // `4-A` is an extra corner, outside the sequence.
+  // `4-A` or `4-1` is an extra corner, outside the sequence.
   const suffix = number?.last.next;
   const hasSuffix =
     suffix?.kind !== 'boundary' &&
-    /^(?:-[a-z]|[a-d])$/i.test(`${suffix?.separator}${suffix?.text}`);
+    /^(?:-[a-z\d]|[a-d])$/i.test(`${suffix?.separator}${suffix?.text}`);
   return {
     kind: 'destination',
     first,
@@ -107,6 +112,16 @@ function readCornerPair(first: Token): LabelPhrase | null {
         toCorner: to.corner,
       }
     : null;
+}
+
+/** Consecutive labels `1 | 1` and `2 | 2` are a corner and a line number. Reduces them to row numbers, in place. */
+export function resolveLineNumbers(labels: readonly LabelPhrase[]): void {
+  const isRepeated = labels.map(label => label.fromCorner === label.toCorner);
+  labels.forEach((label, index) => {
+    if (isRepeated[index] && (isRepeated[index - 1] || isRepeated[index + 1])) {
+      label.toCorner = null;
+    }
+  });
 }
 
 /** Reads the corner numbers or the row number before a course. */

@@ -36,21 +36,26 @@ export function skipDistanceIntroduction(token: Token): Token {
   return keyword.kind === 'distance' ? skipOptional(keyword.next, 'of') : token;
 }
 
-/** Returns whether an unreadable character touches the digits, as in `2?.50` or `2x.50`. OCR reads the unit "m" as "rn" or "in". */
+/** Recognises one or two letters without a meaning. OCR reads the unit "m" as "rn" or "in". */
+function isStrayText({kind, text}: Token): boolean {
+  return (kind === 'word' || kind === 'article') && /^(?!rn|in)..?$/.test(text);
+}
+
+/** Returns whether an unreadable character touches the digits, as in `2?.50` or `2x.50`. */
 function hasLostDigit({first, last}: Figure): boolean {
   const {previous} = first;
   const {next} = last;
+  const isBetweenDigits =
+    last.kind === 'integer' &&
+    next.text.length === 1 &&
+    isNumber(next.next) &&
+    /^\.?$/.test(next.next.separator);
   return (
     LOST_DIGIT_BEFORE.test(first.separator.slice(-2)) ||
     LOST_DIGIT_AFTER.test(next.separator) ||
     (isNumber(next) && STRAY_SEPARATOR.test(next.separator)) ||
-    ((next.kind === 'word' || next.kind === 'article') &&
-      next.text.length <= 2 &&
-      !/^(?:rn|in)$/.test(next.text) &&
-      /^\.?$/.test(next.separator)) ||
-    ((previous.kind === 'word' || previous.kind === 'article') &&
-      previous.text.length <= 2 &&
-      /^\.?$/.test(first.separator))
+    ((isStrayText(next) || isBetweenDigits) && /^\.?$/.test(next.separator)) ||
+    (isStrayText(previous) && /^[.,]?$/.test(first.separator))
   );
 }
 

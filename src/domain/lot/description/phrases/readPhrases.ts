@@ -7,7 +7,7 @@ import {
 } from '../tokenize/token';
 import type {BearingPhrase, Phrase} from './phrase';
 import {readDamagedBearing} from './readBearing';
-import {readDestination, readLabel} from './readCorners';
+import {readDestination, readLabel, resolveLineNumbers} from './readCorners';
 import {readDistance, skipDistanceIntroduction} from './readDistance';
 import {readMarker} from './readMarker';
 
@@ -130,5 +130,6 @@ export function readPhrases(
       token = skipRemark(token, state);
     }
   }
+  resolveLineNumbers(phrases.filter(phrase => phrase.kind === 'label'));
   return phrases;
 }

@@ -80,8 +80,9 @@ function isAnglePart(token: Token): boolean {
           token.next.text.length === 1 &&
           !startsCell(token))
       );
+    // The minutes of `45 deg. 30 m.`
     case 'metres':
-      return token.previous.previous.lowerText === 'd';
+      return /^d(?:eg)?$/.test(token.previous.previous.lowerText);
     default:
       return isNumber(token) || isAngleUnit(token);
   }

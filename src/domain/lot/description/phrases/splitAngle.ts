@@ -20,7 +20,7 @@ function replaceUnits(text: string): string {
   return text
     .replace(/(m\s?[\d.]+)s/i, '$1"')
     .replace(/sec[a-z]*\.?|''/i, '"')
-    .replace(/min[a-z]*\.?|(?<=\d)m/i, "'")
+    .replace(/min[a-z]*\.?|(?<=\d ?)m\.?/i, "'")
     .replace(/d(?:eg[a-z]*|gs|(?![a-z]))\.?/i, '°')
     .replace(
       /^([\s.,-]*(?:\d\d[oO*^]|\d[o*^]|\d\d? o(?= )))(?!-|[^°]*°)/,
@@ -48,11 +48,9 @@ function splitSingleNumber(digits: string, text: string): AngleFields | null {
   return fields.length > 3 ? null : {fields, isDoubtful: isOdd};
 }
 
-/** A lone digit may be half of a field: before another lone digit, or before a stray hyphen as in `2-°`. */
+/** A lone digit may be what a stray character has left of a field, unless the separators are regular. */
 function hasSplitField(text: string): boolean {
-  return (
-    /(?:^|\D)\d(?:\D+\d(?!\d)|- ?°)/.test(text) && !REGULAR_ANGLE.test(text)
-  );
+  return /(?<!\d\.?)\d(?!\d)/.test(text) && !REGULAR_ANGLE.test(text);
 }
 
 function splitNumbers(text: string): AngleFields | null {
@@ -79,7 +77,12 @@ function splitNumbers(text: string): AngleFields | null {
   if (/^\d\d0$/.test(degrees) && !text.includes('°')) {
     return {fields: [degrees.slice(0, 2), ...rest], isDoubtful: true};
   }
-  return {fields: [degrees, ...rest], isDoubtful: hasSplitField(text)};
+  // A spreadsheet drops the last zero of `20.50 39`.
+  const hasShortMinutes = /^\D*\d+\.\d /.test(text);
+  return {
+    fields: [degrees, ...rest],
+    isDoubtful: hasShortMinutes || hasSplitField(text),
+  };
 }
 
 /** Restores digits that were misread as letters or split by a space, and marks that were misread as digits. */
