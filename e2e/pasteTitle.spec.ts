@@ -117,6 +117,22 @@ test('an invalid correction is refused, and kept when its sheet closes', async (
   await expect(bearingInput).toHaveValue('S 97 30 E');
 });
 
+test('unconfirmed typing survives leaving the review, and comes before accepting', async ({
+  page,
+}) => {
+  const distanceInput = page.getByRole('textbox', {name: 'Distance'});
+  await reviewTitle(page, createTitleText({tie: ''}));
+  await getButton(page, /S 77°30′ E/).click();
+  await distanceInput.fill('31.25');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Review').click();
+  await getButton(page, 'Finish your correction').click();
+  await expect(distanceInput).toHaveValue('31.25');
+  await getButton(page, 'Confirm').click();
+  await expect(getButton(page, 'Use this lot')).toBeVisible();
+});
+
 test('a missing course is added in the review', async ({page}) => {
   await reviewTitle(page, createTitleText({second: ''}));
   await getButton(page, 'Check 1 flagged row').click();

@@ -1,8 +1,9 @@
+import {useAtomValue} from 'jotai';
 import {match} from 'ts-pattern';
 
 import {ScreenLayout} from '@/components/ScreenLayout';
-import {hasCorrections} from '@/domain/lot/titleReview';
 
+import {hasReviewEditsAtom} from './atoms';
 import {LotChoiceStep} from './components/LotChoiceStep';
 import {ReviewStep} from './components/ReviewStep';
 import {TextStep} from './components/TextStep';
@@ -11,7 +12,7 @@ import {usePasteTitle} from './usePasteTitle';
 export function PasteTitleScreen() {
   const {text, step, reviewState, changeText, readText, chooseLot, acceptLot} =
     usePasteTitle();
-  const isCorrected = hasCorrections(reviewState);
+  const isCorrected = useAtomValue(hasReviewEditsAtom);
 
   return (
     <ScreenLayout>

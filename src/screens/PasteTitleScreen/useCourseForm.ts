@@ -1,3 +1,4 @@
+import {useAtom} from 'jotai';
 import {useState} from 'react';
 
 import {
@@ -14,6 +15,7 @@ import {
   insertRow,
 } from '@/domain/lot/titleReview';
 
+import {courseDraftsAtom} from './atoms';
 import type {TitleReview} from './useTitleReview';
 
 /** An existing row, or the boundary row index at which to add one. */
@@ -34,18 +36,19 @@ function formatRow(row: ReviewRow | null): CourseText {
   };
 }
 
-/** State of the sheet that corrects a row. Typed text is kept per row until it is applied, so closing the sheet loses nothing. */
+/** State of the sheet that corrects a row. Typed text is kept per row until it is applied, so leaving the sheet or the review loses nothing. */
 export function useCourseForm({rows, state, setState}: TitleReview) {
   const [target, setTarget] = useState<Target>({row: null, insertionIndex: 0});
   const [isOpen, setIsOpen] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [typedTexts, setTypedTexts] = useState<Record<string, CourseText>>({});
+  const [drafts, setDrafts] = useAtom(courseDraftsAtom);
 
   const {row} = target;
   const key = target.row
     ? target.row.key
     : `new:${state.insertionIndexes.length}:${target.insertionIndex}`;
-  const text = typedTexts[key] ?? formatRow(row);
+  const {[key]: draft, ...otherDrafts} = drafts;
+  const text = draft ?? formatRow(row);
   const bearing = parseBearing(text.bearing);
   const distance = parseDistance(text.distance);
 
@@ -62,6 +65,8 @@ export function useCourseForm({rows, state, setState}: TitleReview) {
     } else if (course) {
       setState(insertRow(state, target.insertionIndex, course));
     }
+    setDrafts(otherDrafts);
+    setIsSubmitted(false);
     setIsOpen(false);
   }
 
@@ -79,10 +84,11 @@ export function useCourseForm({rows, state, setState}: TitleReview) {
     text,
     bearing,
     distance,
+    unconfirmedRow: rows.find(candidate => candidate.key in drafts),
     remainingCourse:
       row?.rowIndex === null ? null : computeRemainingCourse(rows, key),
     changeText: (change: Partial<CourseText>) =>
-      setTypedTexts({...typedTexts, [key]: {...text, ...change}}),
+      setDrafts({...drafts, [key]: {...text, ...change}}),
     openRow: (nextRow: ReviewRow) => openTarget({row: nextRow}),
     openInsertion: (insertionIndex: number) =>
       openTarget({row: null, insertionIndex}),

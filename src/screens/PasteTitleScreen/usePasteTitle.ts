@@ -1,5 +1,5 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useAtom} from 'jotai';
+import {useAtom, useAtomValue, useSetAtom} from 'jotai';
 import {useRef, useState} from 'react';
 import {Keyboard} from 'react-native';
 
@@ -11,11 +11,10 @@ import {
   type ParsedLot,
   parseTechnicalDescription,
 } from '@/domain/lot';
-import {INITIAL_REVIEW_STATE} from '@/domain/lot/titleReview';
 import {useOpenLot} from '@/hooks/useOpenLot';
 import {useToast} from '@/hooks/useToast';
 
-import {reviewStateAtom, titleTextAtom} from './atoms';
+import {resetReviewAtom, reviewStateAtom, titleTextAtom} from './atoms';
 
 type Step =
   | {name: 'text'; error?: string}
@@ -28,7 +27,8 @@ export function usePasteTitle() {
   const toast = useToast();
   const {editLot} = useOpenLot();
   const [text, setText] = useAtom(titleTextAtom);
-  const [reviewState, setReviewState] = useAtom(reviewStateAtom);
+  const reviewState = useAtomValue(reviewStateAtom);
+  const resetReview = useSetAtom(resetReviewAtom);
   const [step, setStep] = useState<Step>({name: 'text'});
   const isAccepted = useRef(false);
 
@@ -44,7 +44,7 @@ export function usePasteTitle() {
 
   function storeText(nextText: string) {
     setText(nextText);
-    setReviewState(INITIAL_REVIEW_STATE);
+    resetReview(null);
   }
 
   function changeText(nextText: string) {
@@ -74,7 +74,7 @@ export function usePasteTitle() {
   function chooseLot(lots: ParsedLot[], parsedLot: ParsedLot) {
     const lotIndex = lots.indexOf(parsedLot);
     if (lotIndex !== reviewState.lotIndex) {
-      setReviewState({...INITIAL_REVIEW_STATE, lotIndex});
+      resetReview(lotIndex);
     }
     setStep({name: 'review', lots, parsedLot});
   }

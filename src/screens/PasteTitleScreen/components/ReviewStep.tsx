@@ -1,3 +1,4 @@
+import {useAtomValue} from 'jotai';
 import {useState} from 'react';
 import {View} from 'react-native';
 
@@ -18,6 +19,7 @@ import {
 import type {ReviewRow} from '@/domain/lot/titleReview';
 import {useIsTablet} from '@/hooks/useIsTablet';
 
+import {areaDraftAtom} from '../atoms';
 import {AreaSheet} from '../modals/AreaSheet';
 import {BearingBasisSheet} from '../modals/BearingBasisSheet';
 import {CourseSheet} from '../modals/CourseSheet';
@@ -41,6 +43,7 @@ export function ReviewStep({parsedLot, onAccept}: ReviewStepProps) {
   const isTablet = useIsTablet();
   const review = useTitleReview(parsedLot);
   const courseForm = useCourseForm(review);
+  const areaDraft = useAtomValue(areaDraftAtom);
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('courses');
   const [selectedKey, setSelectedKey] = useState<string>();
   const [isAreaSheetOpen, setIsAreaSheetOpen] = useState(false);
@@ -64,7 +67,14 @@ export function ReviewStep({parsedLot, onAccept}: ReviewStepProps) {
         onPress: () => openRow(flaggedRow),
       };
     }
-    if (isAreaFlagged) {
+    const {unconfirmedRow} = courseForm;
+    if (unconfirmedRow) {
+      return {
+        label: 'Finish your correction',
+        onPress: () => openRow(unconfirmedRow),
+      };
+    }
+    if (isAreaFlagged || areaDraft !== null) {
       return {label: 'Check the area', onPress: () => setIsAreaSheetOpen(true)};
     }
     if (tab === 'courses' && parsedLot.ties.length > 0 && !state.tiePoint) {

@@ -1,5 +1,5 @@
+import {useAtom} from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import {useState} from 'react';
 
 import {Button} from '@/components/Button';
 import {Card} from '@/components/Card';
@@ -7,6 +7,7 @@ import {TextField} from '@/components/TextField';
 import {formatArea, parseDeclaredArea} from '@/domain/lot';
 import {BottomSheet} from '@/modals/BottomSheet';
 
+import {areaDraftAtom} from '../atoms';
 import {SourceExcerpt} from '../components/SourceExcerpt';
 import {StatusLine} from '../components/StatusLine';
 import type {TitleReview} from '../useTitleReview';
@@ -22,12 +23,14 @@ export function AreaSheet({
   isVisible,
   onClose,
 }: AreaSheetProps) {
-  const [text, setText] = useState(String(lot.declaredArea ?? ''));
+  const [draft, setDraft] = useAtom(areaDraftAtom);
+  const text = draft ?? String(lot.declaredArea ?? '');
   const result = parseDeclaredArea(text);
 
   function submitArea() {
     if ('declaredArea' in result) {
       setState({...state, ...result});
+      setDraft(null);
       onClose();
     }
   }
@@ -67,7 +70,7 @@ export function AreaSheet({
         enterKeyHint="done"
         maxLength={30}
         value={text}
-        onChangeText={setText}
+        onChangeText={setDraft}
         onSubmitEditing={submitArea}
         error={'error' in result ? result.error : undefined}
         hint={
