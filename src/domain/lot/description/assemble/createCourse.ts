@@ -32,27 +32,30 @@ function getCourseSpan(clause: Clause, source: string): TextSpan {
   return span;
 }
 
-/** Returns whether `token` may be a detached part of the bearing or the distance beside it. */
-function isFragment(token: Token): boolean {
-  const {separator} = token.next;
-  return isNumber(token)
+/** Returns whether one of `letters` or an attached number lies unread between `previous` and `phrase`. */
+function hasFragmentBetween(
+  previous: TokenRange | undefined,
+  phrase: TokenRange | undefined,
+  letters: RegExp,
+): boolean {
+  if (
+    !previous ||
+    !phrase ||
+    phrase.first.previous.start <= previous.last.start
+  ) {
+    return false;
+  }
+  const {previous: fragment, separator} = phrase.first;
+  return isNumber(fragment)
     ? /^°?[.,]?$/.test(separator)
-    : /^[NSEW]$/.test(token.text) && /^[., ]{0,3}$/.test(separator);
+    : letters.test(fragment.text);
 }
 
-/** Returns whether a fragment lies directly before the bearing, or between it and the distance. */
+/** A fragment on either side of the bearing means that it may have been cut short. */
 function hasFragment({thence, tie, label, bearing, distance}: Clause): boolean {
-  const hasFragmentBefore = (
-    phrase?: TokenRange,
-    previousPhrase?: TokenRange,
-  ) =>
-    !!phrase &&
-    !!previousPhrase &&
-    phrase.first.previous.start > previousPhrase.last.start &&
-    isFragment(phrase.first.previous);
   return (
-    hasFragmentBefore(bearing, label ?? tie ?? thence) ||
-    hasFragmentBefore(distance, bearing)
+    hasFragmentBetween(label ?? tie ?? thence, bearing, /^[NS]$/) ||
+    hasFragmentBetween(bearing, distance, /^[NSEW]$/)
   );
 }
 

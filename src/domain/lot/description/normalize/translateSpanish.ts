@@ -17,7 +17,7 @@ const TRANSLATIONS: readonly Replacement[] = [
   [/(?<=\d'? ?)Este\b/g, 'E'],
   [/\bNorte(?= \d)/g, 'N'],
   [/\bSur(?= \d)/g, 'S'],
-  [/(?<=\d ?)(?:m\.|mts\.?|metros) del\b/gi, 'm from'],
+  [/(?<=\d ?(?:m|mts?|metro))[.s] del\b/gi, ' from'],
   [/\bextension superfic{1,2}ial de\b/gi, 'an area of'],
   [/\bmetros cuadrados\b/gi, 'square meters'],
   [/\borientacion[a-z ]{0,20} verdadera\b/gi, 'bearings true'],
