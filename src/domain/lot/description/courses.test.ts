@@ -142,6 +142,12 @@ describe('bearings', () => {
     },
   );
 
+  it('shows what remains of an illegible bearing', () => {
+    expect(
+      parseSecondCourse('S 7730?, 30.50 m. to point 3;').flaggedTexts,
+    ).toEqual(['S 7730?, 30.50 m. to point 3']);
+  });
+
   it('keeps the thousands of a distance after an unreadable bearing', () => {
     expect(
       parseSecondCourse('thence S 7730?, 12,030.50 m. to point 3;'),
@@ -314,6 +320,7 @@ describe('course wording', () => {
     'S. 77-30 E., 30.50 m. to point 3;',
     'thence S. 77-30 E., 30.50 m.;',
     'thenee S. 77-30 E., 30.50 m. to pint 3;',
+    'thence S. 77-30 E., 30.50 m. to comer 3;',
     'th. S. 77-30 E., 30.50 m. to cor. No. 3;',
     'thenceS.77-30E.,30.50m.topoint3;',
     'thence 30.50 m. S. 77-30 E. to point 3;',

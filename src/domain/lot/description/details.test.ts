@@ -21,6 +21,7 @@ describe('tie lines', () => {
     'Commencing at BBM 4, thence S. 40-15 W., 1250.75 m. to the point of beginning;',
     'Beginning from BBM 4 S. 40-15 W., 1250.75 m. to point 1;',
     'Sheet CM 14-26 N 120-59 E. Beginning at point 1, being S. 40-15 W., 1250.75 m. from BBM 4;',
+    'From BBM 4 thence S. 40-15 W., 1250.75 m. to point 1, with these lines:',
     'Tie line: from BBM 4 to corner 1, S. 40-15 W., 1250.75 m.;',
   ])('reads %j', tie => {
     expect(parseTitle({tie})).toMatchObject({
@@ -261,6 +262,21 @@ describe('declared area', () => {
         area: 'containing an area of [torn].',
       }),
     ).toMatchObject({declaredArea: null, warnings: [{kind: 'unreadArea'}]});
+  });
+
+  it('does not take the area of a further parcel', () => {
+    expect(
+      parseTitle({
+        area: '',
+        notes: '\nA parcel of land containing 90 sq. m. is excluded.',
+      }).declaredArea,
+    ).toBeNull();
+  });
+
+  it('flags a figure that starts with an illegible character', () => {
+    expect(
+      parseTitle({area: 'containing an area of G,610 sq. m.'}).warnings,
+    ).toMatchObject([{kind: 'doubtfulArea'}]);
   });
 
   it('reads a unit that stands in the label', () => {

@@ -11,6 +11,8 @@ import type {Clause} from './clause';
 
 /** Longest stretch of unrecognised text that is shown as part of a damaged course. */
 const MAX_REMAINDER_LENGTH = 80;
+/** Longest illegible bearing that is shown before a distance. */
+const MAX_PREFIX_LENGTH = 24;
 
 export function isReadableCourse(
   course: ParsedCourse,
@@ -18,13 +20,20 @@ export function isReadableCourse(
   return course.bearingDeg !== null && course.distance !== null;
 }
 
-/** A clause that breaks off is extended over the rest of its row or sentence. */
+/** A damaged clause is extended over its illegible bearing, or over the rest of its row or sentence. */
 function getCourseSpan(clause: Clause, source: string): TextSpan {
   const {first, last} = clause;
   const span = getSpan({
     first,
     last: last.kind === 'from' ? last.previous : last,
   });
+  if (first === clause.distance?.first && !clause.bearing) {
+    const prefix = source.slice(
+      Math.max(0, span.start - MAX_PREFIX_LENGTH),
+      span.start,
+    );
+    span.start -= /\b[NS]\b[^;\r\nNS]*$/.exec(prefix)?.[0].length ?? 0;
+  }
   const remainder = source.slice(span.end, span.end + MAX_REMAINDER_LENGTH);
   const isBrokenOff = !clause.distance && !clause.destination && !clause.from;
   span.end +=

@@ -20,6 +20,9 @@ const SECTION_OPENINGS = [
   /\bbeg(?:inning|\.) at\b|\btie point\b/i,
 ];
 
+/** A further parcel after the last lot has no courses, but may have its own area. */
+const NOTES_END = /[\n.]\W{0,9}A (?:parcel of|PARCEL OF)\b|$/;
+
 /** Returns the offset in `gap`, the text between two lots' courses, at which the second lot starts. */
 function findSectionStart(gap: string): number {
   return (
@@ -58,6 +61,12 @@ export function locateSections(
       previous.span.end = span.start;
     }
     sections.push({...lot, span, courseSpan, anchor: firstClause.first});
+  }
+  const lastSection = sections[sections.length - 1];
+  if (lastSection) {
+    const notesStart = lastSection.courseSpan.end;
+    lastSection.span.end =
+      notesStart + text.slice(notesStart).search(NOTES_END);
   }
   return sections.map(section => {
     const {span, courseSpan, boundary} = section;

@@ -53,6 +53,12 @@ function readLeadingName(
   }
   const end = bearing?.first.start ?? first.start;
   const lookback = {start: Math.max(sectionStart, end - MAX_LENGTH), end};
+  const origin =
+    thence &&
+    findMatch(/\bfrom\b([^;]*)$/i, {...lookback, end: first.start}, text);
+  if (origin) {
+    return readName(origin.valueSpan, text);
+  }
   if (tie?.first.kind === 'bears') {
     const match = findMatch(
       /\b(?:which|whence)\b([^;]*)(?=bears)/i,
@@ -111,7 +117,7 @@ export function readPointText(
   const trailingName = clause.destination?.isBeginning
     ? null
     : findMatch(
-        /^(?:[^\w\n]*|\W*(?=\w[^\n]*\n))(?:of\b)?( ?[a-z][^\n]*)/i,
+        /^(?:[^\w\n]*|\W*(?=\w[^\n]*\n))(?:of\b)?( ?(?:the |an? |[A-Z])[^\n]*)/,
         followingSpan,
         text,
       );

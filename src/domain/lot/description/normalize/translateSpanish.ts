@@ -2,11 +2,11 @@ import {type Replacement, applyReplacements} from './applyReplacements';
 
 const SPANISH_MARKER = /\bal\s+punto\b/i;
 
-/** The set phrases of titles from the early Court of Land Registration. */
+/** The set phrases of titles that were registered in Spanish. */
 const TRANSLATIONS: readonly Replacement[] = [
   [/\bpartiendo de\b/gi, 'beginning at'],
-  [/\bpunto\sde\spartid[ao]\b/gi, 'starting point'],
-  [/\bal(?=\s(?:punto|starting))/gi, 'to'],
+  [/\bal\spunto\sde\spartid[ao]\b/gi, 'to a starting point'],
+  [/\bal(?=\spunto)/gi, 'to'],
   [
     /\b(?:desde (?:este|dicho) punto(?: "?1\b"?)?|(?:des)?de a(?:qui|lli)\b)/gi,
     'thence',

@@ -11,7 +11,8 @@ import type {DestinationPhrase, LabelPhrase} from './phrase';
 
 const MAX_CORNER_LENGTH = 5;
 /** "Identical to corner 5" names a corner of another survey. */
-const COMPARISON = /^(?:identical|equivalent|equal|corresponding|adjacent)$/;
+const COMPARISON =
+  /^(?:ident(?:ical)?|equivalent|equal|corresponding|adjacent)$/;
 
 function isCornerPart({kind, text}: Token): boolean {
   return kind === 'integer' || (kind === 'word' && /^[lIO]{1,2}$/.test(text));

@@ -48,9 +48,11 @@ function splitSingleNumber(digits: string, text: string): AngleFields | null {
   return fields.length > 3 ? null : {fields, isDoubtful: isOdd};
 }
 
-/** A lone digit may be what a stray character has left of a field, unless the separators are regular. */
+/** Returns whether a lone digit may be the remains of a field: `3 0′`, `2-°` or `(3′`. */
 function hasSplitField(text: string): boolean {
-  return /(?<!\d\.?)\d(?!\d)/.test(text) && !REGULAR_ANGLE.test(text);
+  const hasTwoLoneDigits = /(?<!\d)\d\D+\d(?!\d)/.test(text);
+  const hasStrayCharacter = /(?<!\d)\d[-,;:()] ?[°']|[();]\d(?!\d)/.test(text);
+  return hasStrayCharacter || (hasTwoLoneDigits && !REGULAR_ANGLE.test(text));
 }
 
 function splitNumbers(text: string): AngleFields | null {

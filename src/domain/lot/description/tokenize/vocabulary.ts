@@ -21,7 +21,8 @@ const SPELLINGS = {
   article: 'the a an said',
   being: 'being',
   bears: 'bears',
-  point: 'point points pt pts corner corners cor station sta',
+  // OCR reads "rn" as "m".
+  point: 'point points pt pts corner corners comer cor station sta',
   beginning: 'beginning beg begin commencing commencement starting origin',
   containing: 'containing contains comprising comprises',
   tie: 'tie tieline tiepoint tp',
