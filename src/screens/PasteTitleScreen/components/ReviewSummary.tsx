@@ -23,6 +23,8 @@ const LOT_WARNING_KINDS: DescriptionWarning['kind'][] = [
   'unusedCourse',
 ];
 const MAX_NOTICE_COUNT = 6;
+/** Above this count, flagged courses can be kept together even if closure does not support them. */
+const MAX_INDIVIDUAL_CHECK_COUNT = 10;
 
 interface ReviewSummaryProps {
   review: TitleReview;
@@ -46,8 +48,11 @@ export function ReviewSummary({review, onOpenArea}: ReviewSummaryProps) {
     parsedLot.warnings.filter(warning => warning.kind === kind),
   );
   const flaggedCourseCount = flaggedRows.filter(
-    ({rowIndex}) => rowIndex !== null,
+    ({course, rowIndex}) => course && rowIndex !== null,
   ).length;
+  const canKeepAll =
+    flaggedCourseCount >
+    (computation.verdict === 'closes' ? 1 : MAX_INDIVIDUAL_CHECK_COUNT);
   const computedArea = describeArea(computation);
 
   return (
@@ -67,8 +72,7 @@ export function ReviewSummary({review, onOpenArea}: ReviewSummaryProps) {
             Lines also left out: {warnings.length - MAX_NOTICE_COUNT}
           </Text>
         )}
-
-        {flaggedCourseCount > 1 && computation.verdict === 'closes' && (
+        {canKeepAll && (
           <Button
             variant="tonal"
             isCompact
