@@ -1,11 +1,6 @@
 import {formatDistance} from '../../traverse';
 import type {Course} from '../../types';
-import {
-  type Token,
-  type TokenRange,
-  getSpan,
-  isNumber,
-} from '../tokenize/token';
+import {type TokenRange, getSpan, isNumber} from '../tokenize/token';
 import type {DescriptionWarning, ParsedCourse, TextSpan} from '../types';
 import type {Clause} from './clause';
 

@@ -120,10 +120,10 @@ export function readFigure(first: Token): Figure | null {
       return {first, last, value, isDoubtful: true};
     }
     // Digit groups have three digits, except after a decimal comma.
-    const value =
-      /^\d{3}/.test(last.text) || /[,\]]$/.test(last.separator)
-        ? parseFigure(text)
-        : null;
+    const hasValidGroups =
+      !/,\d\d?,/.test(text) &&
+      (/^\d{3}/.test(last.text) || /[,\]]$/.test(last.separator));
+    const value = hasValidGroups ? parseFigure(text) : null;
     if (value !== null) {
       return {first, last, value, isDoubtful: false};
     }

@@ -87,18 +87,23 @@ function splitNumbers(text: string): AngleFields | null {
   };
 }
 
-/** Restores digits that were misread as letters or split by a space, and marks that were misread as digits. */
+/** Kinds of damage, each with an example. Every repair makes the angle doubtful. */
+const REPAIRS: readonly [RegExp, string][] = [
+  [/(\d \d\d?)[?\uFFFD]( [\d.]+)[?\uFFFD]/, `$1'$2"`], // 45 3? 15?
+  [/^(\D*\d)[?\uFFFD](?= ?\d\d[^°]*$)/, '$1°'], // 4? 30'
+  [/^(\D*\d) (\d\s*°)/, '$1$2'], // 4 5° 30'
+  [/(°\D*\d) (\d\s*')/, '$1$2'], // 45° 3 0'
+  [/^(\D*\d\d) ?0 ?(\d\d\s*'\D*)$/, '$1°$2'], // 45030'
+  [/(°\D*[0-5]\d)1([\s.,]*)$/, "$1'$2"], // 45° 301
+];
+
 function repairDigits(text: string): string {
-  return text
-    .replace(/[a-z]+/gi, word =>
+  return REPAIRS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text.replace(/[a-z]+/gi, word =>
       isDigitLookalike(word) ? restoreDigits(word) : word,
-    )
-    .replace(/(\d \d\d?)[?\uFFFD]( [\d.]+)[?\uFFFD]/, '$1\'$2"')
-    .replace(/^(\D*\d)[?\uFFFD](?= ?\d\d[^°]*$)/, '$1°')
-    .replace(/^(\D*\d) (\d\s*°)/, '$1$2')
-    .replace(/(°\D*\d) (\d\s*')/, '$1$2')
-    .replace(/^(\D*\d\d) ?0 ?(\d\d\s*'\D*)$/, '$1°$2')
-    .replace(/(°\D*[0-5]\d)1([\s.,]*)$/, "$1'$2");
+    ),
+  );
 }
 
 /** An unknown character is harmless only where a mark belongs: after two digits, with minutes present. */
@@ -136,27 +141,4 @@ export function splitAngle(text: string): AngleFields | null {
         UNKNOWN_CHARACTER.test(repaired),
     }
   );
-}
-
-export function sumAngleFields(fields: readonly string[]): number {
-  return fields.reduce(
-    (sum, field, index) => sum + Number(field) / 60 ** index,
-    0,
-  );
-}
-
-/** Returns the message for the user if a field or the whole angle is out of range. */
-export function findRangeError(
-  fields: readonly string[],
-  maxDeg: number,
-): string | null {
-  if (Number(fields[1]) >= 60) {
-    return 'The minutes are 60 or more';
-  }
-  if (Number(fields[2]) >= 60) {
-    return 'The seconds are 60 or more';
-  }
-  return sumAngleFields(fields) > maxDeg
-    ? `The angle is over ${maxDeg}°`
-    : null;
 }
