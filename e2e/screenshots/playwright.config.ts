@@ -21,6 +21,7 @@ export default defineConfig<PreviewOptions>({
       name: 'phone-390',
       use: {viewport: {width: 390, height: 844}, deviceScaleFactor: 2},
     },
+    {name: 'phone-landscape', use: {viewport: {width: 844, height: 369}}},
     {name: 'tablet-portrait', use: {viewport: {width: 768, height: 1024}}},
     {name: 'tablet-landscape', use: {viewport: {width: 1180, height: 820}}},
   ],

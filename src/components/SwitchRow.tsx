@@ -28,7 +28,7 @@ export function SwitchRow({
       isDisabled={isDisabled}
       trailing={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}

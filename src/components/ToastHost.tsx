@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useEffect} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
+import {KeyboardController} from 'react-native-keyboard-controller';
 import Toast from 'react-native-root-toast';
 
 import {toastAtom} from '@/atoms/toastAtom';
@@ -23,6 +24,11 @@ const TOAST_STYLES = {
   },
   danger: {icon: TriangleAlert, backgroundClass: 'bg-danger', durationMs: 6000},
 };
+
+// The library's own avoidance misses a keyboard that is already open.
+function getKeyboardHeight(): number {
+  return KeyboardController.isVisible() ? KeyboardController.state().height : 0;
+}
 
 /** Shows the latest message of `useToast`, in place of the one before. */
 export function ToastHost() {
@@ -48,8 +54,9 @@ export function ToastHost() {
       {
         containerStyle: {padding: 0, backgroundColor: 'transparent'},
         duration: durationMs,
+        keyboardAvoiding: false,
         opacity: 1,
-        position: -BOTTOM_OFFSET,
+        position: -(BOTTOM_OFFSET + getKeyboardHeight()),
         shadow: false,
       },
     );

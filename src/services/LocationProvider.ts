@@ -14,13 +14,15 @@ export type LocationResult =
   | {status: 'success'; fix: LocationFix}
   | {status: 'denied' | 'timeout' | 'unavailable'};
 
+export interface FixOptions {
+  isHighAccuracy: boolean;
+  timeoutMs: number;
+}
+
 export interface LocationProvider {
   /** Shows the system prompt if the user has not answered it yet. */
   requestPermission(): Promise<LocationPermission>;
   /** Requests one new fix, never a cached one. */
-  requestFix(options: {
-    isHighAccuracy: boolean;
-    timeoutMs: number;
-  }): Promise<LocationResult>;
+  requestFix(options: FixOptions): Promise<LocationResult>;
   openSystemSettings(): Promise<void>;
 }

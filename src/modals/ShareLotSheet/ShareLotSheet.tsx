@@ -115,7 +115,7 @@ export function ShareLotSheet({lot, isVisible, onClose}: ShareLotSheetProps) {
               trailing={
                 format === pendingFormat && (
                   <ActivityIndicator
-                    aria-label="Creating the file"
+                    accessibilityLabel="Creating the file"
                     color={colors.primary}
                   />
                 )

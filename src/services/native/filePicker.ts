@@ -55,6 +55,7 @@ export const filePicker: FilePicker = {
       if (size > maxByteCount) {
         return {status: 'tooLarge', fileName, byteCount: size};
       }
+      // Unlike the faster bufferToString, Buffer marks invalid UTF-8 with U+FFFD.
       const base64 = await FileSystem.readFile(path, 'base64');
       return {
         status: 'success',

@@ -3,7 +3,9 @@ import FileSystem from 'react-native-fs';
 
 import {fileStore} from './fileStore';
 
-jest.mock('react-native-quick-crypto', () => jest.requireActual('node:buffer'));
+jest.mock('react-native-quick-crypto', () =>
+  jest.requireActual('../../../dev/testing/quickCrypto'),
+);
 jest.mock('react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   MainBundlePath: '/Sukat.app',

@@ -2,12 +2,7 @@ import Geolocation from '@react-native-community/geolocation';
 import {Linking, PermissionsAndroid, Platform} from 'react-native';
 
 import type {LocationPermission, LocationProvider} from '../LocationProvider';
-
-/** W3C geolocation error codes. Any other code means that no position is available. */
-const STATUS_BY_ERROR_CODE: Record<number, 'denied' | 'timeout'> = {
-  1: 'denied',
-  3: 'timeout',
-};
+import {requestAndroidFix, requestIosFix} from './requestFix';
 
 async function requestAndroidPermission(): Promise<LocationPermission> {
   const {ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION} =
@@ -49,24 +44,7 @@ export function createLocationProvider(): LocationProvider {
         ? requestAndroidPermission
         : requestIosPermission,
 
-    requestFix: ({isHighAccuracy, timeoutMs}) =>
-      new Promise(resolve =>
-        Geolocation.getCurrentPosition(
-          ({coords: {latitude, longitude, accuracy}, timestamp}) =>
-            resolve({
-              status: 'success',
-              fix: {latitude, longitude, accuracy, timestamp},
-            }),
-          ({code}) =>
-            resolve({status: STATUS_BY_ERROR_CODE[code] ?? 'unavailable'}),
-          // Android's default maximumAge is infinite.
-          {
-            enableHighAccuracy: isHighAccuracy,
-            timeout: timeoutMs,
-            maximumAge: 0,
-          },
-        ),
-      ),
+    requestFix: Platform.OS === 'android' ? requestAndroidFix : requestIosFix,
 
     openSystemSettings: () => Linking.openSettings(),
   };
