@@ -2,8 +2,11 @@
 export function memoizeByText<Result>(compute: (text: string) => Result) {
   const results = new Map<string, Result>();
   return (text: string): Result => {
-    const result = results.get(text) ?? compute(text);
-    results.set(text, result);
+    let result = results.get(text);
+    if (result === undefined) {
+      result = compute(text);
+      results.set(text, result);
+    }
     return result;
   };
 }

@@ -1,15 +1,10 @@
 import {useController, useFormContext} from 'react-hook-form';
 
 import type {CoordinateEntry} from '@/domain/coordinateEntry';
-import {ZONES, type Zone, formatZoneNumeral} from '@/domain/geodesy';
 
-import type {Segment} from '../SegmentedControl';
 import {SegmentedField} from '../SegmentedField';
+import {ZONE_SEGMENTS} from './zoneSegments';
 
-const ZONE_SEGMENTS: Segment<Zone | null>[] = ZONES.map(zone => ({
-  value: zone,
-  label: formatZoneNumeral(zone),
-}));
 const AUTO_AND_ZONE_SEGMENTS = [{value: null, label: 'Auto'}, ...ZONE_SEGMENTS];
 
 /** `hasAuto` needs a longitude to detect the zone from. */
@@ -18,7 +13,7 @@ export function ZoneField({hasAuto}: {hasAuto: boolean}) {
   const {field, fieldState} = useController({control, name: 'zone'});
 
   return (
-    <SegmentedField
+    <SegmentedField<CoordinateEntry['zone']>
       label="Zone"
       segments={hasAuto ? AUTO_AND_ZONE_SEGMENTS : ZONE_SEGMENTS}
       value={field.value}

@@ -17,9 +17,6 @@ import type {CoordinateEntry} from './coordinateEntry';
 // Each reader is for a zod transform: it returns null after adding its errors
 // to `context`, at the paths of the fields that they belong under.
 
-/** Its grid reaches across the country, so it serves to check a pair that has no zone yet. */
-const CENTRAL_ZONE: Zone = 3;
-
 function addError(
   context: z.RefinementCtx,
   path: string[],
@@ -104,7 +101,7 @@ export function readGridEntry(
   const northing = readLength(entry, 'northing', context);
   const grid =
     easting === null || northing === null ? null : {easting, northing};
-  const pairError = grid && validateGridPosition(grid, zone ?? CENTRAL_ZONE);
+  const pairError = grid && validateGridPosition(grid, zone ?? undefined);
   const eastingError = validateIfRead('easting', easting);
   const northingError = validateIfRead('northing', northing);
   addError(context, ['easting'], eastingError && (pairError ?? eastingError));

@@ -3,7 +3,7 @@ import {
   type GridPosition,
   type Zone,
   convertGeographicToGrid,
-  convertGridToGeographic,
+  unprojectGridPosition,
 } from '@/domain/geodesy';
 
 export interface PointCoordinates extends GridPosition, GeographicPosition {
@@ -27,7 +27,7 @@ export function deriveFromGrid(
   grid: GridPosition,
   zone: Zone,
 ): PointCoordinates {
-  const {latitude, longitude} = convertGridToGeographic(grid, zone);
+  const {latitude, longitude} = unprojectGridPosition(grid, zone);
   return {
     zone,
     easting: grid.easting,

@@ -1,4 +1,5 @@
 export {RADIANS_PER_DEGREE, normalizeAzimuth} from './angles';
+export {findReferenceSystem} from './coordinateText/findReferenceSystem';
 export * from './coordinateText/formatCoordinateText';
 export * from './coordinateText/parseCoordinateText';
 export {DATUMS, parseDatum} from './datums';

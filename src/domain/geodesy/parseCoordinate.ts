@@ -1,10 +1,14 @@
 import {parseAngle} from './parseAngle';
-import {parseLength} from './parseNumber';
+import {isPlainNumber, parseLength} from './parseNumber';
 import type {CoordinateAxis} from './ranges';
 import type {NumberRange, ParseResult} from './types';
 
-/** No grid value in use is under 1 km, so `497,495` is grouped, not decimal. */
-const PLAUSIBLE_GRID_RANGE: NumberRange = {min: 1000, max: Infinity};
+/** Metres. No grid value in use is smaller, so `497,495` is grouped, not decimal. */
+export const MIN_PLAUSIBLE_GRID_VALUE = 1000;
+const PLAUSIBLE_GRID_RANGE: NumberRange = {
+  min: MIN_PLAUSIBLE_GRID_VALUE,
+  max: Infinity,
+};
 
 /**
  * Reads the text of one coordinate field. The limits are a separate step
@@ -15,6 +19,10 @@ export function parseCoordinate(
   axis: CoordinateAxis,
   text: string,
 ): ParseResult {
+  // The usual case in a large file needs none of the slower patterns.
+  if (isPlainNumber(text)) {
+    return {value: Number(text)};
+  }
   if (axis === 'easting' || axis === 'northing') {
     return parseLength(text, PLAUSIBLE_GRID_RANGE);
   }

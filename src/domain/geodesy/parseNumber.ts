@@ -18,6 +18,11 @@ export function isInRange(value: number, {min, max}: NumberRange): boolean {
   return value >= min && value <= max;
 }
 
+/** Whether `text` has only digits, an optional sign and an optional decimal point. */
+export function isPlainNumber(text: string): boolean {
+  return text.length <= MAX_VALUE_LENGTH && PLAIN.test(text);
+}
+
 /**
  * Reads a number with any usual digit grouping, and a decimal point or comma.
  *
@@ -32,7 +37,7 @@ export function parseNumber(
   if (text.length > MAX_VALUE_LENGTH) {
     return {error: NOT_A_NUMBER};
   }
-  if (PLAIN.test(text)) {
+  if (isPlainNumber(text)) {
     return {value: Number(text)};
   }
 

@@ -35,6 +35,9 @@ const ROUNDING_TOLERANCE_DEG = 1e-8;
 /** A cadastral survey's local plane has its origin at 20,000 m / 20,000 m. */
 const LOCAL_PLANE_RANGE: NumberRange = {min: 0, max: 100_000};
 
+/** Its grid reaches across the country, so it serves to check a pair that has no zone yet. */
+const CENTRAL_ZONE: Zone = 3;
+
 /** Returns the error for a `value` outside the limits of `axis`, or null. */
 export function validateCoordinate(
   axis: CoordinateAxis,
@@ -87,7 +90,7 @@ function findGridError(position: GridPosition, zone: Zone): string | null {
  */
 export function validateGridPosition(
   position: GridPosition,
-  zone: Zone,
+  zone: Zone = CENTRAL_ZONE,
 ): string | null {
   const error = findGridError(position, zone);
   if (!error) {

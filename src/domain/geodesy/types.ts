@@ -47,6 +47,8 @@ export interface CoordinateSet {
   datum?: Datum;
   /** The position was transformed between Luzon 1911 and WGS84. */
   isApproximate?: boolean;
+  /** The position derives from a generated sample point, not from a monument. */
+  isSample?: boolean;
   zone?: Zone;
   grid?: GridPosition;
   geographic?: GeographicPosition;

@@ -38,7 +38,7 @@ export function parseZone(text: string): ParseResult<Zone> {
   const name = normalizeSymbols(text)
     .toUpperCase()
     .replace(/^(?:PTM[ -]?)?(?:ZONE[ :-]*)?/, '');
-  if (/^[I1][ -]?A$/.test(name)) {
+  if (/^[I1][ (-]*A\)?$/.test(name)) {
     return {
       error:
         'Zone I-A (Palawan, central meridian 118°30′ E) is not supported. Its values are not Zone I or II values',

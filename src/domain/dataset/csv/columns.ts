@@ -1,14 +1,13 @@
-import type {LocalDatum} from '@/domain/geodesy';
-
 import type {PointRecord} from '../types';
 
 export type PointField = keyof PointRecord;
+export type AngleField = 'latitude' | 'longitude';
 
 /** Header names after `normalizeHeader`. For each field, an earlier name wins over a later one. */
 const HEADER_NAMES: [PointField, string][] = [
   [
     'monumentId',
-    'monumentid monument monumentname monumentno tiepoint tiepointname controlpoint stationname station stationid stationno pointname pointid name point pointno sta stn pt id',
+    'monumentid monument monumentname monumentno tiepoint tiepointname controlpoint stationname station stationid stationno pointname ptname pointid ptid name point pointno ptno stano sta stn pt id p',
   ],
   [
     'surveyNumber',
@@ -20,17 +19,33 @@ const HEADER_NAMES: [PointField, string][] = [
     'municipality municipalitycity citymunicipality municipalityname city town towncity citytown mun',
   ],
   ['barangay', 'barangay barangayname brgy bgy barrio'],
-  ['datum', 'datum horizontaldatum referencesystem'],
+  [
+    'datum',
+    'datum horizontaldatum referencesystem coordinatesystem crs csname',
+  ],
   // A UTM zone is read so that its rows are refused: UTM values look like PTM values.
-  ['zone', 'zone zoneno utmzone'],
-  ['easting', 'easting eastings eastingx xeasting east e x'],
-  ['northing', 'northing northings northingy ynorthing north n y'],
-  ['latitude', 'latitude latituden lat latn'],
-  ['longitude', 'longitude longitudee long longe lon lone lng'],
+  ['zone', 'zone zoneno utmzone projection'],
+  // X is north on a total station and east in GIS software, so the other word decides.
+  [
+    'easting',
+    'easting eastings eastinge eastingx eastingy xeasting yeasting east ex ey e x',
+  ],
+  [
+    'northing',
+    'northing northings northingn northingy northingx ynorthing xnorthing north ny nx n y',
+  ],
+  ['latitude', 'latitude latituden latituded lat latn latd'],
+  [
+    'longitude',
+    'longitude longitudee longituded long longe longd lon lone lond lng',
+  ],
   // "Height" is absent on purpose: it is often ellipsoidal, which is no elevation.
-  ['elevation', 'elevation orthometricheight elev elevationz z'],
+  ['elevation', 'elevation orthometricheight orthoheight elev elevationz z'],
   ['order', 'order orderclass orderofaccuracy accuracyclass class'],
-  ['remarks', 'remarks remark notes note comments comment description desc'],
+  [
+    'remarks',
+    'remarks remark notes note comments comment description desc code d',
+  ],
 ];
 
 const HEADER_MATCHES = new Map(
@@ -39,17 +54,18 @@ const HEADER_MATCHES = new Map(
   ),
 );
 
-const DATUM_PATTERNS: [LocalDatum, RegExp][] = [
-  ['PRS92', /prs/i],
-  ['Luzon 1911', /luzon/i],
-];
-
 /**
  * Words that do not change a column's meaning. Those that do (WGS84, UTM,
  * local, feet) stay in the name, so that such a column matches no field.
  */
 const QUALIFIER_PATTERN =
-  /\b(?:in|or|m|meters?|metres?|msl|deg|degrees|decimal|dd|dms|ptm|ppcs|tm|grid|coord|coordinates?|prs(?: ?92)?|luzon(?: ?1911)?)\b/g;
+  /\b(?:in|or|m|meters?|metres?|msl|deg|degrees?|decimal|dd|dms|ptm|ppcs|tm|grid|geographic|geodetic|coord|coordinates?(?! system)|zone (?:i{1,3}|i?v|[1-5])|prs(?: ?(?:19)?92)?|luzon(?: ?1911)?)\b/g;
+
+/** Headers of the minutes and the seconds column. Under a merged cell they are empty. */
+const ANGLE_PART_HEADERS = [
+  /^$|(?:^|[^a-z]|lat|long?)(?:mm?|mins?|minutes?)\W*$|['′]\)?$/i,
+  /^$|(?:^|[^a-z]|lat|long?)(?:ss?|secs?|seconds?)\W*$|["″]\)?$/i,
+];
 
 export const COORDINATE_FIELDS = [
   'easting',
@@ -59,15 +75,16 @@ export const COORDINATE_FIELDS = [
 ] as const;
 
 export interface ColumnLayout {
+  headers: string[];
   indexByField: Partial<Record<PointField, number>>;
-  /** The datums named in coordinate headers, as in `Easting (PRS92)`. */
-  headerDatums: LocalDatum[];
+  /** The minutes and seconds columns, if the column in `indexByField` holds only degrees. */
+  anglePartIndexes: Record<AngleField, number[]>;
   /** Headers that compete with another header for one field. */
   ambiguousHeaders: string[];
   ignoredHeaders: string[];
 }
 
-function normalizeHeader(header: string): string {
+export function normalizeHeader(header: string): string {
   return header
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
@@ -77,11 +94,48 @@ function normalizeHeader(header: string): string {
     .replace(/ /g, '');
 }
 
+export function findField(header: string): PointField | undefined {
+  return HEADER_MATCHES.get(normalizeHeader(header))?.field;
+}
+
+export function isCoordinateHeader(header: string): boolean {
+  const headerField = findField(header);
+  return COORDINATE_FIELDS.some(field => field === headerField);
+}
+
+/** Returns the header of the column that holds `field`; empty if there is none. */
+export function getHeader(layout: ColumnLayout, field: PointField): string {
+  return layout.headers[layout.indexByField[field] ?? -1] ?? '';
+}
+
+/** Returns the minutes and seconds columns that directly follow the column at `degreesIndex`. */
+function findAnglePartIndexes(headers: string[], degreesIndex = -1): number[] {
+  const field = findField(headers[degreesIndex] ?? '');
+  if (field !== 'latitude' && field !== 'longitude') {
+    return [];
+  }
+  const indexes: number[] = [];
+  for (const pattern of ANGLE_PART_HEADERS) {
+    const index = degreesIndex + indexes.length + 1;
+    const header = headers[index];
+    if (header === undefined || !pattern.test(header)) {
+      break;
+    }
+    indexes.push(index);
+  }
+  return indexes;
+}
+
 export function matchColumns(headers: string[]): ColumnLayout {
+  const partIndexes = headers.flatMap((_, index) =>
+    findAnglePartIndexes(headers, index),
+  );
   const matches = headers
     .flatMap((header, index) => {
       const match = HEADER_MATCHES.get(normalizeHeader(header));
-      return match ? [{...match, header, index}] : [];
+      return match && !partIndexes.includes(index)
+        ? [{...match, header, index}]
+        : [];
     })
     .sort((left, right) => left.rank - right.rank || left.index - right.index);
 
@@ -96,21 +150,20 @@ export function matchColumns(headers: string[]): ColumnLayout {
     }
   }
 
-  const columns = [...chosen.values()];
-  const coordinateHeaders = COORDINATE_FIELDS.map(
-    field => chosen.get(field)?.header,
-  ).join();
+  const indexByField: ColumnLayout['indexByField'] = Object.fromEntries(
+    [...chosen].map(([field, {index}]) => [field, index]),
+  );
+  const usedIndexes = [...Object.values(indexByField), ...partIndexes];
   return {
-    indexByField: Object.fromEntries(
-      columns.map(({field, index}) => [field, index]),
-    ),
-    headerDatums: DATUM_PATTERNS.filter(([, pattern]) =>
-      pattern.test(coordinateHeaders),
-    ).map(([datum]) => datum),
+    headers,
+    indexByField,
+    anglePartIndexes: {
+      latitude: findAnglePartIndexes(headers, indexByField.latitude),
+      longitude: findAnglePartIndexes(headers, indexByField.longitude),
+    },
     ambiguousHeaders,
     ignoredHeaders: headers.filter(
-      (header, index) =>
-        header && !columns.some(column => column.index === index),
+      (header, index) => header && !usedIndexes.includes(index),
     ),
   };
 }

@@ -41,6 +41,12 @@ describe('readPoints', () => {
     `ID,E,N\nBLLM 1,${GRID},`,
     `ID,E,N,Elev\nID,E,N,Elev\nBLLM 1,${GRID},N/A`,
     `ID,E,N,PTM Zone,Datum,Prov,City/Municipality\nBLLM 1,${GRID},iii,luzon,NCR,LAS PIÑAS`,
+    'Pt No.,Northing (X),Easting (Y)\nBLLM 1,1597685.402,497495.895',
+    `P,E,N,Z,D\nBLLM 1,${GRID},,`,
+    `Station,Easting,Northing,Elev\n,(m),(m),(ft)\nBLLM 1,${GRID},41`,
+    `Station,UTM,,,PTM,,\n,E,N,Zone,E,N,Zone\nBLLM 1,282054,1597977,51,${GRID},3`,
+    `Luzon 1911 and UTM\nID,E (Luzon 1911),N (Luzon 1911),Zone\nBLLM 1,${GRID},3`,
+    `Zone 12, Pasay\nVertical datum: MSL\nID,E,N\nBLLM 1,${GRID}`,
   ])('reads %j like the clean file', async text => {
     expect(await readCsv(text)).toEqual({
       points: [EXPECTED_POINT],
@@ -100,6 +106,19 @@ describe('readPoints', () => {
     },
   );
 
+  it.each([
+    'ID,Lat Deg,Lat Min,Lat Sec,Long Deg,Long Min,Long Sec',
+    'ID,Lat_D,Lat_M,Lat_S,Lon_D,Lon_M,Lon_S',
+    'ID,Latitude,,,Longitude,,',
+    'ID,Latitude,,,Longitude,,\n,°,′,″,°,′,″',
+    ',Latitude,,,Longitude,,\nID,D,M,S,D,M,S',
+  ])('joins the degrees, minutes and seconds under %j', async header => {
+    expect(await readCsv(`${header}\nA,14,30,36,121,,18`)).toMatchObject({
+      points: [{latitude: 14.51, longitude: 121.005}],
+      refusedRows: [],
+    });
+  });
+
   it('reads the comma of an elevation as the coordinates use it', async () => {
     const {points, refusedRows} = await readCsv(
       'ID;E;N;Z\nA;497495,895;1597685,402;1,234\nB;497,495;1,597,685;1,234',
@@ -113,6 +132,8 @@ describe('readPoints', () => {
     ['A,,', 'no coordinates'],
     ['A,497495.895,', 'Northing is empty'],
     ['A,abc,1597685', 'Easting “abc”: Enter a number'],
+    ['A,497.495,1597685', 'thousands separator'],
+    [`A,${GRID},,WGS 84 / UTM zone 51N`, 'UTM coordinates'],
     ['A,20000,20000', 'local plane'],
     ['A,1597685.402,497495.895', 'swapped'],
     [`A,${GRID},I-A`, 'Zone I-A'],
@@ -149,9 +170,20 @@ describe('readPoints', () => {
     expect(refusedRows[0]?.reason).toContain('Zone “51”');
   });
 
-  it('takes the datum from the coordinate headers', async () => {
-    const {points} = await readCsv(`ID,E (PRS92),N (PRS92)\nA,${GRID}`);
+  it.each([
+    ['the coordinate headers', `ID,E (PRS92),N (PRS92)\nA,${GRID}`],
+    ['a title', `Datum: PRS92, Zone III\nID,E,N\nA,${GRID}`],
+    ['a footer', `ID,E,N\nA,${GRID}\nAll values are on PRS 92`],
+  ])('takes the datum from %s', async (_source, text) => {
+    const {points} = await readCsv(text);
     expect(points).toMatchObject([{datum: 'PRS92'}]);
+  });
+
+  it('prefers the zone in a coordinate system column to the default', async () => {
+    const {points} = await readCsv(
+      `ID,E,N,CS name\nA,${GRID},PRS92 / Philippines zone 4`,
+    );
+    expect(points).toMatchObject([{datum: 'PRS92', zone: 4}]);
   });
 });
 

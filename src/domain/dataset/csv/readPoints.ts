@@ -1,9 +1,9 @@
 import {createIdentityKey} from '../pointId';
 import type {PointRecord} from '../types';
-import type {PointField} from './columns';
+import {type CsvRow, getCellText, hasValues} from './cells';
 import {RowError} from './rowError';
 import {type PointDefaults, createRowReader} from './rowReader';
-import {type CsvRow, type PointTable, getCellText} from './table';
+import type {PointTable} from './table';
 
 const ROWS_PER_BATCH = 1000;
 const DEFAULT_FIELDS = ['datum', 'zone', 'province', 'municipality'] as const;
@@ -20,19 +20,11 @@ export interface PointReadResult {
   refusedRows: RefusedRow[];
 }
 
-export function hasValues(table: PointTable, field: PointField): boolean {
-  return (
-    field in table.indexByField &&
-    table.rows.some(row => getCellText(table, row, field))
-  );
-}
-
 /** Returns what the file states nowhere, so that the user must be asked for it. */
 export function listMissingFields(table: PointTable): (keyof PointDefaults)[] {
   return DEFAULT_FIELDS.filter(
     field =>
-      !hasValues(table, field) &&
-      !(field === 'datum' && table.headerDatums.length > 0),
+      !hasValues(table, field) && !(field === 'datum' && table.fileDatum),
   );
 }
 
@@ -40,12 +32,12 @@ export function listMissingFields(table: PointTable): (keyof PointDefaults)[] {
  * Returns the most cells that a row may have. Some exporters end every data
  * row with a separator, so even the narrowest may be wider than the header.
  */
-function getMaxCellCount({rows, columnCount}: PointTable): number {
+function getMaxCellCount({rows, headers}: PointTable): number {
   const minCellCount = rows.reduce(
     (min, row) => Math.min(min, row.cells.length),
     Infinity,
   );
-  return Math.max(columnCount, minCellCount);
+  return Math.max(headers.length, minCellCount);
 }
 
 /** An unquoted separator inside a value shifts every later cell into the wrong column. */
@@ -54,6 +46,9 @@ function checkCellCount(
   columnCount: number,
   maxCellCount: number,
 ) {
+  if (cells.length <= columnCount) {
+    return;
+  }
   if (cells.length > maxCellCount || cells.slice(columnCount).join('').trim()) {
     throw new RowError(
       `The row has ${cells.length} values for ${columnCount} columns. Put a value that contains the separator in quotation marks`,
@@ -78,7 +73,7 @@ export async function readPoints(
 
   function addRow(row: CsvRow): void {
     try {
-      checkCellCount(row, table.columnCount, maxCellCount);
+      checkCellCount(row, table.headers.length, maxCellCount);
       const point = readRow(row);
       const identityKey = createIdentityKey(point);
       const firstLineNumber = lineNumbersByIdentity.get(identityKey);

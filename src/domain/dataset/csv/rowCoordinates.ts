@@ -1,5 +1,7 @@
 import {
   type GeographicPosition,
+  type GridPosition,
+  MIN_PLAUSIBLE_GRID_VALUE,
   type Zone,
   detectZone,
   formatLength,
@@ -69,8 +71,14 @@ function computeResolution(angleText: string): number {
 }
 
 /** The grid pair rules. A stated geographic pair is kept only if it is just as precise. */
-function reconcilePairs(derived: PointCoordinates, cells: CoordinateCells) {
-  const stated = {...derived, ...readGeographicPair(cells)};
+function reconcilePairs(
+  grid: GridPosition,
+  zone: Zone,
+  cells: CoordinateCells,
+) {
+  const {easting, northing} = grid;
+  const {latitude, longitude} = readGeographicPair(cells);
+  const stated = {zone, easting, northing, latitude, longitude};
   const discrepancy = computePairDiscrepancy(stated);
   if (discrepancy <= MAX_PAIR_DISCREPANCY) {
     return stated;
@@ -86,7 +94,7 @@ function reconcilePairs(derived: PointCoordinates, cells: CoordinateCells) {
       `Latitude and longitude lie ${formatLength(discrepancy, 1)} from the easting and northing. Check the values, the zone, and that both pairs are on one datum`,
     );
   }
-  return derived;
+  return deriveFromGrid(grid, zone);
 }
 
 /** Reads either coordinate pair or both, and derives the one that is missing. */
@@ -94,7 +102,6 @@ export function readCoordinates(
   cells: CoordinateCells,
   zone: Zone | 'auto',
 ): PointCoordinates {
-  const hasGeographicPair = Boolean(cells.latitude || cells.longitude);
   if (cells.easting || cells.northing) {
     if (zone === 'auto') {
       throw new RowError('Easting and northing need a zone');
@@ -104,11 +111,16 @@ export function readCoordinates(
       northing: readAxis(cells, 'northing'),
     };
     throwIfError(validateGridPosition(grid, zone));
-    const derived = deriveFromGrid(grid, zone);
-    return hasGeographicPair ? reconcilePairs(derived, cells) : derived;
-  }
-  if (!hasGeographicPair) {
-    throw new RowError('The row has no coordinates');
+    if (grid.easting < MIN_PLAUSIBLE_GRID_VALUE) {
+      throw createCellError(
+        'Easting',
+        cells.easting,
+        'Too small. Check its thousands separator',
+      );
+    }
+    return cells.latitude || cells.longitude
+      ? reconcilePairs(grid, zone, cells)
+      : deriveFromGrid(grid, zone);
   }
   const position = readGeographicPair(cells);
   const derived = deriveFromGeographic(

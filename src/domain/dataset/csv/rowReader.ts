@@ -1,6 +1,7 @@
 import {
   type LocalDatum,
   type Zone,
+  findReferenceSystem,
   parseDatum,
   parseZone,
 } from '@/domain/geodesy';
@@ -10,10 +11,11 @@ import {formatPlaceName} from '../placeName';
 import {findProvinceName} from '../province';
 import {MAX_TEXT_LENGTH, normalizeToNfc} from '../text';
 import type {PointRecord} from '../types';
+import {type CsvRow, getAngleText, getCellText} from './cells';
 import type {PointField} from './columns';
 import {readCoordinates, readElevation} from './rowCoordinates';
 import {RowError, createCellError, unwrapCell} from './rowError';
-import {type CsvRow, type PointTable, getCellText} from './table';
+import type {PointTable} from './table';
 
 /** What the user states for rows that lack it. A value in the file always wins. */
 export interface PointDefaults {
@@ -43,30 +45,32 @@ function readRequiredText(label: string, text: string): string {
   return value;
 }
 
-function readLocalDatum(text: string, headerDatum?: LocalDatum): LocalDatum {
-  const datum = unwrapCell('Datum', text, parseDatum(text));
+/** Reads a datum cell, which may name the zone too, as `PRS92 / Philippines zone 3` does. */
+function readDatumCell(text: string, fileDatum?: LocalDatum) {
+  const system = unwrapCell('Datum', text, findReferenceSystem(text));
+  const datum = system.datum ?? unwrapCell('Datum', text, parseDatum(text));
   if (datum === 'WGS84') {
     throw createCellError('Datum', text, 'Convert the point to PRS92 first');
   }
-  if (headerDatum && datum !== headerDatum) {
-    throw createCellError('Datum', text, `The column names say ${headerDatum}`);
+  if (fileDatum && datum !== fileDatum) {
+    throw createCellError('Datum', text, `The column names say ${fileDatum}`);
   }
-  return datum;
+  return {datum, zone: system.zone};
+}
+
+/** A spreadsheet may format the zone as `3.00`. */
+function readZoneCell(text: string): Zone {
+  return unwrapCell('Zone', text, parseZone(text.replace(/[.,]0+$/, '')));
 }
 
 /** Returns a function that converts a row of `table`, or throws a RowError. */
 export function createRowReader(table: PointTable, defaults: PointDefaults) {
-  const [headerDatum] = table.headerDatums;
+  const {fileDatum} = table;
   // These texts repeat in thousands of rows, so each is parsed once.
   const readDatum = memoizeByText(text =>
-    readLocalDatum(text || headerDatum || defaults.datum || '', headerDatum),
+    readDatumCell(text || fileDatum || defaults.datum || '', fileDatum),
   );
-  const readZone = memoizeByText(text =>
-    !text && defaults.zone
-      ? defaults.zone
-      : unwrapCell('Zone', text, parseZone(text.replace(/[.,]0+$/, ''))),
-  );
-  const formatPlace = memoizeByText(formatPlaceName);
+  const readZone = memoizeByText(readZoneCell);
   const readProvince = memoizeByText(text =>
     readRequiredText(
       'Province',
@@ -76,26 +80,46 @@ export function createRowReader(table: PointTable, defaults: PointDefaults) {
   const readMunicipality = memoizeByText(text =>
     readRequiredText('Municipality', formatPlaceName(text)),
   );
+  const readBarangay = memoizeByText(text =>
+    readOptionalText('Barangay', formatPlaceName(text)),
+  );
 
   return (row: CsvRow): PointRecord => {
     const getText = (field: PointField) => getCellText(table, row, field);
     const coordinateCells = {
       easting: getText('easting'),
       northing: getText('northing'),
-      latitude: getText('latitude'),
-      longitude: getText('longitude'),
+      latitude: getAngleText(table, row, 'latitude'),
+      longitude: getAngleText(table, row, 'longitude'),
     };
+    // Checked first, so that a footer is not refused for an empty datum or zone.
+    if (!Object.values(coordinateCells).some(Boolean)) {
+      throw new RowError('The row has no coordinates');
+    }
+    const monumentId = readRequiredText('Monument ID', getText('monumentId'));
+    const {datum, zone: defaultZone = defaults.zone} = readDatum(
+      getText('datum'),
+    );
+    const zoneText = getText('zone');
+    const {zone, easting, northing, latitude, longitude} = readCoordinates(
+      coordinateCells,
+      !zoneText && defaultZone ? defaultZone : readZone(zoneText),
+    );
     const elevationText = getText('elevation');
     return {
-      monumentId: readRequiredText('Monument ID', getText('monumentId')),
+      monumentId,
       surveyNumber: readOptionalText('Survey number', getText('surveyNumber')),
       province: readProvince(getText('province') || (defaults.province ?? '')),
       municipality: readMunicipality(
         getText('municipality') || (defaults.municipality ?? ''),
       ),
-      barangay: readOptionalText('Barangay', formatPlace(getText('barangay'))),
-      datum: readDatum(getText('datum')),
-      ...readCoordinates(coordinateCells, readZone(getText('zone'))),
+      barangay: readBarangay(getText('barangay')),
+      datum,
+      zone,
+      easting,
+      northing,
+      latitude,
+      longitude,
       elevation: elevationText
         ? readElevation(elevationText, coordinateCells)
         : null,

@@ -16,6 +16,42 @@ it.each([
   ['UTM columns', 'ID,Zone,UTM Easting,UTM Northing\nA,51,1,2', 'UTM'],
   ['two eastings', 'ID,E (PRS92),E (Luzon 1911),N\nA,1,2,3', 'same thing'],
   ['two datums', 'ID,E (PRS92),N (Luzon 1911)\nA,1,2', 'different datums'],
+  [
+    'a WGS84 title',
+    'GNSS control on WGS84\nID,Lat,Lon\nA,14.5,121.2',
+    'Line 1: WGS84',
+  ],
+  ['a zone I-A title', 'PTM Zone I-A\nID,E,N\nA,1,2', 'Line 1: Zone I-A'],
+  ['a UTM footer', 'ID,E,N\nA,1,2\nProjection: UTM 51N', 'Line 3: UTM'],
+  ['UTM above its header', ',UTM,\nID,E,N\nA,1,2', 'UTM'],
+  ['UTM below its header', 'ID,E,N\n,UTM,UTM\nA,1,2', 'UTM'],
+  [
+    'a section in another zone',
+    'ID,E,N\nA,1,2\nZone V\nB,1,2',
+    'changes at line 3',
+  ],
+  [
+    'a second column order',
+    'ID,E,N\nA,1,2\nID,N,E\nB,2,1',
+    'Line 3 starts a table',
+  ],
+  [
+    'a second table on UTM',
+    'ID,East,North\nA,1,2\nID,UTM East,UTM North\nB,1,2',
+    'Line 3 starts a table',
+  ],
+  ['X and Y that fit both orders', 'ID,X,Y\nA,782000,567000', 'Rename X and Y'],
+  [
+    'packed DMS',
+    'ID,Lat (DMS),Lon (DMS)\nA,14.2651,120.5836',
+    'single numbers',
+  ],
+  [
+    'minutes apart from their degrees',
+    'ID,Lat,Lon,Town,Lat Min,Lon Min\nA,14,120,Imus,26,58',
+    'whole degrees',
+  ],
+  ['too many columns', `ID,E,N${','.repeat(300)}\nA,1,2`, '300 columns'],
   ['an unclosed quote', 'ID,E,N\nA,1,2\n"B,1,2\nC,1,2', 'Line 3'],
   ['too many rows', `ID,E,N\n${'A,1,2\n'.repeat(200_001)}`, '200,000 rows'],
 ])('names the cause for a file with %s', (_name, text, expectedMessage) => {

@@ -1,8 +1,20 @@
 import Papa from 'papaparse';
 
-import {type ParseResult, formatNumber} from '@/domain/geodesy';
+import {
+  type LocalDatum,
+  type ParseResult,
+  formatNumber,
+} from '@/domain/geodesy';
 
-import {type ColumnLayout, type PointField, matchColumns} from './columns';
+import {readFileDatum} from './annotations';
+import {type CsvRow, type CsvTable, hasCoordinates} from './cells';
+import {matchColumns} from './columns';
+import {splitAtHeader} from './header';
+import {
+  validateLayout,
+  validateNotation,
+  validateTextRows,
+} from './validateTable';
 
 const MAX_CSV_MEGABYTES = 20;
 export const MAX_CSV_BYTE_COUNT = MAX_CSV_MEGABYTES * 1024 * 1024;
@@ -11,37 +23,14 @@ const MAX_ROW_COUNT = 200_000;
 const MAX_COLUMN_COUNT = 300;
 const MAX_TITLE_ROW_COUNT = 50;
 const DELIMITERS = [',', ';', '\t', '|'];
+/** A column has one notation, so its first rows show it. */
+const NOTATION_SAMPLE_ROW_COUNT = 1000;
+/** A row with more values and no coordinates is an incomplete point, not a heading or a footer. */
+const MAX_ANNOTATION_CELL_COUNT = 3;
 
-/** What people and exporters write in a cell that has no value. */
-const EMPTY_MARKERS = new Set([
-  '-',
-  '--',
-  '–',
-  '—',
-  'n/a',
-  '#n/a',
-  'na',
-  'null',
-]);
-
-export interface CsvRow {
-  /** 1-based line of the file on which the row starts. */
-  lineNumber: number;
-  cells: string[];
-}
-
-export interface PointTable extends ColumnLayout {
-  /** Cells in the header row. */
-  columnCount: number;
-  /** The non-empty rows below the header. */
-  rows: CsvRow[];
-}
-
-/** Returns the trimmed text of a cell; empty if the row or the table has no such value. */
-export function getCellText(table: PointTable, row: CsvRow, field: PointField) {
-  const index = table.indexByField[field];
-  const text = index === undefined ? '' : (row.cells[index]?.trim() ?? '');
-  return text && EMPTY_MARKERS.has(text.toLowerCase()) ? '' : text;
+export interface PointTable extends CsvTable {
+  /** Stated for all points, by a title, a footer or a header such as `Easting (PRS92)`. */
+  fileDatum: LocalDatum | undefined;
 }
 
 /** Returns the row and delimiter that give the most known column names. */
@@ -55,29 +44,11 @@ function findHeader(text: string) {
         cells.slice(0, MAX_COLUMN_COUNT).map(cell => cell.trim()),
       );
       const fieldCount = Object.keys(layout.indexByField).length;
-      return {delimiter, rowIndex, cells, layout, fieldCount};
+      return {delimiter, rowIndex, fieldCount};
     }),
   );
   const maxFieldCount = Math.max(2, ...candidates.map(row => row.fieldCount));
   return candidates.find(row => row.fieldCount === maxFieldCount);
-}
-
-function validateLayout(layout: ColumnLayout): string | null {
-  const hasField = (field: PointField) => field in layout.indexByField;
-  const [firstHeader, secondHeader] = layout.ambiguousHeaders;
-  if (firstHeader) {
-    return `The columns “${firstHeader}” and “${secondHeader}” name the same thing. Remove or rename one.`;
-  }
-  if (layout.headerDatums.length > 1) {
-    return 'The coordinate columns name different datums. Keep those of one datum.';
-  }
-  if (!hasField('monumentId')) {
-    return 'No column holds the monument ID. Name that column “Monument ID”.';
-  }
-  return (hasField('easting') && hasField('northing')) ||
-    (hasField('latitude') && hasField('longitude'))
-    ? null
-    : 'The file needs the columns “Easting” and “Northing”, or “Latitude” and “Longitude”, on PRS92 or Luzon 1911. WGS84, UTM and local plane columns are not read.';
 }
 
 function splitRows(text: string, delimiter: string): ParseResult<CsvRow[]> {
@@ -96,14 +67,52 @@ function splitRows(text: string, delimiter: string): ParseResult<CsvRow[]> {
         error = `Line ${lineNumber} has a quotation mark that is not closed. Correct it, or save the file again from a spreadsheet.`;
       } else if (rows.length > MAX_ROW_COUNT) {
         error = `The file has more than ${formatNumber(MAX_ROW_COUNT, 0, ',')} rows. Split it into smaller files.`;
+      } else if (cells.length > MAX_COLUMN_COUNT) {
+        error = `Line ${lineNumber} has more than ${MAX_COLUMN_COUNT} columns. Delete those that are empty or not needed.`;
       }
       if (error) {
         parser.abort();
       }
-      lineNumber += content.split('\n').length;
+      lineNumber += content.includes('\n') ? content.split('\n').length : 1;
     },
   });
   return error ? {error} : {value: rows};
+}
+
+function isAnnotation({cells}: CsvRow): boolean {
+  return cells.filter(cell => cell.trim()).length <= MAX_ANNOTATION_CELL_COUNT;
+}
+
+function createTable(
+  allRows: CsvRow[],
+  headerIndex: number,
+): ParseResult<PointTable> {
+  const {headers, titleRows, bodyRows} = splitAtHeader(allRows, headerIndex);
+  const table = {...matchColumns(headers), rows: bodyRows};
+  const pointRows: CsvRow[] = [];
+  const textRows: CsvRow[] = [];
+  bodyRows.forEach(row =>
+    (hasCoordinates(table, row) ? pointRows : textRows).push(row),
+  );
+
+  const error =
+    validateLayout(table) ??
+    validateTextRows(table, textRows) ??
+    validateNotation(table, pointRows.slice(0, NOTATION_SAMPLE_ROW_COUNT));
+  if (error || bodyRows.length === 0) {
+    return {error: error ?? 'The file has no points below its column names.'};
+  }
+
+  const firstLineNumber = pointRows[0]?.lineNumber ?? 0;
+  const lastLineNumber = pointRows[pointRows.length - 1]?.lineNumber ?? 0;
+  const isBetweenPoints = ({lineNumber}: CsvRow) =>
+    lineNumber > firstLineNumber && lineNumber < lastLineNumber;
+  const annotationRows = [...titleRows, ...textRows.filter(isAnnotation)];
+  const datum = readFileDatum(table, {
+    fileRows: annotationRows.filter(row => !isBetweenPoints(row)),
+    sectionRows: annotationRows.filter(isBetweenPoints),
+  });
+  return 'error' in datum ? datum : {value: {...table, fileDatum: datum.value}};
 }
 
 /**
@@ -122,24 +131,9 @@ export function parsePointTable(fileText: string): ParseResult<PointTable> {
   if (!header) {
     return {
       error:
-        'No row names the columns. Add one above the points, such as “Monument ID, Easting, Northing”.',
+        'No row names the columns. Add one above the points, in their order, such as “Point, Northing, Easting, Elevation” or “Point, Latitude, Longitude”. Separate columns with commas, semicolons or tabs.',
     };
   }
-  const layoutError = validateLayout(header.layout);
-  const allRows = layoutError
-    ? {error: layoutError}
-    : splitRows(text, header.delimiter);
-  if ('error' in allRows) {
-    return allRows;
-  }
-
-  // Joined files and printed reports repeat the header.
-  const rows = allRows.value
-    .slice(header.rowIndex + 1)
-    .filter(({cells}) =>
-      cells.some((cell, index) => cell.trim() && cell !== header.cells[index]),
-    );
-  return rows.length === 0
-    ? {error: 'The file has no points below its column names.'}
-    : {value: {...header.layout, columnCount: header.cells.length, rows}};
+  const rows = splitRows(text, header.delimiter);
+  return 'error' in rows ? rows : createTable(rows.value, header.rowIndex);
 }

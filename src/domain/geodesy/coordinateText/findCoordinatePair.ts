@@ -22,7 +22,7 @@ const COMMA_SEPARATED_TRIPLE = /^[\d.]+,[\d.]+,[\d.]+$/;
 interface PairPatterns {
   /** A compass letter before or after each value names its axis. */
   lettered: RegExp;
-  /** The text is two values and no more. */
+  /** The text is two values, after an optional label such as `GPS:`. */
   bare: RegExp;
 }
 
@@ -35,7 +35,9 @@ function createPairPatterns(value: string): PairPatterns {
       String.raw`\b${prefixed}${SEPARATOR}${prefixed}${end}|(?<![\w.-])${suffixed}(?:${SEPARATOR})?${suffixed}\b`,
       'gi',
     ),
-    bare: new RegExp(String.raw`^[^\w-]*(${value})${SEPARATOR}(${value})\W*$`),
+    bare: new RegExp(
+      String.raw`^(?:[A-Za-z /]{1,20}:)?[^\w-]*(${value})${SEPARATOR}(${value})\W*$`,
+    ),
   };
 }
 
@@ -100,7 +102,7 @@ export function findLetteredPair(text: string): AxisTexts | null {
 
 function isValidGridOrder(
   texts: {easting: string; northing: string},
-  zone: Zone,
+  zone?: Zone,
 ): boolean {
   const easting = parseCoordinate('easting', texts.easting);
   const northing = parseCoordinate('northing', texts.northing);
@@ -126,7 +128,7 @@ function exceedsLatitudeRange(text: string): boolean {
  */
 export function findBarePair(
   text: string,
-  zone: Zone = 3,
+  zone?: Zone,
 ): AxisTexts | {error: string} | null {
   const [, firstLength, secondLength] = GRID_PATTERNS.bare.exec(text) ?? [];
   if (firstLength && secondLength) {

@@ -6,9 +6,14 @@ const LABELS: [CoordinateAxis, string][] = [
   ['longitude', 'lon(?:g(?:itude)?)?|lng'],
   ['easting', 'eastings?'],
   ['northing', 'northings?'],
-  // An elevation or an altitude is never read as a height.
-  ['height', '(?<!orthometric |geoid |MSL |antenna )height'],
+  ['height', 'height|(?<=ellipsoidal )h[gt]t?'],
 ];
+
+/** The label of a height that is not ellipsoidal, which is never read as one. */
+const OTHER_HEIGHT_LABEL =
+  /\b(?:ortho(?:metric|\.)?|geoid|MSL|antenna|instrument|rod) height|\bheight(?=[^\n;]{0,30}(?:MSL|sea level))/gi;
+/** `Height (ft): 45`. The unit is moved after the value, where it is refused. */
+const FEET_BEFORE_VALUE = /\((?:ft|feet)\)([\s:=]{0,3}[+-]?[\d.,]*\d)/gi;
 
 /** A label that a value follows, with one capture group for each entry of `LABELS`. */
 const LABEL = new RegExp(
@@ -21,7 +26,10 @@ const VALUE_END =
   /[\n;|&/(){}[\]]|, |[ ,](?!(?:deg(?:ree)?|min(?:ute)?|sec(?:ond)?|met(?:er|re)|north|south|east|west|f(?:ee)?t|[ck]m)s?\b)[a-z]{2}| [a-z] ?[:=]/i;
 
 /** Finds values that follow a word such as `Latitude` or `Easting`. */
-export function findLabelledValues(text: string): AxisTexts | null {
+export function findLabelledValues(originalText: string): AxisTexts | null {
+  const text = originalText
+    .replace(OTHER_HEIGHT_LABEL, 'elevation')
+    .replace(FEET_BEFORE_VALUE, '$1 ft');
   const texts: AxisTexts['texts'] = {};
   const matches = [...text.matchAll(LABEL)];
   let hasMorePositions = false;

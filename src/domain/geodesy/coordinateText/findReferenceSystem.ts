@@ -1,24 +1,29 @@
 import {DATUM_PATTERN, parseDatum} from '../datums';
+import {normalizeSymbols} from '../normalizeSymbols';
 import type {CoordinateSet, ParseResult} from '../types';
 import {parseZone} from '../zones';
 
-const ZONE_NAME = String.raw`[I1][ -]?A|[IVX]+|\d\d?[A-Z]?`;
+const ZONE_NAME = String.raw`[I1][ (-]{0,3}A|[IVX]+|\d\d?[A-Z]?`;
 const LABELLED_ZONE = new RegExp(
   String.raw`\bzone ?[:=] ?(${ZONE_NAME})\b`,
   'gi',
 );
 const ZONE = new RegExp(
-  String.raw`\b(?:zone(?: no\.?)?|PTM(?=[ -][IV1-5]{1,3}\b(?![ ,.]?\d)))[ :=-]{0,3}(${ZONE_NAME})\b`,
+  String.raw`\b(?:(?<!(?:barangay|brgy|bgy|purok)\.? )zone(?: no\.?)?|PTM(?=[ -][IV1-5]{1,3}\b(?![ ,.]?\d)))[ :=-]{0,3}(${ZONE_NAME})\b`,
   'gi',
 );
 const LABELLED_DATUM = new RegExp(
-  String.raw`(?<!Luzon )\bdatum ?[:=] ?(${DATUM_PATTERN}|[a-z]\S*)`,
+  String.raw`(?<!Luzon |vertical )\bdatum ?[:=] ?(${DATUM_PATTERN}|[a-z]\S*)`,
   'gi',
 );
 const DATUM = new RegExp(
-  String.raw`\b(${DATUM_PATTERN}|(?:ITRF|PGD|NAD) ?\d{2,4})\b`,
+  String.raw`\b(${DATUM_PATTERN}|(?:ITRF|PGD|NAD|WGS) ?\d{2,4})\b`,
   'gi',
 );
+
+/** UTM by name, by a zone such as `51N` that is not the seconds of a latitude, or any other EPSG code. */
+const OTHER_SYSTEM =
+  /\bUTM(?![a-z])|(?:^|\d{6}(?:\.\d{1,4})?[ ,;EN]{0,4} )5[0-2] ?[NPQ]\b|\bEPSG[ :]{0,2}\d+/i;
 
 /** EPSG's codes for the geographic systems, and for the zones on each local datum. */
 function replaceEpsgCodes(text: string): string {
@@ -54,9 +59,7 @@ function findStatedValue<Value>(
     }
   }
   return values.size > 1
-    ? {
-        error: `The text names more than one ${noun}. Copy one position with its own ${noun}`,
-      }
+    ? {error: `The text names more than one ${noun}`}
     : {value: [...values][0]};
 }
 
@@ -64,32 +67,30 @@ function findStatedValue<Value>(
 export function findReferenceSystem(
   text: string,
 ): ParseResult<Pick<CoordinateSet, 'datum' | 'zone'>> {
-  const namedText = replaceEpsgCodes(text);
-  const zone = findStatedValue(
-    namedText,
-    [LABELLED_ZONE, ZONE],
-    parseZone,
-    'zone',
-  );
-  const otherSystem = /\bUTM\b|^5[0-2] ?[NPQ]\b|\bEPSG[ :]{0,2}\d+/i.exec(
-    namedText,
-  )?.[0];
-  if (otherSystem && ('error' in zone || !zone.value)) {
-    return {
-      error: `${otherSystem.toUpperCase()} coordinates are not supported`,
-    };
-  }
-  if ('error' in zone) {
-    return zone;
-  }
+  // ArcGIS joins the words of a name, as in `WGS_1984_UTM_Zone_51N`.
+  const namedText = replaceEpsgCodes(normalizeSymbols(text).replace(/_/g, ' '));
   const datum = findStatedValue(
     namedText,
     [LABELLED_DATUM, DATUM],
     parseDatum,
     'datum',
   );
-  return 'error' in datum
-    ? datum
+  if ('error' in datum) {
+    return datum;
+  }
+  const zone = findStatedValue(
+    namedText,
+    [LABELLED_ZONE, ZONE],
+    parseZone,
+    'zone',
+  );
+  const otherSystem = OTHER_SYSTEM.exec(namedText)?.[0];
+  if (otherSystem && ('error' in zone || !zone.value)) {
+    const name = /^EPSG/i.test(otherSystem) ? otherSystem.toUpperCase() : 'UTM';
+    return {error: `${name} coordinates are not supported`};
+  }
+  return 'error' in zone
+    ? zone
     : {value: {datum: datum.value, zone: zone.value}};
 }
 

@@ -85,6 +85,10 @@ test.each([
   '{"lat": 14.5, "lng": 121.25}',
   'Latitude (N) 14.5 Longitude (E) 121.25 Altitude 40 m',
   'Lat 14.5 Lon 121.25 Orthometric height 40 m',
+  'Lat 14.5 Lon 121.25 Height (MSL): 40',
+  'Lat 14.5 Lon 121.25 Height 40 m above sea level',
+  'Lat 14.5 Lon 121.25 Instrument height 1.5',
+  'Lat/Long: 14.5, 121.25',
 ])('reads the geographic position in %j, and no datum', text => {
   expect(parseCoordinateText(text)).toEqual({
     value: {geographic, hasMorePositions},
@@ -98,6 +102,7 @@ test.each([
   '1597685.402 N, 497495.895 E',
   'Northing 1,597,685.402; Easting 497,495.895',
   '497495.895,1597685.402',
+  'Brgy. Zone 4: E 497495.895 N 1597685.402',
   '1 597 685.402 497 495.895',
 ])('reads the grid position in %j, and no zone', text => {
   expect(parseCoordinateText(text)).toEqual({value: {grid, hasMorePositions}});
@@ -119,6 +124,14 @@ test.each([
   [
     'BLLM 1 (zone III, E 497 495.895, N 1 597 685.402, Luzon 1911)',
     {datum: 'Luzon 1911', zone: 3, grid},
+  ],
+  [
+    'PRS_1992_Philippines_Zone_IV E 497495.895 N 1597685.402',
+    {datum: 'PRS92', zone: 4, grid},
+  ],
+  [
+    'PRS92 Latitude: 14.5 Longitude: 121.25 Ellipsoidal Hgt: 12.5 m.',
+    {datum: 'PRS92', geographic, height: 12.5},
   ],
   ['PTM-4 N 1597685.402 E 497495.895', {zone: 4, grid}],
   ['PTM 1 597 685.402 N 497 495.895 E, Zone No. 4', {zone: 4, grid}],
@@ -146,6 +159,10 @@ test.each([
 test.each([
   ['560000.1 790000.2', 'which value is the easting'],
   ['Zone I-A E 497495.895 N 1097685.402', 'Palawan'],
+  ['Zone 1 - A E 497495.895 N 1097685.402', 'Palawan'],
+  ['E 282054.2 N 1597977.1 51N', 'UTM'],
+  ['WGS_1984_UTM_Zone_51N E 282054.2 N 1597977.1', 'UTM'],
+  ['Lat 14.5 Lon 121.25 Height (ft): 120', 'height in the text cannot be read'],
   ['51P 282000 E 1613000 N', 'not supported'],
   ['UTM 51N 282000 E 1613000 N', 'UTM coordinates are not supported'],
   ['282000,1613000 [EPSG:32651]', 'EPSG:32651 coordinates are not supported'],
@@ -164,6 +181,15 @@ test.each([
     error: expect.stringContaining(cause),
   });
 });
+
+test.each(['SAMPLE-BUL-12', 'Sample tie point, not a real monument'])(
+  'marks a position after %j as a sample',
+  heading => {
+    expect(
+      parseCoordinateText(`${heading}\nLat 14.5 Lon 121.25`),
+    ).toMatchObject({value: {isSample: true}});
+  },
+);
 
 test('refuses more than 1,000,000 characters', () => {
   expect(parseCoordinateText('1'.repeat(1_000_001))).toEqual({

@@ -22,6 +22,9 @@ const MAX_TEXT_LENGTH = 1_000_000;
 /** What a field held before labelled text was pasted after it: the 14 of `14Datum: …`. */
 const PREVIOUS_FIELD_VALUE = /^[\d.,]+(?=(?!deg)[a-z]{3})/i;
 
+/** The ID of a sample point, or the warning that every Copy button adds for one. */
+export const SAMPLE_MARKER = /\bSAMPLE-[A-Z]{3}-\d|not a real monument/i;
+
 const AXES: CoordinateAxis[] = [
   'easting',
   'northing',
@@ -100,7 +103,8 @@ function parseBlock(text: string): ParseResult<PastedCoordinates> | null {
   }
   const isApproximate =
     text.includes('Datum: WGS84 (approximate)') || undefined;
-  return {value: {...position.value, ...system.value, isApproximate}};
+  const isSample = SAMPLE_MARKER.test(text) || undefined;
+  return {value: {...position.value, ...system.value, isApproximate, isSample}};
 }
 
 /**

@@ -2,27 +2,24 @@ import {useMemo} from 'react';
 
 import {ActionBar} from '@/components/ActionBar';
 import {Button} from '@/components/Button';
+import {ZONE_SEGMENTS} from '@/components/CoordinateFields';
 import {Notice} from '@/components/Notice';
 import {ScrollBody} from '@/components/ScrollBody';
+import {SegmentedField} from '@/components/SegmentedField';
 import {TextField} from '@/components/TextField';
 import {
   type PointDefaults,
   type PointTable,
   hasValues,
 } from '@/domain/dataset/csv';
-import {ZONES, type Zone, formatZoneNumeral} from '@/domain/geodesy';
+import type {Zone} from '@/domain/geodesy';
 
-import {ChoiceField} from './ChoiceField';
 import {ProvinceField} from './ProvinceField';
 
 const DATUM_SEGMENTS = [
   {value: 'PRS92', label: 'PRS92'},
   {value: 'Luzon 1911', label: 'Luzon 1911'},
 ] as const;
-const ZONE_SEGMENTS = ZONES.map(value => ({
-  value,
-  label: formatZoneNumeral(value),
-}));
 const AUTO_SEGMENT = {value: 'auto', label: 'Auto'} as const;
 
 interface DefaultsFormProps {
@@ -54,7 +51,7 @@ export function DefaultsForm({
           message="Take them from the certificate or the survey plan. Each answer applies to every point in the file."
         />
         {fields.includes('datum') && (
-          <ChoiceField
+          <SegmentedField
             label="Datum"
             hint="A monument’s values typically differ by 2–20 metres between the two. Convert WGS84 (GPS) positions to PRS92 first."
             segments={DATUM_SEGMENTS}
@@ -63,11 +60,11 @@ export function DefaultsForm({
           />
         )}
         {fields.includes('zone') && (
-          <ChoiceField<Zone | 'auto'>
+          <SegmentedField<Zone | 'auto'>
             label="Zone"
             hint={
               hasGridValues
-                ? 'The PTM zone of the eastings and northings. The next zone is over 200 kilometres away.'
+                ? 'The PTM zone of the eastings and northings. The next zone is over 200 kilometres away. UTM values look alike and cannot be imported.'
                 : 'Eastings and northings are computed in this zone. Auto takes the nearest to each point.'
             }
             segments={
