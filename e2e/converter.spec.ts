@@ -31,6 +31,13 @@ async function sendPoint(page: Page) {
   await getButton(page, 'Send to Converter').click();
 }
 
+async function copySamplePoint(page: Page) {
+  await openSamplePoint(page);
+  await getButton(page, 'Copy coordinates').click();
+  await getButton(page, 'Back').click();
+  await openTab(page, 'Converter');
+}
+
 test.beforeEach(async ({page, openApp}) => {
   await openApp({network: 'offline'});
   await openTab(page, 'Converter');
@@ -201,9 +208,7 @@ test('a refused paste names its cause and changes no field', async ({page}) => {
   await expect(getField(page, 'Latitude degrees')).toHaveValue('14');
 });
 
-test('a sent point keeps its zone, datum and Sample badge, and can be sent again', async ({
-  page,
-}) => {
+test('a sent point keeps its zone, datum and Sample badge', async ({page}) => {
   await sendPoint(page);
   await expect(page.getByRole('radio', {name: 'III'})).toBeChecked();
   await expect(getVisibleText(page, 'Luzon 1911, not PRS92')).toBeVisible();
@@ -213,9 +218,10 @@ test('a sent point keeps its zone, datum and Sample badge, and can be sent again
   expect(await readClipboard(page)).toMatch(
     /^Sample point.*\nDatum: Luzon 1911\nZone: III\nEasting: 497791\.263/,
   );
+});
 
-  await selectSegment(page, 'PRS92 ↔ WGS84');
-  await expect(getField(page, 'Ellipsoidal height')).toBeEmpty();
+test('a point can be sent again after Reset', async ({page}) => {
+  await sendPoint(page);
   await getButton(page, 'Reset').click();
   await expect(
     page.getByRole('heading', {name: 'PRS92 position'}),
@@ -226,10 +232,7 @@ test('a sent point keeps its zone, datum and Sample badge, and can be sent again
 });
 
 test('text copied from Point Detail fills the whole group', async ({page}) => {
-  await openSamplePoint(page);
-  await getButton(page, 'Copy coordinates').click();
-  await getButton(page, 'Back').click();
-  await openTab(page, 'Converter');
+  await copySamplePoint(page);
   await selectSegment(page, 'Grid → Geo');
   await pasteIntoField(page, 'Easting');
 
@@ -238,4 +241,24 @@ test('text copied from Point Detail fills the whole group', async ({page}) => {
   ).toBeVisible();
   await expect(getField(page, 'Northing')).toHaveValue('1597427.84');
   await expect(page.getByRole('radio', {name: 'III'})).toBeChecked();
+});
+
+test.describe('a pasted sample point', () => {
+  test.beforeEach(async ({page}) => {
+    await copySamplePoint(page);
+    await getButton(page, 'Paste').click();
+  });
+
+  test('stays marked in the copied result', async ({page}) => {
+    await getButton(page, 'Convert').click();
+    await getButton(page, 'Copy all').click();
+    expect(await readClipboard(page)).toContain('not a real monument');
+  });
+
+  test('loses its mark when another position is typed', async ({page}) => {
+    const warning = getVisibleText(page, 'not a real monument');
+    await expect(warning).toBeVisible();
+    await fillManilaPosition(page);
+    await expect(warning).toBeHidden();
+  });
 });

@@ -93,3 +93,11 @@ test('a pasted latitude and longitude switch the form and keep their datum', asy
   await expect(page.getByRole('radio', {name: 'Luzon 1911'})).toBeChecked();
   await expect(getRowValue(page, 'Easting')).toHaveText('497 495.895 m');
 });
+
+test('a pasted list of positions is refused', async ({page}) => {
+  await openNewLot(page);
+  await openTiePointForm(page);
+  await pasteIntoField(page, 'Easting', 'Lat 14 Lon 121; Lat 15 Lon 122');
+
+  await expect(page.getByRole('alert')).toContainText('several positions');
+});

@@ -25,7 +25,9 @@ export function TypedTiePointCard({
       <Text variant="headline" role="heading">
         {tiePoint.name}
       </Text>
-      <PointBadges point={{...tiePoint, origin: 'dataset'}} />
+      <PointBadges
+        point={{...tiePoint, origin: tiePoint.isSample ? 'sample' : 'dataset'}}
+      />
       {isFromWgs84 && (
         <Notice
           tone="neutral"

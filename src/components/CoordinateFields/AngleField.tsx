@@ -59,6 +59,7 @@ export function AngleField({
     const pastedAngle = parseCoordinate(axis, text);
     if (isDms && isCompoundAngle(text) && 'value' in pastedAngle) {
       setValue(axis, formatAngleEntry(pastedAngle.value, 'dms'));
+      setValue('isSample', false);
       return true;
     }
     return onPasteText(text);

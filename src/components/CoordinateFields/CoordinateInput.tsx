@@ -30,8 +30,18 @@ export function CoordinateInput({
   isLast = false,
   ...props
 }: CoordinateInputProps) {
-  const {control} = useFormContext<CoordinateEntry>();
+  const {control, setValue} = useFormContext<CoordinateEntry>();
   const {ref, value, onChange, onBlur} = useController({control, name}).field;
+
+  function changeText(text: string) {
+    if (!isKeystroke(value, text) && onPasteText(text)) {
+      return;
+    }
+    onChange(text);
+    if (name !== 'height') {
+      setValue('isSample', false);
+    }
+  }
 
   return (
     <Input
@@ -42,11 +52,7 @@ export function CoordinateInput({
         }
       }}
       value={value}
-      onChangeText={text => {
-        if (isKeystroke(value, text) || !onPasteText(text)) {
-          onChange(text);
-        }
-      }}
+      onChangeText={changeText}
       onBlur={onBlur}
       isMonospaced
       inputMode="decimal"

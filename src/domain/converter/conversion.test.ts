@@ -153,6 +153,13 @@ describe('createReverseEntry', () => {
     },
   );
 
+  test.each(CONVERTER_MODES)('keeps a sample marked in %s', mode => {
+    const entry = createEntry(mode, {isSample: true});
+    expect(
+      createReverseEntry(entry, conversionSchema.parse(entry)).isSample,
+    ).toBe(true);
+  });
+
   test('keeps a zone that Auto would not choose', () => {
     expect(
       convertRoundTrip(createEntry('gridToGeographic', {easting: '650000'})),

@@ -117,9 +117,8 @@ export function createReverseEntry(
   entry: ConverterEntry,
   conversion: Conversion,
 ): ConverterEntry {
-  return createConverterEntry(
-    REVERSE_MODES[entry.mode],
-    entry.angleFormat,
-    conversion,
-  );
+  return createConverterEntry(REVERSE_MODES[entry.mode], entry.angleFormat, {
+    ...conversion,
+    isSample: entry.isSample,
+  });
 }

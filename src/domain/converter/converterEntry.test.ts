@@ -67,7 +67,12 @@ describe('describePasteAssumptions', () => {
     expect(describePaste({geographic})).toContain('read as PRS92');
   });
 
-  test('names an assumed zone', () => {
-    expect(describePaste({datum: 'PRS92', grid})).toContain('Zone IV is kept');
-  });
+  test.each([{grid}, {geographic}])(
+    'names an assumed zone for %j',
+    position => {
+      expect(describePaste({datum: 'PRS92', ...position})).toContain(
+        'Zone IV is kept',
+      );
+    },
+  );
 });

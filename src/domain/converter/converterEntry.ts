@@ -97,7 +97,7 @@ export function describePasteAssumptions(
       !pasted.grid &&
       datum !== 'WGS84' &&
       'Positions from a phone or a web map are WGS84, about 200 m away.',
-    entry.mode === 'gridToGeographic' &&
+    entry.mode !== 'datum' &&
       !pasted.zone &&
       entry.zone &&
       `The text names no zone, so ${formatZone(entry.zone)} is kept.`,

@@ -1,5 +1,5 @@
 import {parseAngleEntry} from '@/domain/coordinateEntry';
-import type {ControlPoint, PointRecord} from '@/domain/dataset';
+import type {ControlPoint} from '@/domain/dataset';
 import {type AngleFormat, parseCoordinate} from '@/domain/geodesy';
 
 import {
@@ -18,7 +18,7 @@ const WGS84_TOLERANCE_DEG = 4e-6;
 export function createPointEntry(
   mode: ConverterMode,
   angleFormat: AngleFormat,
-  point: PointRecord,
+  point: ControlPoint,
 ): ConverterEntry {
   const {datum, zone} = point;
   return createConverterEntry(mode, angleFormat, {
@@ -26,6 +26,7 @@ export function createPointEntry(
     zone,
     grid: point,
     geographic: point,
+    isSample: point.origin === 'sample',
   });
 }
 

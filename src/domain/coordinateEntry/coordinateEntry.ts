@@ -33,6 +33,8 @@ export const coordinateEntrySchema = z.object({
   height: z.string(),
   /** Null is Auto for a geographic position, and not yet chosen for a grid position. */
   zone: z.literal(ZONES).nullable(),
+  /** True from the paste of a sample point until its position is edited. */
+  isSample: z.boolean(),
 });
 
 export type CoordinateEntry = z.infer<typeof coordinateEntrySchema>;
@@ -45,7 +47,7 @@ function formatLengthEntry(metres: number | undefined): string {
 
 /** A part that is absent from the coordinates leaves its fields empty. */
 export function createCoordinateEntry(
-  {zone, grid, geographic, height}: CoordinateSet,
+  {zone, grid, geographic, height, isSample = false}: CoordinateSet,
   angleFormat: AngleFormat,
 ): CoordinateEntry {
   return {
@@ -60,6 +62,7 @@ export function createCoordinateEntry(
     northing: formatLengthEntry(grid?.northing),
     height: formatLengthEntry(height),
     zone: zone ?? null,
+    isSample,
   };
 }
 

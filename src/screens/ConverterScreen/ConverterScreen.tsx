@@ -39,7 +39,7 @@ export function ConverterScreen(props: TabScreenProps<'Converter'>) {
   const result = conversion && (
     <ConversionCard
       conversion={conversion}
-      sourcePoint={sourcePoint}
+      origin={converter.entry.isSample ? 'sample' : sourcePoint?.origin}
       onSwap={() => converter.swapResult(conversion)}
       {...outputFormat}
     />

@@ -46,6 +46,13 @@ export function useTiePointForm({id: lotId, tiePoint}: Lot) {
 
   const [refusal, setRefusal] = useState<{entryKey: string; error: string}>();
   const paste = useCoordinatePaste(pasted => {
+    if ('value' in pasted && pasted.value.hasMorePositions) {
+      setRefusal({
+        entryKey,
+        error: 'The text lists several positions. Copy only the tie point',
+      });
+      return;
+    }
     const result =
       'error' in pasted ? pasted : applyPastedTiePoint(entry, pasted.value);
     if ('error' in result) {

@@ -78,6 +78,25 @@ test('grid values on WGS84 are refused', () => {
   ).toEqual({datum: expect.stringContaining('never WGS84')});
 });
 
+test.each([
+  [
+    'pasted',
+    pasteCoordinates({
+      datum: 'PRS92',
+      zone: 3,
+      grid: TAGAYTAY_TIE_POINT,
+      isSample: true,
+    }),
+  ],
+  [
+    'reopened',
+    createTiePointEntry({...TAGAYTAY_TIE_POINT, isSample: true}, 'dms'),
+  ],
+  ['typed', {...entry, name: 'SAMPLE-CAV-3'}],
+])('a %s sample point gives a sample tie point', (_source, sampleEntry) => {
+  expect(typedTiePointSchema.parse(sampleEntry).isSample).toBe(true);
+});
+
 test('a blank name is refused', () => {
   expect(
     getFieldErrors(typedTiePointSchema, {...entry, name: ' '}),

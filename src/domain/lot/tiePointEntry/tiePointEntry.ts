@@ -12,6 +12,7 @@ import {
   DATUMS,
   type GridPosition,
   type ParseResult,
+  SAMPLE_MARKER,
   type Zone,
   convertGeographicToGrid,
   convertWgs84ToLocal,
@@ -87,7 +88,7 @@ export const typedTiePointSchema = tiePointEntrySchema.transform(
       zone: position.zone,
       easting: position.grid.easting,
       northing: position.grid.northing,
-      isSample: false,
+      isSample: entry.isSample || SAMPLE_MARKER.test(name),
     };
   },
 );
@@ -99,7 +100,9 @@ export function createTiePointEntry(
 ): TiePointEntry {
   return {
     ...createCoordinateEntry(
-      tiePoint ? {grid: tiePoint, zone: tiePoint.zone} : {},
+      tiePoint
+        ? {grid: tiePoint, zone: tiePoint.zone, isSample: tiePoint.isSample}
+        : {},
       angleFormat,
     ),
     name: tiePoint ? formatTiePointName(tiePoint) : '',

@@ -13,7 +13,7 @@ import {
 import {PointOriginBadge} from '@/components/PointOriginBadge';
 import {Text} from '@/components/Text';
 import type {Conversion} from '@/domain/converter';
-import type {ControlPoint} from '@/domain/dataset';
+import type {PointOrigin} from '@/domain/dataset';
 import {
   type AngleFormat,
   formatCoordinateText,
@@ -26,7 +26,7 @@ import {ConversionRows} from './ConversionRows';
 
 interface ConversionCardProps {
   conversion: Conversion;
-  sourcePoint: ControlPoint | null;
+  origin: PointOrigin | undefined;
   angleFormat: AngleFormat;
   onChangeAngleFormat: (format: AngleFormat) => void;
   onSwap: () => void;
@@ -34,7 +34,7 @@ interface ConversionCardProps {
 
 export function ConversionCard({
   conversion,
-  sourcePoint,
+  origin,
   angleFormat,
   onChangeAngleFormat,
   onSwap,
@@ -45,9 +45,7 @@ export function ConversionCard({
   function copyResult() {
     const text = formatCoordinateText(conversion, angleFormat);
     copyText(
-      sourcePoint?.origin === 'sample'
-        ? `${SAMPLE_POINT_WARNING}\n${text}`
-        : text,
+      origin === 'sample' ? `${SAMPLE_POINT_WARNING}\n${text}` : text,
       'Result copied',
     );
   }
@@ -63,7 +61,7 @@ export function ConversionCard({
           {isApproximate && (
             <Badge label="Approximate" tone="warning" icon={CircleAlert} />
           )}
-          {sourcePoint && <PointOriginBadge origin={sourcePoint.origin} />}
+          {origin && <PointOriginBadge origin={origin} />}
         </View>
         <Button
           variant="text"

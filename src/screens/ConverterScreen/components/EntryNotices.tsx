@@ -7,6 +7,7 @@ import {Text} from '@/components/Text';
 import type {ConverterEntry} from '@/domain/converter';
 import type {ControlPoint} from '@/domain/dataset';
 import {createTiePoint, formatTiePointName} from '@/domain/lot';
+import {SAMPLE_POINT_WARNING} from '@/domain/search';
 
 interface EntryNoticesProps {
   entry: ConverterEntry;
@@ -22,14 +23,18 @@ export function EntryNotices({
   pasteError,
   pasteAssumptions,
 }: EntryNoticesProps) {
+  const origin = entry.isSample ? 'sample' : sourcePoint?.origin;
+
   return (
     <>
-      {sourcePoint && (
+      {origin && (
         <View className="flex-row items-center gap-2">
           <Text variant="label" className="flex-1">
-            {formatTiePointName(createTiePoint(sourcePoint))}
+            {sourcePoint
+              ? formatTiePointName(createTiePoint(sourcePoint))
+              : SAMPLE_POINT_WARNING}
           </Text>
-          <PointOriginBadge origin={sourcePoint.origin} />
+          <PointOriginBadge origin={origin} />
         </View>
       )}
       <PasteErrorNotice error={pasteError} />
