@@ -6,10 +6,9 @@ import FileSystem from 'react-native-fs';
 import {createDatasetSource} from './datasetSource';
 
 jest.mock('react-native-config', () => ({}));
-jest.mock('react-native-quick-crypto', () => ({
-  Buffer: jest.requireActual('node:buffer').Buffer,
-  createHash: jest.requireActual('node:crypto').createHash,
-}));
+jest.mock('react-native-quick-crypto', () =>
+  jest.requireActual('../../../dev/testing/quickCrypto'),
+);
 jest.mock('react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   downloadFile: jest.fn(),

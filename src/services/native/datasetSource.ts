@@ -1,6 +1,10 @@
 import Config from 'react-native-config';
 import FileSystem from 'react-native-fs';
-import {Buffer, createHash} from 'react-native-quick-crypto';
+import {
+  bufferToString,
+  createHash,
+  stringToBuffer,
+} from 'react-native-quick-crypto';
 import {v4 as createUuid} from 'uuid';
 
 import type {
@@ -23,12 +27,12 @@ async function deleteDownloads(): Promise<void> {
 }
 
 async function readDownload(path: string) {
-  const bytes = Buffer.from(
+  const bytes = stringToBuffer(
     await FileSystem.readFile(path, 'base64'),
     'base64',
   );
   return {
-    text: bytes.toString('utf8'),
+    text: bufferToString(bytes, 'utf8'),
     checksum: createHash('sha256').update(bytes).digest('hex'),
   };
 }

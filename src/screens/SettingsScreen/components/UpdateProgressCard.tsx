@@ -21,7 +21,10 @@ export function UpdateProgressCard({
   return (
     <Card className="pb-3 pt-1">
       <View className="flex-row items-center gap-3">
-        <Text variant="label" aria-live="polite" className="flex-1 py-2">
+        <Text
+          variant="label"
+          accessibilityLiveRegion="polite"
+          className="flex-1 py-2">
           {title}
         </Text>
         <Button variant="text" label="Cancel" onPress={onCancel} />
