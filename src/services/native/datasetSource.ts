@@ -33,7 +33,7 @@ async function readDownload(path: string) {
   );
   return {
     text: bufferToString(bytes, 'utf8'),
-    checksum: createHash('sha256').update(bytes).digest('hex'),
+    checksum: createHash('sha256').update(new Uint8Array(bytes)).digest('hex'),
   };
 }
 
