@@ -23,9 +23,9 @@ test('Android reads the dataset from the APK assets', async () => {
 test('iOS reads a font from the main bundle', async () => {
   jest.replaceProperty(Platform, 'OS', 'ios');
 
-  expect(String(await fileStore.readFont('GeistMono-Medium'))).toBe(
-    'file /Sukat.app/fonts/GeistMono-Medium.ttf',
-  );
+  expect(
+    Buffer.from(await fileStore.readFont('GeistMono-Medium')).toString(),
+  ).toBe('file /Sukat.app/fonts/GeistMono-Medium.ttf');
 });
 
 test('an asset is decoded as UTF-8', async () => {
