@@ -257,6 +257,11 @@ describe('tables and spreadsheet rows', () => {
     ).toMatchObject({tieLine: SAMPLE_TIE_LINE, tiePointText: 'BBM No. 4'});
   });
 
+  it('reads the monument below the tie row of a table without line breaks', () => {
+    const text = `As follows: | --- | --- | | Tie Point - 1 | S 40 15 W | 1250.75 | | BBM 4 | | ${PLAIN_TABLE.replace(/^.*/, '').replace(/\n/g, ' | ')}`;
+    expect(parseTechnicalDescription(text).tiePointText).toBe('BBM 4');
+  });
+
   it('reads a tie line that follows the table', () => {
     expect(
       parseTechnicalDescription(

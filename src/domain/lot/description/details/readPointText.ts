@@ -13,6 +13,13 @@ const TIE_POINT_ROW =
 /** Words that follow the name of a monument. */
 const NAME_END =
   /;|\b(?:thence|to (?:corner|cor|point|pt)\b|and from said|more or less|tie ?line|lot (?:corners|descriptions?)|lines? bearing|bounded|containing|area\s?:)|[\n\t]\W{0,9}(?:lines?|bearings?|corners?|sta(?:tions?)?|from|course)\s{0,30}(?:[,:\t\n]|bearing|dist|to\b)/i;
+const BEARS_SUBJECT = /\b(?:which|whence)\b([^;]*)(?=bears)/i;
+const ORIGIN = /\bfrom\b([^;]*)$/i;
+/** In a table without line breaks, the first row starts after the rule `---`. */
+const LAST_ROW =
+  /(?:^|\n)(?:[^\n]*(?:tie ?line|---(?= ?\t)))?(?:\W*from)?([^\n]*)$/i;
+const ROW_LABEL =
+  /\b(?:tp\b|tie)|(?<=\d\D{0,40})(?:[-,\t]|\bto)\s*1\W*$|\bcorner 1\b/i;
 
 function readName(
   {start, end}: TextSpan,
@@ -41,61 +48,47 @@ export function readLabelledPointText(
   return excerpt ? {excerpt, span} : null;
 }
 
-/** Reads a monument named before its line: "Beginning at BLLM 1; thence", "from which BLLM 1 bears", "BLLM 1 to corner 1". */
+/** Reads the monument in the table row that `lookback` ends in: "BLLM 1 to corner 1". */
+function readRowName(
+  {destination}: Clause,
+  lookback: TextSpan,
+  text: DescriptionText,
+): string | null {
+  const row = findMatch(LAST_ROW, lookback, text)?.valueSpan;
+  // A row that fills the whole lookback is prose.
+  if (!row || row.end - row.start === MAX_LENGTH) {
+    return null;
+  }
+  const labelStart = findMatch(ROW_LABEL, row, text)?.span.start ?? row.end;
+  return readName(
+    {...row, end: Math.min(labelStart, destination?.first.start ?? row.end)},
+    text,
+  );
+}
+
+/** Reads a monument named before its line: "Beginning at BLLM 1; thence", "from which BLLM 1 bears". */
 function readLeadingName(
   clause: Clause,
   sectionStart: number,
   text: DescriptionText,
-) {
-  const {beginning, tie, thence, bearing, first} = clause;
-  if (beginning && (thence || clause.destination) && !tie) {
+): string | null {
+  const {beginning, tie, thence, label, bearing, destination, first} = clause;
+  if (beginning && (thence || destination) && !tie) {
     return readName({start: beginning.last.end, end: first.start}, text);
   }
-  const end = bearing?.first.start ?? first.start;
+  const end = (bearing ?? clause).first.start;
   const lookback = {start: Math.max(sectionStart, end - MAX_LENGTH), end};
+  if (tie?.first.kind === 'bears') {
+    const subject = findMatch(BEARS_SUBJECT, lookback, text);
+    return subject && readName(subject.valueSpan, text);
+  }
   const origin =
-    thence &&
-    findMatch(/\bfrom\b([^;]*)$/i, {...lookback, end: first.start}, text);
+    thence && findMatch(ORIGIN, {...lookback, end: first.start}, text);
   if (origin) {
     return readName(origin.valueSpan, text);
   }
-  if (tie?.first.kind === 'bears') {
-    const match = findMatch(
-      /\b(?:which|whence)\b([^;]*)(?=bears)/i,
-      lookback,
-      text,
-    );
-    return match && readName(match.valueSpan, text);
-  }
-  const row = findMatch(
-    /(?:^|\n)(?:[^\n]*tie ?line)?(?:\W*from)?([^\n]*)$/i,
-    lookback,
-    text,
-  );
-  const isTruncated = row?.valueSpan.start === end - MAX_LENGTH;
-  if (
-    (beginning && !clause.label) ||
-    !row ||
-    isTruncated ||
-    tie?.first.kind === 'being'
-  ) {
-    return null;
-  }
-  const label = findMatch(
-    /\b(?:tp\b|tie)|(?<=\d\D{0,40})(?:[-,\t]|\bto)\s*1\W*$|\bcorner 1\b/i,
-    row.valueSpan,
-    text,
-  );
-  return readName(
-    {
-      ...row.valueSpan,
-      end: Math.min(
-        label?.span.start ?? end,
-        clause.destination?.first.start ?? end,
-      ),
-    },
-    text,
-  );
+  const isProse = (beginning && !label) || tie?.first.kind === 'being';
+  return isProse ? null : readRowName(clause, lookback, text);
 }
 
 /** Reads the monument of a tie `clause`. `followingSpan` is the text between it and the next clause. */
