@@ -68,7 +68,9 @@ function findDistanceAmbiguity(
   {bearing, distance, extraDistance, destination, from}: Clause,
   source: string,
 ): string | null {
-  if (!distance?.value) {
+  const isOnlyCandidate =
+    bearing?.last.next === distance?.first && !extraDistance;
+  if (!distance?.value || isOnlyCandidate) {
     return null;
   }
   // A length in brackets restates the distance in another unit.

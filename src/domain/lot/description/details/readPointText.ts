@@ -17,7 +17,7 @@ const BEARS_SUBJECT = /\b(?:which|whence)\b([^;]*)(?=bears)/i;
 const ORIGIN = /\bfrom\b([^;]*)$/i;
 /** In a table without line breaks, the first row starts after the rule `---`. */
 const LAST_ROW =
-  /(?:^|\n)(?:[^\n]*(?:tie ?line|---(?= ?\t)))?(?:\W*from)?([^\n]*)$/i;
+  /(?:^|\n)(?:[^\n]*(?:tie ?line|follows:|---(?= ?\t)))?(?:\W*from)?([^\n]*)$/i;
 const ROW_LABEL =
   /\b(?:tp\b|tie)|(?<=\d\D{0,40})(?:[-,\t]|\bto)\s*1\W*$|\bcorner 1\b/i;
 

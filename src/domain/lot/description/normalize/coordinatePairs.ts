@@ -27,7 +27,7 @@ const GRID_PAIR = new RegExp(
 
 /** A cadastral map sheet is named after its position in whole minutes: `CM 14-35 N 121-02 E`. */
 const MAP_SHEET = new RegExp(
-  String.raw`${LATITUDE_DEGREES}\D{1,7}\d\d\W{0,3}N\W{1,4}${LONGITUDE_DEGREES}[^\d.]\D{0,6}\d\d\W{0,3}E\b`,
+  String.raw`C\.? ?M\W{1,4}${LATITUDE_DEGREES}\D{1,7}\d\d\W{0,3}N\W{1,4}${LONGITUDE_DEGREES}[^\d.]\D{0,6}\d\d\W{0,3}E\b`,
   'g',
 );
 

@@ -1,7 +1,5 @@
 import {type Replacement, applyReplacements} from './applyReplacements';
 
-const SPANISH_MARKER = /\bal\s+punto\b/i;
-
 /** The set phrases of titles that were registered in Spanish. */
 const TRANSLATIONS: readonly Replacement[] = [
   [/\bpartiendo de\b/gi, 'beginning at'],
@@ -31,7 +29,7 @@ const SPELLED_AREA =
 
 /** Rewrites the keywords of a normalized Spanish description in English. Preserves offsets. */
 export function translateSpanish(text: string): string {
-  if (!SPANISH_MARKER.test(text)) {
+  if (!text.toLowerCase().includes('al punto')) {
     return text;
   }
   return applyReplacements(text, TRANSLATIONS).replace(
