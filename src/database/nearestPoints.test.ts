@@ -89,8 +89,7 @@ beforeAll(async () => {
 
 describe.each([
   ['at a zone boundary', createPositionArbitrary(14, 122, 0.1)],
-  ['anywhere in the Philippines', createPositionArbitrary(13, 122, 14)],
-  ['anywhere on Earth', createPositionArbitrary(0, -60, 170)],
+  ['in the Philippines or its seas', createPositionArbitrary(13, 122, 14)],
 ])('from a fix %s', (_, originArbitrary) => {
   test.each(FILTER_CASES)(
     'pages in brute-force order with the filter %j',
@@ -117,6 +116,17 @@ describe.each([
         {seed: 1, numRuns: 15},
       ),
   );
+});
+
+test('returns a full page from the opposite side of the Earth', async () => {
+  expect(
+    await findNearestPoints(
+      connection,
+      EMPTY_POINT_FILTER,
+      {latitude: -13, longitude: -58},
+      {offset: 0, limit: 20},
+    ),
+  ).toHaveLength(20);
 });
 
 test('a fix on a PRS92 monument is 0 m from it', async () => {

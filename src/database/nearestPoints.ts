@@ -6,14 +6,17 @@ import {
 import {
   type PointFilter,
   computeMaximumLatitudeSpan,
-  computeMinimumDistance,
   convertWgs84ToGeocentric,
 } from '@/domain/search';
 
 import type {SqlExecutor} from './connection';
-import {buildFilterCondition, joinConditions} from './pointConditions';
+import {
+  type SqlCondition,
+  buildFilterCondition,
+  joinConditions,
+} from './pointConditions';
 import type {PageRange} from './pointRepository';
-import {selectPoints} from './pointRows';
+import {selectRankedPoints} from './pointRows';
 
 export interface NearestPoint {
   point: ControlPoint;
@@ -23,121 +26,99 @@ export interface NearestPoint {
   azimuthDeg: number;
 }
 
-interface Candidate extends GeographicPosition {
-  id: string;
-  squaredChord: number;
+/** Metres. Within a survey, this circle usually holds a full page. */
+const INITIAL_RADIUS = 6_000;
+/** Cells of 1/16°, about 7 km. The country's land fills about 8,000 of them. */
+const SAMPLE_CELL_LEVEL = 4;
+
+/** An expression for the squared chord, in m², from `origin` to a row of `points`. */
+function buildSquaredChordSql(origin: GeographicPosition): string {
+  const {x, y, z} = convertWgs84ToGeocentric(origin);
+  return [`geocentric_x - ${x}`, `geocentric_y - ${y}`, `geocentric_z - ${z}`]
+    .map(difference => `(${difference}) * (${difference})`)
+    .join(' + ');
 }
 
-/** Metres. Beyond the last radius, the query scans all matches of the filter. */
-const SEARCH_RADII = [2_000, 10_000, 50_000, 150_000, 400_000];
-
-const SQUARED_CHORD_SQL = ['geocentric_x', 'geocentric_y', 'geocentric_z']
-  .map(column => `(${column} - CAST(? AS REAL))`)
-  .map(difference => `${difference} * ${difference}`)
-  .join(' + ');
-
-/** Returns the `limit` matches with the shortest chords, from a box that contains the circle of `radius` metres. */
-function selectCandidates(
-  executor: SqlExecutor,
-  filter: PointFilter,
+function buildCircleCondition(
   origin: GeographicPosition,
   radius: number,
-  limit: number,
-): Promise<Candidate[]> {
-  const {x, y, z} = convertWgs84ToGeocentric(origin);
-  const conditions = [buildFilterCondition(filter)];
-  if (radius < Infinity) {
-    const span = computeMaximumLatitudeSpan(radius);
-    conditions.unshift({
-      sql: 'wgs84_latitude BETWEEN ? AND ?',
-      parameters: [origin.latitude - span, origin.latitude + span],
-    });
-    // The x axis runs mostly east to west in the Philippines, so it rejects most of the band.
-    conditions.push({
-      sql: 'geocentric_x BETWEEN ? AND ?',
-      parameters: [x - radius, x + radius],
-    });
-  }
-  const {sql, parameters} = joinConditions(conditions);
-  return executor.execute<Candidate>(
-    `SELECT id, wgs84_latitude AS latitude, wgs84_longitude AS longitude, squaredChord
-     FROM (
-       SELECT rowid AS point_rowid, ${SQUARED_CHORD_SQL} AS squaredChord
-       FROM points WHERE ${sql} ORDER BY squaredChord LIMIT ${limit}
-     ) CROSS JOIN points ON points.rowid = point_rowid
-     ORDER BY squaredChord`,
-    [x, x, y, y, z, z, ...parameters],
-  );
+): SqlCondition {
+  const {x} = convertWgs84ToGeocentric(origin);
+  const span = computeMaximumLatitudeSpan(radius);
+  // The latitude selects a range of the index. The x axis runs mostly east to
+  // west in the Philippines, so it rejects most of that range cheaply.
+  return {
+    sql: `wgs84_latitude BETWEEN ? AND ? AND geocentric_x BETWEEN ? AND ?
+      AND ${buildSquaredChordSql(origin)} <= ${radius ** 2}`,
+    parameters: [
+      origin.latitude - span,
+      origin.latitude + span,
+      x - radius,
+      x + radius,
+    ],
+  };
 }
 
-/** Widens the search until no unread point can be among the nearest `count`. */
-async function rankByDistance(
+/**
+ * Returns a radius, in metres, that holds at least `count` matches, from a
+ * sample of one point per cell. Returns null if the sample has fewer.
+ */
+async function findEnclosingRadius(
   executor: SqlExecutor,
-  filter: PointFilter,
+  {sql, parameters}: SqlCondition,
   origin: GeographicPosition,
   count: number,
-) {
-  let radiusIndex = 0;
-  let limit = 2 * count + 1;
-  for (;;) {
-    const radius = SEARCH_RADII[radiusIndex] ?? Infinity;
-    const candidates = await selectCandidates(
-      executor,
-      filter,
-      origin,
-      radius,
-      limit,
-    );
-    const lastCandidate = candidates[limit - 1];
-    const minimumUnreadDistance = lastCandidate
-      ? Math.min(
-          radius,
-          computeMinimumDistance(Math.sqrt(lastCandidate.squaredChord)),
-        )
-      : radius;
-    const confirmed = candidates
-      .map(({id, ...position}) => ({
-        id,
-        ...computeDistanceAndAzimuth(origin, position),
-      }))
-      .filter(({distance}) => distance < minimumUnreadDistance);
-
-    if (confirmed.length >= count || minimumUnreadDistance === Infinity) {
-      return confirmed.sort(
-        (left, right) =>
-          left.distance - right.distance || (left.id < right.id ? -1 : 1),
-      );
-    }
-    if (minimumUnreadDistance < radius) {
-      limit *= 8;
-    } else {
-      radiusIndex++;
-    }
-  }
+): Promise<number | null> {
+  const [row] = await executor.execute<{squaredChord: number}>(
+    `SELECT ${buildSquaredChordSql(origin)} AS squaredChord
+     FROM point_cells CROSS JOIN points ON points.rowid = point_rowid
+     WHERE level = ${SAMPLE_CELL_LEVEL} AND ${sql}
+     ORDER BY squaredChord LIMIT 1 OFFSET ${count - 1}`,
+    parameters,
+  );
+  // The extra metre keeps the last point inside despite rounding.
+  return row ? Math.sqrt(row.squaredChord) + 1 : null;
 }
 
-/** Returns one page of the matches of `filter`, by geodesic distance from the WGS84 `origin`. */
+/** Returns one page of the matches of `filter`, by distance from the WGS84 `origin`. */
 export async function findNearestPoints(
   executor: SqlExecutor,
   filter: PointFilter,
   origin: GeographicPosition,
   {offset, limit}: PageRange,
 ): Promise<NearestPoint[]> {
-  const ranking = await rankByDistance(
-    executor,
-    filter,
-    origin,
-    offset + limit,
-  );
-  const page = ranking.slice(offset, offset + limit);
-  const points = await selectPoints(
-    executor,
-    `WHERE id IN (${page.map(() => '?').join(',')})`,
-    page.map(({id}) => id),
-  );
-  const pointsById = new Map(points.map(point => [point.id, point]));
-  return page.flatMap(({id, distance, azimuthDeg}) => {
-    const point = pointsById.get(id);
-    return point ? {point, distance, azimuthDeg} : [];
-  });
+  const filterCondition = buildFilterCondition(filter);
+
+  function selectPage(radius: number | null) {
+    const {sql, parameters} =
+      radius === null
+        ? filterCondition
+        : joinConditions([
+            buildCircleCondition(origin, radius),
+            filterCondition,
+          ]);
+    return selectRankedPoints(
+      executor,
+      `SELECT rowid AS point_rowid, ${buildSquaredChordSql(origin)} AS match_rank
+       FROM points WHERE ${sql}
+       ORDER BY match_rank, point_rowid LIMIT ${limit} OFFSET ${offset}`,
+      parameters,
+    );
+  }
+
+  let points = await selectPage(INITIAL_RADIUS);
+  if (points.length < limit) {
+    points = await selectPage(
+      await findEnclosingRadius(
+        executor,
+        filterCondition,
+        origin,
+        offset + limit,
+      ),
+    );
+  }
+  return points.map(point => ({
+    point,
+    ...computeDistanceAndAzimuth(origin, point.wgs84),
+  }));
 }
