@@ -23,6 +23,11 @@ export function joinConditions(
   };
 }
 
+/** Returns `?,?,?` for three values. */
+export function createPlaceholders(values: readonly unknown[]): string {
+  return values.map(() => '?').join(',');
+}
+
 export function buildTextCondition({
   signature,
   terms,

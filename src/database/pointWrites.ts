@@ -9,6 +9,7 @@ import {MAX_SQL_PARAMETER_COUNT, type SqlValue} from '@/services/SqlDatabase';
 import type {SqlExecutor} from './connection';
 import {insertRows} from './insertRows';
 import {rebuildPointCells} from './pointCells';
+import {createPlaceholders} from './pointConditions';
 
 export interface ImportProgress {
   completedCount: number;
@@ -107,34 +108,55 @@ async function writeInBatches(
   }
 }
 
+/** Building an index from sorted keys is faster than updating it for each row. */
+async function writeWithoutIndexes(
+  transaction: SqlExecutor,
+  writePoints: () => Promise<void>,
+): Promise<void> {
+  // The index of the primary key has no `sql`.
+  const indexes = await transaction.execute<{name: string; sql: string}>(
+    `SELECT name, sql FROM sqlite_master
+     WHERE type = 'index' AND tbl_name = 'points' AND sql IS NOT NULL`,
+  );
+  for (const {name} of indexes) {
+    await transaction.execute(`DROP INDEX ${name}`);
+  }
+  await writePoints();
+  for (const {sql} of indexes) {
+    await transaction.execute(sql);
+  }
+}
+
 /** Keeps the imported points. Call `reconcilePoints` afterwards. */
-export async function replaceDatasetPoints(
+export function replaceDatasetPoints(
   transaction: SqlExecutor,
   records: readonly PointRecord[],
   options: ImportOptions,
 ): Promise<void> {
-  await transaction.execute('DELETE FROM hidden_points');
-  await transaction.execute(
-    'DELETE FROM points WHERE id NOT IN (SELECT point_id FROM imported_file_points)',
-  );
-  await transaction.execute(
-    `UPDATE points SET is_in_dataset = 0,
+  return writeWithoutIndexes(transaction, async () => {
+    await transaction.execute('DELETE FROM hidden_points');
+    await transaction.execute(
+      'DELETE FROM points WHERE id NOT IN (SELECT point_id FROM imported_file_points)',
+    );
+    await transaction.execute(
+      `UPDATE points SET is_in_dataset = 0,
        barangay = NULL, elevation = NULL, order_class = NULL, remarks = NULL`,
-  );
+    );
 
-  const encodePoint = createPointEncoder({isInDataset: true});
-  await writeInBatches(records, options, batch =>
-    insertRows(
-      transaction,
-      'points',
-      [...POINT_COLUMNS, ...ANNOTATION_COLUMNS],
-      batch.map(record =>
-        encodePoint(createPointId(record), record).concat(
-          encodeAnnotations(record),
+    const encodePoint = createPointEncoder({isInDataset: true});
+    await writeInBatches(records, options, batch =>
+      insertRows(
+        transaction,
+        'points',
+        [...POINT_COLUMNS, ...ANNOTATION_COLUMNS],
+        batch.map(record =>
+          encodePoint(createPointId(record), record).concat(
+            encodeAnnotations(record),
+          ),
         ),
       ),
-    ),
-  );
+    );
+  });
 }
 
 /**
@@ -151,7 +173,7 @@ export async function insertImportedPoints(
   await writeInBatches(records, options, async batch => {
     const entries = batch.map(record => ({id: createPointId(record), record}));
     const storedRows = await transaction.execute<{id: string}>(
-      `SELECT id FROM points WHERE id IN (${entries.map(() => '?').join(',')})`,
+      `SELECT id FROM points WHERE id IN (${createPlaceholders(entries)})`,
       entries.map(({id}) => id),
     );
     const storedIds = new Set(storedRows.map(({id}) => id));
