@@ -68,6 +68,7 @@ describe('searchPoints', () => {
     ['bllm 1 capas', ['BLLM 1, Capas']],
     ['BLLM No. 1, Capas Cadastre', ['BLLM 1, Capas']],
     ['capas 118', ['BLLM 1, Capas', 'BLLM 5, Capas']],
+    ['bllm 5 cadm 118', ['BLLM 5, Capas']],
     ['cad355', ['BBM 7, Sto. Domingo']],
     ['santo domingo', ['BBM 7, Sto. Domingo']],
     ['lallo', ['MBM 3, Lal-lo']],
@@ -103,6 +104,47 @@ describe('searchPoints', () => {
     expect(labels.length).toBeGreaterThan(1);
     expect(labels[0]).toBe(expectedLabel);
   });
+
+  test.each<[string, Partial<PointRecord>, Partial<PointRecord>]>([
+    [
+      'bllm 1 san miguel, bulacan',
+      {municipality: 'San Miguel', province: 'Bulacan'},
+      {
+        surveyNumber: 'San Miguel',
+        municipality: 'Calumpit',
+        province: 'Bulacan',
+      },
+    ],
+    [
+      'bllm 1 quezon city',
+      {municipality: 'Quezon City'},
+      {municipality: 'Quezon', province: 'Bukidnon'},
+    ],
+    [
+      'bllm 1 pcadm 494',
+      {surveyNumber: 'PCADM-494'},
+      {surveyNumber: 'CAD-494'},
+    ],
+    ['bllm 1 cad 494', {surveyNumber: 'CAD-494'}, {surveyNumber: 'PCADM-494'}],
+    ['bllm 5 pinas', {monumentId: 'BLLM 5'}, {monumentId: 'BLLM 1 (P5)'}],
+    [
+      'mon 10 manila',
+      {monumentId: 'MON 10'},
+      {monumentId: 'BBM 10', barangay: 'Del Monte'},
+    ],
+  ])(
+    'ranks the point that "%s" names above a similar one',
+    async (text, expected, similar) => {
+      const {points} = await searchPoints(
+        await openConnectionWithPoints(
+          [similar, expected].map(createPointRecord),
+        ),
+        {...EMPTY_POINT_FILTER, text},
+        {offset: 0, limit: 50},
+      );
+      expect(points[0]).toMatchObject(expected);
+    },
+  );
 
   test('filters by every spelling of a town, in natural order', async () => {
     expect(
@@ -217,11 +259,21 @@ describe('findConflictingPoints', () => {
     ).toMatchObject([{easting: 499000}]);
   });
 
-  test('ignores the same ID in another survey', async () => {
-    expect(
-      await findConflicts({surveyNumber: 'CAD 7', easting: 499000}),
-    ).toEqual([]);
-  });
+  test.each(['CAD 592-D', 'PCADM-592', 'Las Piñas Cad. No. 592'])(
+    'takes %s for the survey MCadm 592-D',
+    async surveyNumber => {
+      expect(await findConflicts({surveyNumber, easting: 499000})).toHaveLength(
+        1,
+      );
+    },
+  );
+
+  test.each(['CAD 59', 'PLS 592-D'])(
+    'ignores the same ID in the survey %s',
+    async surveyNumber => {
+      expect(await findConflicts({surveyNumber, easting: 499000})).toEqual([]);
+    },
+  );
 
   test('ignores another spelling at the same position', async () => {
     expect(await findConflicts({monumentId: 'BLLM-1'})).toEqual([]);

@@ -5,6 +5,7 @@ import {
   type PointFilter,
   createNaturalSortKey,
   createPlaceLists,
+  isNumberToken,
   parseSearchQuery,
 } from '@/domain/search';
 
@@ -13,6 +14,7 @@ import {
   type SqlCondition,
   buildFilterCondition,
   buildTextCondition,
+  createPlaceholders,
   joinConditions,
 } from './pointConditions';
 import {selectPoints, selectRankedPoints} from './pointRows';
@@ -61,7 +63,7 @@ export async function findIdsWithConflicts(
 ): Promise<Set<string>> {
   const rows = await executor.execute<{id: string}>(
     `SELECT id FROM points AS subject
-     WHERE id IN (${pointIds.map(() => '?').join(',')})
+     WHERE id IN (${createPlaceholders(pointIds)})
        AND EXISTS (SELECT 1 FROM points AS other WHERE ${CONFLICT_CONDITION})`,
     pointIds,
   );
@@ -82,7 +84,8 @@ export async function countPoints(
 
 /**
  * Partitions the matches of `filter`, best first: IDs that start with the typed
- * text, then exact matches, then the rest.
+ * text, exact matches in a town that the text names, other exact matches, then
+ * the rest. Old surveys are named after barrios, which share names with towns.
  */
 function buildRankConditions(filter: PointFilter): SqlCondition[] {
   const preferences: SqlCondition[] = [];
@@ -97,7 +100,16 @@ function buildRankConditions(filter: PointFilter): SqlCondition[] {
     });
   }
   if (query) {
-    preferences.push(buildTextCondition(query.exactMatcher));
+    const exactMatch = buildTextCondition(query.exactMatcher);
+    const townMatch = {
+      sql: `municipality_key IN (${createPlaceholders(query.placeKeys)})`,
+      parameters: query.placeKeys,
+    };
+    preferences.push(joinConditions([townMatch, exactMatch]));
+    // This rank costs a scan, and matters only to put `1` before `10`.
+    if (query.tokens.some(isNumberToken)) {
+      preferences.push(exactMatch);
+    }
   }
 
   const ranks: SqlCondition[] = [];

@@ -67,7 +67,7 @@ export async function selectRankedPoints(
     `SELECT ${POINT_COLUMNS}
      FROM (${subquery}) CROSS JOIN points ON points.rowid = point_rowid
      ${SOURCE_JOINS}
-     ORDER BY match_rank, sort_key`,
+     ORDER BY match_rank, sort_key, survey_number`,
     parameters,
   );
   return rows.map(decodeRow);

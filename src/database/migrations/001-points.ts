@@ -44,7 +44,9 @@ export const CREATE_POINT_TABLES = [
     remarks TEXT
   )`,
   // The trailing columns make these two indexes cover the text and distance scans.
-  'CREATE INDEX points_by_sort_key ON points (sort_key, signature, search_text, monument_key)',
+  `CREATE INDEX points_by_sort_key ON points (
+    sort_key, signature, search_text, monument_key, municipality_key
+  )`,
   `CREATE INDEX points_by_position ON points (
     wgs84_latitude, wgs84_longitude, signature, geocentric_x, geocentric_y, geocentric_z
   )`,

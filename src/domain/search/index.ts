@@ -5,4 +5,5 @@ export * from './pointFilter';
 export * from './pointText';
 export * from './searchQuery';
 export {createSearchKeyBuilder} from './searchText';
-export {tokenizeText} from './tokens';
+export {findSurveyNumber} from './surveyNumber';
+export {isNumberToken, tokenizeText} from './tokens';

@@ -1,15 +1,19 @@
+import {abbreviatePlaceWord} from './keys';
 import {
+  MONUMENT_DELIMITER,
   SURVEY_DELIMITER,
-  TOWN_DELIMITER,
   encodeToken,
   encodeTokenPrefix,
 } from './searchText';
-import {createSignature, listSignatureBits} from './signature';
+import {createSignature, mergeSignatures} from './signature';
+import {findSurveySeries} from './surveyNumber';
 import {isNumberToken, tokenizeText} from './tokens';
 
 /** Longer text is truncated, which keeps a statement within SQLite's parameter limit. */
 export const MAX_QUERY_LENGTH = 120;
 const MAX_TOKEN_COUNT = 24;
+/** San Jose del Monte has four. */
+const MAX_PLACE_WORD_COUNT = 4;
 
 /** Words that a title puts around a town's name and that tables omit. */
 const STOP_WORD_PATTERN =
@@ -30,21 +34,53 @@ interface SearchQuery {
   /** The significant words and numbers. */
   tokens: string[];
   matcher: TextMatcher;
-  /** Also requires that each token is complete, and that none names only the province. */
+  /** Requires that each token is complete and spelt as typed. */
   exactMatcher: TextMatcher;
+  /** The place key of each run of consecutive words. */
+  placeKeys: string[];
+}
+
+function isStopWord(token: string, index: number, tokens: string[]): boolean {
+  // Quezon City is neither in Quezon nor one of the towns of that name.
+  if (token === 'city' && tokens[index - 1] === 'quezon') {
+    return false;
+  }
+  return (
+    STOP_WORD_PATTERN.test(token) ||
+    (index === tokens.length - 1 && PARTIAL_STOP_WORD_PATTERN.test(token))
+  );
 }
 
 function tokenizeQuery(text: string): string[] {
   const tokens = tokenizeText(text.slice(0, MAX_QUERY_LENGTH));
   const significantTokens = tokens.filter(
-    (token, index) =>
-      !STOP_WORD_PATTERN.test(token) &&
-      !(index === tokens.length - 1 && PARTIAL_STOP_WORD_PATTERN.test(token)),
+    (token, index) => !isStopWord(token, index, tokens),
   );
   return (significantTokens.length > 0 ? significantTokens : tokens).slice(
     0,
     MAX_TOKEN_COUNT,
   );
+}
+
+/** Lets `cadm 118` find CAD 118. */
+function replaceSurveySymbols(tokens: readonly string[]): string[] {
+  return tokens.map((token, index) =>
+    isNumberToken(tokens[index + 1] ?? '')
+      ? (findSurveySeries(token) ?? token)
+      : token,
+  );
+}
+
+function listPlaceKeys(tokens: readonly string[]): string[] {
+  const keys: string[] = [];
+  for (let start = 0; start < tokens.length; start++) {
+    let key = '';
+    for (const token of tokens.slice(start, start + MAX_PLACE_WORD_COUNT)) {
+      key += abbreviatePlaceWord(token);
+      keys.push(key);
+    }
+  }
+  return keys;
 }
 
 /** Returns a pattern that matches `parts` in order, with any text between them. */
@@ -56,6 +92,7 @@ function createPattern(...parts: string[]): string {
 function createNumberTerm(
   number: string,
   previousToken: string | undefined,
+  isExact: boolean,
 ): SearchTerm {
   if (previousToken === undefined) {
     return [createPattern(number)];
@@ -68,10 +105,13 @@ function createNumberTerm(
     return [adjacentPattern];
   }
   const word = encodeTokenPrefix(previousToken);
-  return [
-    createPattern(word, number, SURVEY_DELIMITER),
-    createPattern(SURVEY_DELIMITER, word, number),
-  ];
+  // In an exact match, only a place name may be apart from its number (`capas 118`).
+  return isExact
+    ? [adjacentPattern, createPattern(word, MONUMENT_DELIMITER, number)]
+    : [
+        createPattern(word, number, SURVEY_DELIMITER),
+        createPattern(SURVEY_DELIMITER, word, number),
+      ];
 }
 
 function createMatcher(
@@ -79,7 +119,7 @@ function createMatcher(
   {isExact}: {isExact: boolean},
 ): TextMatcher {
   const terms: SearchTerm[] = [];
-  const bitIndexes: number[] = [];
+  const signatures: number[] = [];
 
   tokens.forEach((token, index) => {
     const previousToken = tokens[index - 1];
@@ -89,10 +129,12 @@ function createMatcher(
     const encode = isComplete ? encodeToken : encodeTokenPrefix;
 
     if (isNumber) {
-      terms.push(createNumberTerm(encode(token), previousToken));
-    } else if (isExact) {
-      terms.push([createPattern(TOWN_DELIMITER, encode(token))]);
-    } else if (previousToken === undefined || isNumberToken(previousToken)) {
+      terms.push(createNumberTerm(encode(token), previousToken, isExact));
+    } else if (
+      isExact ||
+      previousToken === undefined ||
+      isNumberToken(previousToken)
+    ) {
       terms.push([createPattern(encode(token))]);
     } else {
       // `florida blanca` finds Floridablanca, whose signature lacks `blanca`.
@@ -101,10 +143,10 @@ function createMatcher(
       );
       return;
     }
-    bitIndexes.push(...listSignatureBits(token, isComplete));
+    signatures.push(createSignature(token, isComplete));
   });
   // Later tokens are the more selective (`bllm 1 pinas`), so their terms go first.
-  return {signature: createSignature(bitIndexes), terms: terms.reverse()};
+  return {signature: mergeSignatures(signatures), terms: terms.reverse()};
 }
 
 /**
@@ -119,7 +161,8 @@ export function parseSearchQuery(text: string): SearchQuery | null {
   }
   return {
     tokens,
-    matcher: createMatcher(tokens, {isExact: false}),
+    matcher: createMatcher(replaceSurveySymbols(tokens), {isExact: false}),
     exactMatcher: createMatcher(tokens, {isExact: true}),
+    placeKeys: listPlaceKeys(tokens),
   };
 }

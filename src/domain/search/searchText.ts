@@ -8,21 +8,25 @@ import {
   createPlaceKey,
   expandPlaceWord,
 } from './keys';
-import {createSignature, listSignatureBits} from './signature';
+import {createSignature, mergeSignatures} from './signature';
+import {findSurveyNumber} from './surveyNumber';
 import {isNumberToken, tokenizeText} from './tokens';
 
 /**
- * Delimiters in a point's search text: `province|town monument/town survey`.
+ * Delimiters in a point's search text: `province town|monument/town survey`.
  * The town repeats, so that a number after it can match in either part.
  */
-export const TOWN_DELIMITER = '|';
+export const MONUMENT_DELIMITER = '|';
 export const SURVEY_DELIMITER = '/';
 
 interface SearchKeys {
   provinceKey: string;
   municipalityKey: string;
   monumentKey: string;
-  /** Orders by monument ID, municipality, province and survey number. */
+  /**
+   * Orders by monument ID, municipality, province and survey number. It is
+   * equal for all records of one monument, however they are spelt.
+   */
   sortKey: string;
   /** The text that the patterns of `parseSearchQuery` match. */
   searchText: string;
@@ -47,7 +51,9 @@ export function encodeToken(token: string): string {
 function indexTokens(tokens: readonly string[]) {
   return {
     text: tokens.map(encodeToken).join(''),
-    bitIndexes: tokens.flatMap(token => listSignatureBits(token, true)),
+    signature: mergeSignatures(
+      tokens.map(token => createSignature(token, true)),
+    ),
   };
 }
 
@@ -78,14 +84,16 @@ function indexMonument(monumentId: string) {
   };
 }
 
+/** `MCadm 592-D` is also indexed as `Cad 592`, which titles and other records call it. */
 function indexSurvey(surveyNumber: string) {
-  // Titles cite MCadm 592-D as Cad 592-D or Cadm 592-D.
-  const tokens = tokenizeText(surveyNumber).flatMap(token =>
-    /^[mp]cad/.test(token) ? [token.slice(1), token] : [token],
-  );
+  const tokens = tokenizeText(surveyNumber);
+  const survey = findSurveyNumber(surveyNumber);
+  const seriesTokens = survey ? [survey.series, survey.number] : tokens;
   return {
-    sortKey: createNaturalSortKey(surveyNumber),
-    ...indexTokens(tokens),
+    sortKey: createNaturalSortKey(seriesTokens.join(' ')),
+    ...indexTokens(
+      seriesTokens[0] === tokens[0] ? tokens : [...seriesTokens, ...tokens],
+    ),
   };
 }
 
@@ -111,22 +119,21 @@ export function createSearchKeyBuilder(): (record: PointRecord) => SearchKeys {
       sortKey: `${monument.sortKey} ${municipality.key} ${province.key} ${survey.sortKey}`,
       searchText: [
         province.text,
-        TOWN_DELIMITER,
         municipality.text,
         barangay.text,
+        MONUMENT_DELIMITER,
         monument.text,
         SURVEY_DELIMITER,
         municipality.text,
         survey.text,
       ].join(''),
-      signature: createSignature(
-        province.bitIndexes.concat(
-          municipality.bitIndexes,
-          barangay.bitIndexes,
-          monument.bitIndexes,
-          survey.bitIndexes,
-        ),
-      ),
+      signature: mergeSignatures([
+        province.signature,
+        municipality.signature,
+        barangay.signature,
+        monument.signature,
+        survey.signature,
+      ]),
     };
   };
 }
