@@ -6,6 +6,8 @@ import {
   setDatabaseFault,
 } from '../support/app';
 import {test} from '../support/fixtures';
+import {importControlList, removeControlList} from '../support/importPoints';
+import {waitForMapIdle} from '../support/map';
 import {
   bundleSearchPoints,
   getPointRows,
@@ -27,6 +29,49 @@ test('first launch', async ({page, textScale}) => {
   await setDatabaseFault(page, {pattern, effect: 'fail'});
   await getButton(page, 'Retry').waitFor();
   await captureScreen(page, 'launch-error');
+});
+
+test('failed upgrade', async ({page, openApp}) => {
+  await openApp();
+  await bundleSearchPoints(page, '2.0.0');
+  await setDatabaseFault(page, {
+    pattern: 'INSERT INTO dataset_meta',
+    effect: 'fail',
+  });
+  await openApp();
+  await page.getByText('Sukat kept the ones you had').waitFor();
+  await captureScreen(page, 'launch-upgrade-failed');
+});
+
+test('imported point', async ({page, openApp}) => {
+  await openApp();
+  await importControlList(page);
+  await openTab(page, 'Search');
+  await openPoint(page, 'GCP 1', 'Loon');
+  await getRowValue(page, 'Easting').waitFor();
+  await captureScreen(page, 'point-imported');
+  await getButton(page, 'Centre on map').click();
+  await waitForMapIdle(page);
+  await captureScreen(page, 'point-imported-summary');
+  await getButton(page, 'Plot a lot').click();
+  await page.getByTestId('tie-point-row').click();
+  await getPointRows(page).first().click();
+  await captureScreen(page, 'point-imported-tie-point');
+});
+
+test('removed point', async ({page, openApp}) => {
+  test.skip(
+    !test.info().project.name.startsWith('tablet'),
+    'Only a tablet keeps the detail open while Settings is used',
+  );
+  await openApp();
+  await importControlList(page);
+  await openTab(page, 'Search');
+  await openPoint(page, 'GCP 1', 'Loon');
+  await removeControlList(page);
+  await openTab(page, 'Search');
+  await getVisibleText(page, 'This point is no longer listed').waitFor();
+  await captureScreen(page, 'point-removed');
 });
 
 test('search states', async ({page, openApp}) => {

@@ -54,8 +54,14 @@ const SEARCH_POINTS = [
 
 export const TOTAL_COUNT_TEXT = `${SEARCH_POINTS.length.toLocaleString('en')} control points`;
 
-export function bundleSearchPoints(page: Page): Promise<void> {
-  return bundleDataset(page, serializeDataset(createDataset(SEARCH_POINTS)));
+export function bundleSearchPoints(
+  page: Page,
+  version = '1.0.0',
+): Promise<void> {
+  return bundleDataset(
+    page,
+    serializeDataset(createDataset(SEARCH_POINTS, {version})),
+  );
 }
 
 export function getPointRows(page: Page): Locator {

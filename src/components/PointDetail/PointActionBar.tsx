@@ -23,7 +23,7 @@ export function PointActionBar({point}: {point: ControlPoint}) {
           onPress={actions.plotLot}
           className="grow"
         />
-        <View className="grow flex-row gap-2">
+        <View className="grow basis-52 flex-row gap-2">
           <ActionTile
             label="Convert"
             accessibilityLabel="Send to Converter"

@@ -104,7 +104,7 @@ export function PointList({
     <View className="flex-1">
       <View className="min-h-11 flex-row items-center gap-3 px-5">
         <Text
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           testID="point-count"
           className="flex-1 text-secondary">
           {data && formatPointCount(data.totalCount)}

@@ -51,7 +51,7 @@ export function FilterForm({
         onSubmitEditing={onSubmit}
       />
       <Text
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         testID="draft-point-count"
         className="min-h-6 text-secondary">
         {pointCount !== undefined &&
