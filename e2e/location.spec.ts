@@ -2,7 +2,7 @@ import {convertGridToWgs84} from '@/domain/geodesy';
 
 import {getButton, openTab} from './support/app';
 import {expect, test} from './support/fixtures';
-import {getMapCard, getMapFrame} from './support/map';
+import {getMapCard, getMapFrame, getPin, waitForMapIdle} from './support/map';
 import {bundleSearchPoints, getPointRows} from './support/search';
 
 test.beforeEach(({page}) => bundleSearchPoints(page));
@@ -61,6 +61,20 @@ test('a fix is drawn with its accuracy and lists the nearest points', async ({
 
   await getPointRows(page).first().click();
   await expect(getMapCard(page)).toContainText('160 m NE from you');
+});
+
+test('the map frames the fix while the side card opens @tablet', async ({
+  page,
+  openApp,
+}) => {
+  await page.setViewportSize({width: 820, height: 1180});
+  await openApp();
+  await waitForMapIdle(page);
+
+  await getButton(page, 'Locate me').click();
+  await waitForMapIdle(page);
+
+  await expect(getPin(page, 'BLLM 1')).toBeInViewport();
 });
 
 test('a fix on a PRS92 monument reads 0 m', async ({page, openApp}) => {

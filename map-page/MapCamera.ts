@@ -26,6 +26,7 @@ export class MapCamera {
   private activeMove: CameraMove | null = null;
   private selectedPosition: GeographicPosition | null = null;
   private isZooming = false;
+  private frameRequestId = 0;
   private readonly map: L.Map;
 
   constructor(map: L.Map) {
@@ -40,21 +41,13 @@ export class MapCamera {
   }
 
   applyMove(move: CameraMove): void {
-    this.activeMove = move.kind === 'restore' ? null : move;
-    this.runAfterZoom(() => {
-      if (move.kind === 'restore') {
-        this.map.setView(toLatLng(move.camera.center), move.camera.zoom);
-      } else if (move.kind === 'fit') {
-        this.fitBounds(move.bounds, move.maxZoom, move.sidePadding);
-      } else {
-        const currentZoom = this.hasView ? this.map.getZoom() : 0;
-        this.fitBounds(
-          createPositionBounds(move.position),
-          Math.max(move.minZoom, currentZoom),
-        );
-      }
+    this.activeMove = move;
+    if (this.hasView) {
+      this.scheduleUpdate();
+    } else {
+      this.updateView();
       this.hasView = true;
-    });
+    }
   }
 
   /** Uncovers `position` now and after each layout change. */
@@ -66,13 +59,13 @@ export class MapCamera {
       toLatLng(position).equals(toLatLng(this.activeMove.position));
     if (position && !isCentered) {
       this.activeMove = null;
-      this.revealSelection();
+      this.scheduleUpdate();
     }
   }
 
   setInsets(insets: MapInsets): void {
     this.insets = insets;
-    this.followLayout();
+    this.scheduleUpdate();
   }
 
   updateSize(): void {
@@ -80,23 +73,33 @@ export class MapCamera {
     const regionSize = projectBounds(REGION_BOUNDS).getSize();
     const {x, y} = L.point(innerWidth, innerHeight).unscaleBy(regionSize);
     this.map.setMinZoom(Math.log2(Math.max(x, y)));
-    this.followLayout();
+    this.scheduleUpdate();
   }
 
-  private followLayout(): void {
-    if (this.activeMove) {
-      this.applyMove(this.activeMove);
-    } else {
-      this.revealSelection();
+  /**
+   * Leaflet starts a zoom animation one frame late, and loses any change of view
+   * from then until it ends. So the latest state is applied in the next idle frame.
+   */
+  private scheduleUpdate(): void {
+    cancelAnimationFrame(this.frameRequestId);
+    this.frameRequestId = requestAnimationFrame(() =>
+      this.isZooming ? this.scheduleUpdate() : this.updateView(),
+    );
+  }
+
+  private updateView(): void {
+    const {activeMove: move, map} = this;
+    if (move?.kind === 'restore') {
+      this.activeMove = null;
+      map.setView(toLatLng(move.camera.center), move.camera.zoom);
+    } else if (move?.kind === 'fit') {
+      this.fitBounds(move.bounds, move.maxZoom, move.sidePadding);
+    } else if (move?.kind === 'center') {
+      const zoom = Math.max(move.minZoom, this.hasView ? map.getZoom() : 0);
+      this.fitBounds(createPositionBounds(move.position), zoom);
+    } else if (this.hasView && this.selectedPosition) {
+      map.panInside(toLatLng(this.selectedPosition), this.getPadding());
     }
-  }
-
-  private revealSelection(): void {
-    this.runAfterZoom(() => {
-      if (this.hasView && this.selectedPosition) {
-        this.map.panInside(toLatLng(this.selectedPosition), this.getPadding());
-      }
-    });
   }
 
   private fitBounds(
@@ -131,14 +134,5 @@ export class MapCamera {
         bottom + Math.min(BOTTOM_PADDING_PX, maxPadding.y),
       ),
     };
-  }
-
-  /** Leaflet ignores a change of view during a zoom animation. */
-  private runAfterZoom(operation: () => void): void {
-    if (this.isZooming) {
-      this.map.once('moveend', operation);
-    } else {
-      operation();
-    }
   }
 }

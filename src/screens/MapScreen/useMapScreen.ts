@@ -8,6 +8,7 @@ import type {Bounds, PageMessage} from '@/domain/map';
 import {useLocationFix} from '@/hooks/useLocationFix';
 import type {TabScreenProps} from '@/navigation/routes';
 
+import {useIsShortWindow} from './useIsShortWindow';
 import {useMapCamera} from './useMapCamera';
 
 const TYPING_DELAY_MS = 350;
@@ -20,14 +21,18 @@ type MapPanel = PointListPanel | {kind: 'summary'; pointId: string};
 export function useMapScreen({navigation, route}: TabScreenProps<'Map'>) {
   const requestedPointId = route.params?.pointId;
   const sharedFilter = useAtomValue(pointFilterAtom);
-  const {fix, isLocating, requestFix} = useLocationFix();
+  const {fix, problem, isLocating, requestFix} = useLocationFix();
   const {cameraMove, frameTarget} = useMapCamera();
   /** Follows `sharedFilter` only while the tab is in view, so that typing in Search runs no map query. */
   const [filter, setFilter] = useState(sharedFilter);
   /** A stack: closing a summary returns to the list that it was opened from. */
   const [panels, setPanels] = useState<MapPanel[]>([]);
-  // Another screen's failed request can clear the fix.
-  const panel = panels.filter(({kind}) => kind !== 'nearest' || fix).at(-1);
+  const isShortWindow = useIsShortWindow();
+  // Another screen can clear the fix, and in a short window the list would cover the location notice.
+  const canShowNearest = fix !== null && !(problem && isShortWindow);
+  const panel = panels
+    .filter(({kind}) => kind !== 'nearest' || canShowNearest)
+    .at(-1);
 
   const closePanel = useCallback(
     () => setPanels(current => current.slice(0, -1)),
