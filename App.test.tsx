@@ -46,6 +46,12 @@ const OPEN_LOT = [
 ];
 
 test.each([
+  {name: 'Map', steps: [], expectedText: 'Municipality'},
+  {
+    name: 'Filter sheet',
+    steps: [['button', 'Province']],
+    expectedText: 'Metro Manila',
+  },
   {
     name: 'Point detail',
     steps: [
@@ -84,6 +90,32 @@ test.each([
     name: 'Share',
     steps: [...OPEN_LOT, ['button', 'Share']],
     expectedText: 'Sketch plan (PDF)',
+  },
+  {
+    name: 'Tie point',
+    steps: [...OPEN_LOT, ['button', /BLLM 5/]],
+    expectedText: 'Type coordinates',
+  },
+  {
+    name: 'Paste title',
+    steps: [...OPEN_LOT, ['button', 'Paste title']],
+    expectedText: 'Review',
+  },
+  {
+    name: 'Import points',
+    steps: [
+      ['tab', 'Settings'],
+      ['button', /^Import a CSV/],
+    ],
+    expectedText: /^Choose/,
+  },
+  {
+    name: 'About',
+    steps: [
+      ['tab', 'Settings'],
+      ['button', /^About Sukat/],
+    ],
+    expectedText: 'No data is collected',
   },
 ])('$name renders', async ({steps, expectedText}) => {
   render(<App services={await createServicesWithLot()} />);

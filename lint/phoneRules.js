@@ -75,6 +75,12 @@ module.exports = {
       },
       {
         selector:
+          'JSXOpeningElement[name.name=/^(ActivityIndicator|Switch)$/] > JSXAttribute[name.name="aria-label"], JSXOpeningElement[name.name="Text"] > JSXAttribute[name.name="aria-live"]',
+        message:
+          'On a phone this component ignores the aria-* form. Use the accessibility* prop.',
+      },
+      {
+        selector:
           'BinaryExpression[left.property.name="OS"][right.value="web"]',
         message:
           'src/ does not test for the web platform. Pass a stand-in from dev/.',

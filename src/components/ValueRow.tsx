@@ -18,9 +18,7 @@ export function ValueRow({label, value, isText = false}: ValueRowProps) {
       className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 py-2">
       <Text className="max-w-full text-secondary">{label}</Text>
       {isText ? (
-        <Text
-          testID={`value:${label}`}
-          className="ml-auto max-w-full text-right">
+        <Text testID={`value:${label}`} className="ml-auto max-w-full">
           {value}
         </Text>
       ) : (
