@@ -1,5 +1,6 @@
 import {useAtomValue} from 'jotai';
 import {useCallback, useState} from 'react';
+import {useWindowDimensions} from 'react-native';
 
 import {ScreenLayout} from '@/components/ScreenLayout';
 import type {CourseTarget} from '@/domain/lot/editing';
@@ -15,10 +16,14 @@ import {EditorPanes} from './EditorPanes';
 import {EditorTabs} from './EditorTabs';
 import {PlotPane} from './PlotPane';
 
+const MIN_HEIGHT_FOR_HEADER_AND_KEYPAD = 440;
+
 export function LotEditor() {
   const isTablet = useIsTablet();
+  const {height} = useWindowDimensions();
   const keypadTarget = useAtomValue(keypadTargetAtom);
   const {actions, selectedTarget, rejectedEntry} = useCourseActions();
+  const [isMapChosen, setIsMapChosen] = useState(false);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [menuTarget, setMenuTarget] = useState<CourseTarget>({kind: 'tieLine'});
 
@@ -35,13 +40,17 @@ export function LotEditor() {
 
   return (
     <ScreenLayout>
-      <EditorHeader onInvalidEntry={actions.finishEntry} />
+      {(!keypadTarget || height >= MIN_HEIGHT_FOR_HEADER_AND_KEYPAD) && (
+        <EditorHeader onInvalidEntry={actions.finishEntry} />
+      )}
       <EditorPanes
         isKeypadOpen={keypadTarget !== null}
         plot={
           <PlotPane
             actions={actions}
             selectedTarget={listProps.selectedTarget}
+            isMapChosen={isMapChosen}
+            onToggleMap={() => setIsMapChosen(!isMapChosen)}
           />
         }>
         {keypadTarget ? (

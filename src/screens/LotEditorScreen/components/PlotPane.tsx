@@ -1,7 +1,6 @@
 import {useAtomValue} from 'jotai';
 import MapIcon from 'lucide-react-native/icons/map';
 import Pentagon from 'lucide-react-native/icons/pentagon';
-import {useState} from 'react';
 import {View} from 'react-native';
 
 import {IconButton} from '@/components/IconButton';
@@ -16,6 +15,8 @@ import type {CourseActions} from '../useCourseActions';
 interface PlotPaneProps {
   actions: CourseActions;
   selectedTarget: CourseTarget | null;
+  isMapChosen: boolean;
+  onToggleMap: () => void;
 }
 
 /** A new course has a line only while the preview includes it. */
@@ -29,11 +30,15 @@ function getLineIndex(
 }
 
 /** The plot, which follows the keypad, or the map. */
-export function PlotPane({actions, selectedTarget}: PlotPaneProps) {
+export function PlotPane({
+  actions,
+  selectedTarget,
+  isMapChosen,
+  onToggleMap,
+}: PlotPaneProps) {
   const openLot = useOpenLot();
   const preview = useAtomValue(previewLotAtom);
   const isKeypadOpen = useAtomValue(keypadTargetAtom) !== null;
-  const [isMapChosen, setIsMapChosen] = useState(false);
   const {lot, computation} = preview ?? openLot;
 
   const selectLine = (target: CourseTarget) => {
@@ -64,7 +69,7 @@ export function PlotPane({actions, selectedTarget}: PlotPaneProps) {
           variant="floating"
           icon={isMapChosen ? Pentagon : MapIcon}
           label={isMapChosen ? 'Show plot' : 'Show map'}
-          onPress={() => setIsMapChosen(!isMapChosen)}
+          onPress={onToggleMap}
           className="absolute left-3 top-3"
         />
       )}

@@ -43,7 +43,7 @@ export const KeypadHeader = memo(function KeypadHeader({
   return (
     <View className="flex-row items-center gap-1">
       <Text
-        variant={isCompact ? 'label' : 'title'}
+        variant={isCompact ? 'label' : 'headline'}
         role="heading"
         numberOfLines={2}
         className="flex-1 leading-[1.2rem]">
@@ -61,6 +61,7 @@ export const KeypadHeader = memo(function KeypadHeader({
       <SegmentedControl
         label="Direction notation"
         segments={NOTATIONS}
+        className="w-44"
         value={notation}
         onChange={value => onKey({kind: 'notation', notation: value})}
       />

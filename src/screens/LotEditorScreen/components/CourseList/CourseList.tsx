@@ -63,6 +63,8 @@ export function CourseList({
         // The list caches each cell's position by index, so a cell remounts when its index changes.
         keyExtractor={(course, index) => `${index}:${course.id}`}
         windowSize={5}
+        // Android 10 and older treat the keypad's focused input as an open keyboard.
+        keyboardShouldPersistTaps="always"
         panGesture={panGesture}
         onReorder={({from, to}) => actions.moveCourse(from, to)}
         renderItem={({item, index}) => (
