@@ -9,6 +9,6 @@ export {
 export {formatPlaceName} from './placeName';
 export {createPointId} from './pointId';
 export {findProvinceName} from './province';
-export {PROVINCE_NAMES} from './provinceNames';
+export {PROVINCE_NAMES} from './provinceTable';
 export * from './types';
 export {datasetVersionSchema, isHigherVersion} from './version';

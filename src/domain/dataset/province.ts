@@ -1,6 +1,9 @@
 import {createPlaceKey} from '@/domain/search';
 
-import {PROVINCE_NAMES} from './provinceNames';
+import {PROVINCE_LONGITUDES, PROVINCE_NAMES} from './provinceTable';
+
+/** About 55 km, for islets and for control in the next province. A wrong zone moves a point by 2°. */
+const LONGITUDE_MARGIN_DEG = 0.5;
 
 const ALIASES: [alias: string, name: string][] = [
   ['Compostela Valley', 'Davao de Oro'],
@@ -24,4 +27,17 @@ export function findProvinceName(text: string): string | undefined {
   return /\bcity\b/i.test(text)
     ? undefined
     : NAMES_BY_KEY.get(createPlaceKey(text.replace(/^province of /i, '')));
+}
+
+/** False also when `province` is not an official name. */
+export function isFarFromProvince(
+  longitude: number,
+  province: string,
+): boolean {
+  const range = PROVINCE_LONGITUDES[province];
+  return (
+    range !== undefined &&
+    (longitude < range.min - LONGITUDE_MARGIN_DEG ||
+      longitude > range.max + LONGITUDE_MARGIN_DEG)
+  );
 }

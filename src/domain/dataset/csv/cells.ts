@@ -40,18 +40,15 @@ export function getAngleText(
   row: CsvRow,
   field: AngleField,
 ): string {
-  const text = getCellText(layout, row, field);
-  const partIndexes = layout.anglePartIndexes[field];
-  if (partIndexes.length === 0) {
-    return text;
+  let text = getCellText(layout, row, field);
+  for (const index of layout.anglePartIndexes[field]) {
+    const part = trimCell(row.cells[index] ?? '');
+    // Only a fraction ends an angle early. Any other empty part is unknown, not 0.
+    if (part || /^[^.,]+$/.test(text)) {
+      text = `${text || '?'} ${part || '?'}`;
+    }
   }
-  const [minutes, seconds] = partIndexes.map(index =>
-    trimCell(row.cells[index] ?? ''),
-  );
-  // An empty part becomes 0, so that the next one does not take its position.
-  return minutes || seconds
-    ? `${text || 0} ${minutes || 0} ${seconds ?? ''}`.trim()
-    : text;
+  return text;
 }
 
 export function hasValues(table: CsvTable, field: PointField): boolean {

@@ -153,13 +153,25 @@ export function matchColumns(headers: string[]): ColumnLayout {
   const indexByField: ColumnLayout['indexByField'] = Object.fromEntries(
     [...chosen].map(([field, {index}]) => [field, index]),
   );
-  const usedIndexes = [...Object.values(indexByField), ...partIndexes];
+  const latitudeParts = findAnglePartIndexes(headers, indexByField.latitude);
+  // Empty headers after the longitude alone are unused columns at the end of the row.
+  const longitudeParts = findAnglePartIndexes(
+    headers,
+    indexByField.longitude,
+  ).filter(
+    (index, partIndex) => headers[index] || partIndex < latitudeParts.length,
+  );
+  const usedIndexes = [
+    ...Object.values(indexByField),
+    ...latitudeParts,
+    ...longitudeParts,
+  ];
   return {
     headers,
     indexByField,
     anglePartIndexes: {
-      latitude: findAnglePartIndexes(headers, indexByField.latitude),
-      longitude: findAnglePartIndexes(headers, indexByField.longitude),
+      latitude: latitudeParts,
+      longitude: longitudeParts,
     },
     ambiguousHeaders,
     ignoredHeaders: headers.filter(

@@ -5,6 +5,7 @@ const UNSUPPORTED_SYSTEM_WORDS =
   /wgs(?:19)?84|utm|local|plane|(?:zone)?5[0-2][npq]?/g;
 /** Digits other than the year in the name of a datum. */
 const NUMBER_PATTERN = /(?<!(?:prs|wgs|luzon)\W?\d*)\d/i;
+const ANGLE_WORD = /\b(?:lat|lon)/i;
 
 /** Whether `label` only names a coordinate system, as `WGS84` and `PTM / PRS92 Coordinates` do. */
 function isSystemLabel(label: string): boolean {
@@ -39,14 +40,17 @@ function getSystemLabel(upper: string[], lower: string[], index: number) {
   return spannedHeaders.length % 2 === 0 ? label : '';
 }
 
-/** Adds the row above: `WGS84` over `Latitude`, or `Station` over an empty cell. */
+/** Adds the row above: `WGS84` over `Latitude`, `Latitude` over `D`, or `Elev` over `(m)` or an empty cell. */
 function addGroupLabels(upper: string[], headers: string[]): string[] {
   return headers.map((header, index) => {
+    const upperCell = upper[index] ?? '';
     // A zone column belongs to the pair before it.
     const pairIndex = findField(header) === 'zone' ? index - 1 : index;
-    return header
-      ? `${getSystemLabel(upper, headers, pairIndex)} ${header}`.trim()
-      : (upper[index] ?? '');
+    const label =
+      isCoordinateHeader(upperCell) || normalizeHeader(header) === ''
+        ? upperCell
+        : getSystemLabel(upper, headers, pairIndex);
+    return `${label} ${header}`.trim();
   });
 }
 
@@ -66,7 +70,11 @@ function isSubheaderRow(headers: string[], cells: string[]): boolean {
     !cells.some(cell => NUMBER_PATTERN.test(cell)) &&
     cells.some((cell, index) => {
       const header = headers[index] ?? '';
-      return cell && cell !== header && (!header || isCoordinateHeader(header));
+      return (
+        cell &&
+        cell !== header &&
+        (!header || isCoordinateHeader(header) || ANGLE_WORD.test(header))
+      );
     })
   );
 }
@@ -86,7 +94,7 @@ export function splitAtHeader(rows: CsvRow[], headerIndex: number) {
     getSystemLabel(upper, main, index),
   );
   const isBodyCell = (cell: string, index: number) => {
-    const text = cell.trim();
+    const text = trimCell(cell);
     return (
       text !== '' &&
       text !== main[index] &&

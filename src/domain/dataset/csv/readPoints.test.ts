@@ -113,10 +113,27 @@ describe('readPoints', () => {
     'ID,Latitude,,,Longitude,,\n,°,′,″,°,′,″',
     ',Latitude,,,Longitude,,\nID,D,M,S,D,M,S',
   ])('joins the degrees, minutes and seconds under %j', async header => {
-    expect(await readCsv(`${header}\nA,14,30,36,121,,18`)).toMatchObject({
+    expect(await readCsv(`${header}\nA,14,30,36,121,0,18`)).toMatchObject({
       points: [{latitude: 14.51, longitude: 121.005}],
       refusedRows: [],
     });
+  });
+
+  it('joins a name with the unit below it', async () => {
+    const {points} = await readCsv(`,PTM,,Elev\nID,E,N,(m)\nA,${GRID},12.5`);
+    expect(points).toMatchObject([{elevation: 12.5}]);
+  });
+
+  it('refuses an angle whose seconds column is empty', async () => {
+    const {refusedRows} = await readCsv(
+      'ID,Lat,Min,Sec,Lon,Min,Sec\nA,14,30,,121,0,18',
+    );
+    expect(refusedRows[0]?.reason).toContain('Latitude “14 30 ?”');
+  });
+
+  it('ignores empty columns after the longitude', async () => {
+    const {points} = await readCsv('ID,Lat,Lon,,\nA,14.5,121,,');
+    expect(points).toMatchObject([{longitude: 121}]);
   });
 
   it('reads the comma of an elevation as the coordinates use it', async () => {
@@ -134,6 +151,7 @@ describe('readPoints', () => {
     ['A,abc,1597685', 'Easting “abc”: Enter a number'],
     ['A,497.495,1597685', 'thousands separator'],
     [`A,${GRID},,WGS 84 / UTM zone 51N`, 'UTM coordinates'],
+    ['A,282054.2,1597977.1', 'far outside Metro Manila'],
     ['A,20000,20000', 'local plane'],
     ['A,1597685.402,497495.895', 'swapped'],
     [`A,${GRID},I-A`, 'Zone I-A'],

@@ -100,8 +100,11 @@ function reconcilePairs(
 /** Reads either coordinate pair or both, and derives the one that is missing. */
 export function readCoordinates(
   cells: CoordinateCells,
-  zone: Zone | 'auto',
+  zone: Zone | 'auto' | undefined,
 ): PointCoordinates {
+  if (!zone) {
+    throw new RowError('Zone is empty');
+  }
   if (cells.easting || cells.northing) {
     if (zone === 'auto') {
       throw new RowError('Easting and northing need a zone');

@@ -2,13 +2,14 @@ import {
   type LocalDatum,
   type Zone,
   findReferenceSystem,
+  formatZone,
   parseDatum,
   parseZone,
 } from '@/domain/geodesy';
 import {memoizeByText} from '@/domain/memoizeByText';
 
 import {formatPlaceName} from '../placeName';
-import {findProvinceName} from '../province';
+import {findProvinceName, isFarFromProvince} from '../province';
 import {MAX_TEXT_LENGTH, normalizeToNfc} from '../text';
 import type {PointRecord} from '../types';
 import {type CsvRow, getAngleText, getCellText} from './cells';
@@ -97,19 +98,30 @@ export function createRowReader(table: PointTable, defaults: PointDefaults) {
       throw new RowError('The row has no coordinates');
     }
     const monumentId = readRequiredText('Monument ID', getText('monumentId'));
-    const {datum, zone: defaultZone = defaults.zone} = readDatum(
-      getText('datum'),
+    const province = readProvince(
+      getText('province') || (defaults.province ?? ''),
     );
+    const {datum, zone: datumCellZone} = readDatum(getText('datum'));
     const zoneText = getText('zone');
+    const statedZone = zoneText ? readZone(zoneText) : datumCellZone;
     const {zone, easting, northing, latitude, longitude} = readCoordinates(
       coordinateCells,
-      !zoneText && defaultZone ? defaultZone : readZone(zoneText),
+      statedZone ?? defaults.zone,
     );
+    if (
+      !statedZone &&
+      coordinateCells.easting &&
+      isFarFromProvince(longitude, province)
+    ) {
+      throw new RowError(
+        `In ${formatZone(zone)}, the point lies far outside ${province}. Check the zone, and that the values are PTM, not UTM`,
+      );
+    }
     const elevationText = getText('elevation');
     return {
       monumentId,
       surveyNumber: readOptionalText('Survey number', getText('surveyNumber')),
-      province: readProvince(getText('province') || (defaults.province ?? '')),
+      province,
       municipality: readMunicipality(
         getText('municipality') || (defaults.municipality ?? ''),
       ),
