@@ -16,6 +16,6 @@ interface AngleFormatControlProps {
 
 export function AngleFormatControl(props: AngleFormatControlProps) {
   return (
-    <SegmentedControl segments={SEGMENTS} className="min-w-36" {...props} />
+    <SegmentedControl segments={SEGMENTS} className="w-[150px]" {...props} />
   );
 }

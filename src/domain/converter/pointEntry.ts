@@ -1,5 +1,5 @@
 import {parseAngleEntry} from '@/domain/coordinateEntry';
-import type {ControlPoint} from '@/domain/dataset';
+import type {ControlPoint, PointOrigin} from '@/domain/dataset';
 import {type AngleFormat, parseCoordinate} from '@/domain/geodesy';
 
 import {
@@ -60,4 +60,12 @@ export function isEntryAtPoint(
       'value' in angle && Math.abs(angle.value - position[axis]) < toleranceDeg
     );
   });
+}
+
+/** The origin to show as a badge. `sourcePoint` is the sent point that `entry` holds, if any. */
+export function getEntryOrigin(
+  entry: ConverterEntry,
+  sourcePoint: ControlPoint | null,
+): PointOrigin | undefined {
+  return entry.isSample ? 'sample' : sourcePoint?.origin;
 }

@@ -9,7 +9,7 @@ import {ScreenLayout} from '@/components/ScreenLayout';
 import {ScrollBody} from '@/components/ScrollBody';
 import {SplitView} from '@/components/SplitView';
 import {TabHeader} from '@/components/TabHeader';
-import {isEntryAtPoint} from '@/domain/converter';
+import {getEntryOrigin, isEntryAtPoint} from '@/domain/converter';
 import {useIsTablet} from '@/hooks/useIsTablet';
 import type {TabScreenProps} from '@/navigation/routes';
 
@@ -39,7 +39,7 @@ export function ConverterScreen(props: TabScreenProps<'Converter'>) {
   const result = conversion && (
     <ConversionCard
       conversion={conversion}
-      origin={converter.entry.isSample ? 'sample' : sourcePoint?.origin}
+      origin={getEntryOrigin(converter.entry, sourcePoint)}
       onSwap={() => converter.swapResult(conversion)}
       {...outputFormat}
     />

@@ -4,7 +4,7 @@ import {PasteErrorNotice} from '@/components/CoordinateFields';
 import {Notice} from '@/components/Notice';
 import {PointOriginBadge} from '@/components/PointOriginBadge';
 import {Text} from '@/components/Text';
-import type {ConverterEntry} from '@/domain/converter';
+import {type ConverterEntry, getEntryOrigin} from '@/domain/converter';
 import type {ControlPoint} from '@/domain/dataset';
 import {createTiePoint, formatTiePointName} from '@/domain/lot';
 import {SAMPLE_POINT_WARNING} from '@/domain/search';
@@ -23,7 +23,7 @@ export function EntryNotices({
   pasteError,
   pasteAssumptions,
 }: EntryNoticesProps) {
-  const origin = entry.isSample ? 'sample' : sourcePoint?.origin;
+  const origin = getEntryOrigin(entry, sourcePoint);
 
   return (
     <>

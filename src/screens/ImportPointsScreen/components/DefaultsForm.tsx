@@ -1,7 +1,5 @@
 import {useMemo} from 'react';
 
-import {ActionBar} from '@/components/ActionBar';
-import {Button} from '@/components/Button';
 import {ZONE_SEGMENTS} from '@/components/CoordinateFields';
 import {Notice} from '@/components/Notice';
 import {ScrollBody} from '@/components/ScrollBody';
@@ -15,6 +13,7 @@ import {
 import type {Zone} from '@/domain/geodesy';
 
 import {ProvinceField} from './ProvinceField';
+import {StepActions} from './StepActions';
 
 const DATUM_SEGMENTS = [
   {value: 'PRS92', label: 'PRS92'},
@@ -89,15 +88,12 @@ export function DefaultsForm({
           />
         )}
       </ScrollBody>
-      <ActionBar>
-        <Button label="Previous" variant="tonal" onPress={onChangeFile} />
-        <Button
-          label="Check rows"
-          isDisabled={fields.some(field => !defaults[field])}
-          onPress={onSubmit}
-          className="flex-1"
-        />
-      </ActionBar>
+      <StepActions
+        label="Check rows"
+        isDisabled={fields.some(field => !defaults[field])}
+        onPress={onSubmit}
+        onPreviousStep={onChangeFile}
+      />
     </>
   );
 }

@@ -1,8 +1,6 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import {View} from 'react-native';
 
-import {ActionBar} from '@/components/ActionBar';
-import {Button} from '@/components/Button';
 import {Card} from '@/components/Card';
 import {Illustration} from '@/components/Illustration';
 import {ListRow} from '@/components/ListRow';
@@ -10,6 +8,8 @@ import {Notice} from '@/components/Notice';
 import {RowGroup} from '@/components/RowGroup';
 import {ScrollBody} from '@/components/ScrollBody';
 import {Text} from '@/components/Text';
+
+import {StepActions} from './StepActions';
 
 interface FileChoiceProps {
   /** Why the last chosen file could not be read. */
@@ -58,14 +58,11 @@ export function FileChoice({error, isLoading, onChooseFile}: FileChoiceProps) {
           </RowGroup>
         </Card>
       </ScrollBody>
-      <ActionBar>
-        <Button
-          label="Choose a CSV file"
-          isLoading={isLoading}
-          onPress={onChooseFile}
-          className="flex-1"
-        />
-      </ActionBar>
+      <StepActions
+        label="Choose a CSV file"
+        isLoading={isLoading}
+        onPress={onChooseFile}
+      />
     </>
   );
 }

@@ -1,5 +1,7 @@
+import {useAtomValue} from 'jotai';
 import {View} from 'react-native';
 
+import {decimalsAtom} from '@/atoms/settingsAtoms';
 import {Card} from '@/components/Card';
 import {PointCoordinateRows} from '@/components/PointCoordinateRows';
 import {RowGroup} from '@/components/RowGroup';
@@ -7,13 +9,14 @@ import {SectionHeader} from '@/components/SectionHeader';
 import {Text} from '@/components/Text';
 import {ValueRow} from '@/components/ValueRow';
 import type {PointRecord} from '@/domain/dataset';
-import {formatZone} from '@/domain/geodesy';
+import {formatLength, formatZone} from '@/domain/geodesy';
 import {formatPointPlace} from '@/domain/search';
 
 /** Lets the user confirm that the columns were understood. */
 export function FirstPointCard({point}: {point: PointRecord}) {
+  const decimals = useAtomValue(decimalsAtom);
   return (
-    <View className="max-w-[600px] px-5 pb-5 pt-2">
+    <View className="w-full max-w-[600px] self-center px-5 pb-5 pt-2">
       <SectionHeader title="First point, as read" />
       <Card className="pb-1">
         <Text variant="headline">{point.monumentId}</Text>
@@ -29,6 +32,12 @@ export function FirstPointCard({point}: {point: PointRecord}) {
             isText
           />
           <PointCoordinateRows point={point} />
+          {point.elevation !== null && (
+            <ValueRow
+              label="Elevation"
+              value={formatLength(point.elevation, decimals)}
+            />
+          )}
         </RowGroup>
       </Card>
     </View>

@@ -2,8 +2,6 @@ import {FlashList} from '@shopify/flash-list';
 import {useState} from 'react';
 import {ScrollView, View} from 'react-native';
 
-import {ActionBar} from '@/components/ActionBar';
-import {Button} from '@/components/Button';
 import {InsetSeparator} from '@/components/InsetSeparator';
 import {Notice} from '@/components/Notice';
 import {SectionHeader} from '@/components/SectionHeader';
@@ -18,6 +16,7 @@ import {ProgressPanel} from './ProgressPanel';
 import {RefusedRowItem} from './RefusedRowItem';
 import {ReplacementSwitch} from './ReplacementSwitch';
 import {ReviewNotices} from './ReviewNotices';
+import {StepActions} from './StepActions';
 
 interface ImportReviewProps {
   fileName: string;
@@ -83,15 +82,12 @@ export function ImportReview({
           className="mx-5 my-2"
         />
       )}
-      <ActionBar>
-        <Button label="Previous" variant="tonal" onPress={onPreviousStep} />
-        <Button
-          label={`Import ${formatItemCount(points.length, 'point')}`}
-          isDisabled={points.length === 0}
-          onPress={() => startImport({name: fileName, points, isReplacement})}
-          className="flex-1"
-        />
-      </ActionBar>
+      <StepActions
+        label={`Import ${formatItemCount(points.length, 'point')}`}
+        isDisabled={points.length === 0}
+        onPress={() => startImport({name: fileName, points, isReplacement})}
+        onPreviousStep={onPreviousStep}
+      />
     </>
   );
 }

@@ -54,7 +54,7 @@ export function TiePointFields({
           <TextField
             ref={field.ref}
             label="Name"
-            placeholder="Monument, survey number, town"
+            placeholder="ID, survey no., town"
             maxLength={MAX_TIE_POINT_NAME_LENGTH}
             autoCapitalize="words"
             enterKeyHint="next"
