@@ -25,7 +25,7 @@ export function listNotes(
     isSelfCrossing &&
       `${SELF_CROSSING_MESSAGE}, so the computed area is unreliable.`,
     verdict === 'notChecked' &&
-      'The last course is computed, so a mistake in another course would not show.',
+      'One course is computed, so a mistake in another course would not show.',
     courses.some(({correction}) => correction) &&
       'The courses include a correction to the title. Confirm it against the approved plan.',
   ];

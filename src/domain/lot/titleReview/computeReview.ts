@@ -1,8 +1,13 @@
 import {RADIANS_PER_DEGREE} from '@/domain/geodesy';
 
 import type {ParsedLot} from '../description';
-import {computeLot, createLotCourse} from '../traverse';
-import type {Lot} from '../types';
+import {
+  computeLot,
+  createLot,
+  createLotCourse,
+  formatBearing,
+} from '../traverse';
+import type {Lot, LotCourse} from '../types';
 import {
   type ReviewRow,
   createReviewRows,
@@ -13,6 +18,39 @@ import type {ReviewState} from './reviewState';
 /** The convergence 1° from the central meridian at 15° N: the edge of a zone in central Luzon. */
 const ZONE_EDGE_CONVERGENCE_DEG = 0.26;
 
+/** Captures the two letters, the degrees, and any minutes and seconds. */
+const QUADRANT_BEARING =
+  /^([NS])\D*(\d+)(?:\D+(\d+))?(?:\D+(\d+))?\D*?(?<![a-z])([EW])[a-z.]*$/i;
+
+/** Restyles `N. 59 deg. 80' W.` as `N 59°80′ W`, without carrying. Undefined for any other form. */
+function formatLiteralBearing(sourceText: string): string | undefined {
+  const [, northSouth, degrees, minutes = '00', seconds, eastWest] =
+    QUADRANT_BEARING.exec(sourceText) ?? [];
+  return (
+    degrees &&
+    `${northSouth} ${degrees}°${minutes}′${seconds ? `${seconds}″` : ''} ${eastWest}`.toUpperCase()
+  );
+}
+
+/** An out-of-range angle that is confirmed as read keeps its digits, which the blunder search edits. */
+function createReviewedCourse({course, parsed}: ReviewRow): LotCourse | null {
+  const isOutOfRange =
+    course &&
+    parsed &&
+    parsed.bearingDeg !== null &&
+    parsed.warnings.some(({kind}) => kind === 'angleOutOfRange') &&
+    formatBearing(parsed.bearingDeg) === formatBearing(course.bearingDeg);
+  return (
+    course &&
+    createLotCourse({
+      ...course,
+      bearingText: isOutOfRange
+        ? formatLiteralBearing(parsed.bearingText)
+        : undefined,
+    })
+  );
+}
+
 /** Returns `lot` with the reviewed description in it. The boundary stops before the first unreadable course. */
 function applyReview(
   lot: Lot,
@@ -20,29 +58,32 @@ function applyReview(
   rows: readonly ReviewRow[],
   state: ReviewState,
 ): Lot {
-  const tieLine = rows.find(({rowIndex}) => rowIndex === null)?.course;
+  const tieRow = rows.find(({rowIndex}) => rowIndex === null);
   const courses = [];
-  for (const course of listBoundaryCourses(rows)) {
+  for (const row of rows.filter(({courseIndex}) => courseIndex !== null)) {
+    const course = createReviewedCourse(row);
     if (!course) {
       break;
     }
-    courses.push(createLotCourse(course));
+    courses.push(course);
   }
-  // A name typed for an empty lot is meant for this title. Any other belongs to the replaced courses.
-  const keepsName = lot.name.trim() !== '' && lot.courses.length === 0;
+  // Values entered for a lot without courses are meant for this title. Any others belong to the replaced courses.
+  const baseLot =
+    lot.courses.length === 0 ? lot : createLot(lot.id, lot.tiePoint);
   return {
-    ...lot,
-    name: keepsName ? lot.name : (parsedLot.name ?? lot.name),
-    tiePoint: state.tiePoint ?? lot.tiePoint,
-    tieLine: tieLine ? createLotCourse(tieLine) : null,
+    ...baseLot,
+    name: baseLot.name.trim() || (parsedLot.name ?? lot.name),
+    tiePoint: state.tiePoint ?? baseLot.tiePoint,
+    tieLine: (tieRow && createReviewedCourse(tieRow)) ?? baseLot.tieLine,
     courses,
     hasComputedClosingCourse: false,
-    isAdjusted: false,
-    bearingBasis: 'grid',
     declaredArea:
       state.declaredArea === undefined
-        ? parsedLot.declaredArea
+        ? (parsedLot.declaredArea ?? baseLot.declaredArea)
         : state.declaredArea,
+    bearingBasis:
+      parsedLot.bearingBasis === 'grid' ? 'grid' : baseLot.bearingBasis,
+    isAdjusted: false,
   };
 }
 

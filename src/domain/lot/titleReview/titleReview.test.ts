@@ -7,6 +7,7 @@ import {
   TAGAYTAY_TIE_POINT,
   createTagaytayLot,
 } from '../../../../dev/testing/lotFixtures';
+import {findBlunderCandidates} from '../blunder';
 import {parseTechnicalDescription} from '../description';
 import {computeCourseBetween, computeLot, createLot} from '../traverse';
 import {
@@ -50,6 +51,46 @@ describe('computeReview', () => {
     expect(
       reviewTitle({}, undefined, {...createLot('lot'), name: 'Farm'}).lot.name,
     ).toBe('Farm');
+  });
+
+  it('keeps the tie line, area and basis of an empty lot when the text states none', () => {
+    const openLot = createTagaytayLot({
+      courses: [],
+      declaredArea: 600,
+      bearingBasis: 'true',
+    });
+    expect(
+      reviewTitle({tie: '', area: '', notes: ''}, undefined, openLot).lot,
+    ).toMatchObject({
+      tieLine: openLot.tieLine,
+      declaredArea: 600,
+      bearingBasis: 'true',
+    });
+  });
+
+  it.each([
+    ["S. 77 deg. 80' E.", 'S 77°80′ E'],
+    ['South 97-30 East', 'S 97°30′ E'],
+  ])(
+    'keeps the digits of the out-of-range bearing %s',
+    (sourceText, bearingText) => {
+      expect(
+        reviewTitle({second: `thence ${sourceText}, 30.50 m. to point 3;`}).lot
+          .courses[1],
+      ).toMatchObject({bearingText});
+    },
+  );
+
+  it('lets the blunder search correct minutes of 60 or more', () => {
+    const {lot} = reviewTitle({
+      second: "thence S. 77 deg. 80' E., 30.50 m. to point 3;",
+    });
+    expect(
+      findBlunderCandidates(lot.courses, lot.declaredArea)[0],
+    ).toMatchObject({
+      courseIndex: 1,
+      course: {bearingText: 'S 77°30′ E'},
+    });
   });
 
   it('keeps no tie line, area or adjustment of the replaced courses', () => {
