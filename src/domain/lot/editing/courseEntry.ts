@@ -27,6 +27,8 @@ export interface CourseEntry extends Record<EntryField, string> {
   activeField: EntryField;
   /** True until the first key in `activeField`: a digit then replaces its text. */
   isFieldPristine: boolean;
+  /** True when the latest key filled the previous field and so advanced to `activeField`. */
+  hasAutoAdvanced?: boolean;
 }
 
 export interface EntryError {
@@ -41,6 +43,9 @@ export const DEFAULT_ENTRY_MODE: EntryMode = {
   notation: 'bearing',
   azimuthOrigin: 'north',
 };
+
+/** Degrees that a calculator reads as D.MMSS, such as `45.30` or `45.3015`. Captures the degrees and minutes. */
+const PACKED_DMS = /^(\d+)\.(?=0*[1-9])([0-5]\d)(?:[0-5]\d)?$/;
 
 const EMPTY_BEARING = {
   northSouth: '',
@@ -127,6 +132,14 @@ export function parseEntryBearing(
   }
   if (!degrees) {
     return {error: 'Enter the degrees', isIncomplete: true};
+  }
+
+  const [, wholeDegrees, packedMinutes] = PACKED_DMS.exec(degrees) ?? [];
+  if (packedMinutes) {
+    return {
+      error: `${degrees} can be read two ways. For ${wholeDegrees}°${packedMinutes}′, leave out the point. For decimal degrees, add a 0`,
+      isIncomplete: true,
+    };
   }
 
   const angleText = (

@@ -66,6 +66,24 @@ describe('course edits', () => {
 });
 
 describe('keypad session', () => {
+  it('keeps the direction of a stored course when the azimuth origin changes', () => {
+    const state = pressKeys(openKeypad(initialState, FIRST_COURSE), [
+      {kind: 'notation', notation: 'azimuth'},
+      {kind: 'azimuthOrigin', azimuthOrigin: 'south'},
+    ]);
+    expect(closeKeypad(state).lot).toBe(lot);
+  });
+
+  it('keeps every digit of a distance when only the bearing is retyped', () => {
+    const state = openKeypad(
+      createEditorState(createTestLot(['N, 20.1234'])),
+      FIRST_COURSE,
+    );
+    expect(closeKeypad(typeText(state, 'n 45 e')).lot.courses).toMatchObject([
+      {bearingDeg: 45, distance: 20.1234},
+    ]);
+  });
+
   it('inserts a complete course on close', () => {
     expect(
       getBearings(closeKeypad(typeText(openState, 'ne45009')).lot),

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import {createTestCourse} from '../../../../dev/testing/lotFixtures';
 import {formatCourse} from '../traverse';
 import {
   type CourseEntry,
@@ -19,6 +20,8 @@ const NAMED_KEYS: Record<string, KeypadKey> = {
   previous: {kind: 'previousField'},
   next: {kind: 'nextField'},
   backspace: {kind: 'backspace'},
+  minutes: {kind: 'field', field: 'minutes'},
+  distance: {kind: 'field', field: 'distance'},
   dueWest: {kind: 'cardinal', bearingDeg: 270},
   azimuth: {kind: 'notation', notation: 'azimuth'},
   fromSouth: {kind: 'azimuthOrigin', azimuthOrigin: 'south'},
@@ -110,6 +113,29 @@ describe('keypad', () => {
     expect(formatEntry(tapKeys('5 7', entry))).toBe('N 57°30′ E, 106.65 m');
   });
 
+  it.each([
+    ['distance . 8 5', 'N 45°30′15″ E, 0.85 m'],
+    ['minutes .', 'N 45°30′15″ E, 20.125 m'],
+  ])(
+    'keeps the angle of an existing course after %j',
+    (keyNames, expectedText) => {
+      const entry = createCourseEntry(
+        DEFAULT_ENTRY_MODE,
+        createTestCourse('N 45 30 15 E, 20.125'),
+      );
+      expect(formatEntry(tapKeys(keyNames, entry))).toBe(expectedText);
+    },
+  );
+
+  it.each(['3 0', '3 0 1 5'])(
+    'rejects the decimals %s, which may be minutes and seconds',
+    digits => {
+      expect(formatEntry(tapKeys(`NE 4 5 . ${digits} next 9`))).toContain(
+        'can be read two ways',
+      );
+    },
+  );
+
   it('loads any course unchanged, in every mode', () => {
     fc.assert(
       fc.property(
@@ -144,6 +170,11 @@ describe('hardware keyboard', () => {
     ["North 45 deg. 30' East 9", 'N 45°30′ E, 9.00 m'],
     ['N 45.5 E 9', 'N 45°30′ E, 9.00 m'],
     ['N 4 E 9', 'N 04°00′ E, 9.00 m'],
+    ['N 45.300 E 9', 'N 45°18′ E, 9.00 m'],
+    ['N 45.00 E 9', 'N 45°00′ E, 9.00 m'],
+    ['N 45°. 30 E 9', 'N 45°30′ E, 9.00 m'],
+    ['N 45 30 15 E .85', 'N 45°30′15″ E, 0.85 m'],
+    ['N 45 30 E 20-50', 'Enter a number'],
     ['due west 30', 'Due West, 30.00 m'],
     ['n 20', 'Choose NE, SE, SW or NW'],
   ])('reads %j', (text, expectedText) => {
@@ -163,6 +194,14 @@ describe('hardware keyboard', () => {
       expect(formatEntry(typeText(text, entry))).toBe(expectedText);
     },
   );
+
+  it.each([
+    ['135-30-15 120.50', 'S 44°29′45″ E, 120.50 m'],
+    ['135 30 15, 9', 'S 44°29′45″ E, 9.00 m'],
+    ['135 30 20 m', 'S 44°30′ E, 20.00 m'],
+  ])('reads the azimuth course %j', (text, expectedText) => {
+    expect(formatEntry(typeText(text, tapKeys('azimuth')))).toBe(expectedText);
+  });
 
   it('maps a deleted character to backspace', () => {
     expect(convertTextChangeToKeys('  n7', '  n')).toEqual([

@@ -30,7 +30,7 @@ const FIELD_PATTERNS: Record<EntryField, RegExp> = {
   degrees: /^\d{1,3}(\.\d{0,6})?$/,
   minutes: /^\d{1,2}$/,
   seconds: /^\d{1,2}(\.\d{0,2})?$/,
-  distance: /^[\d, ]{1,9}(\.\d{0,3})?$/,
+  distance: /^[\d, -]{1,9}(\.\d{0,3})?$/,
 };
 
 /** Decimal degrees have no minutes or seconds. */
@@ -44,7 +44,7 @@ function activateField(
   entry: CourseEntry,
   activeField: EntryField,
 ): CourseEntry {
-  return {...entry, activeField, isFieldPristine: true};
+  return {...entry, activeField, isFieldPristine: true, hasAutoAdvanced: false};
 }
 
 function moveActiveField(entry: CourseEntry, step: 1 | -1): CourseEntry {
@@ -68,7 +68,7 @@ function setFieldText(
   text: string,
 ): CourseEntry {
   return text === '' || FIELD_PATTERNS[field].test(text)
-    ? {...entry, [field]: text, activeField: field, isFieldPristine: false}
+    ? {...activateField(entry, field), [field]: text, isFieldPristine: false}
     : entry;
 }
 
@@ -79,6 +79,10 @@ function getTypedText(entry: CourseEntry): string {
 function typeDigit(entry: CourseEntry, digit: string): CourseEntry {
   const {activeField, mode} = entry;
   const text = getTypedText(entry) + digit;
+  // In the azimuth `135 30 15 120.50`, the 15 goes to the distance; the number after it identifies it as seconds.
+  if (mode.notation === 'azimuth' && /^\d\d,? +\d$/.test(text)) {
+    return {...entry, seconds: text.slice(0, 2), distance: digit};
+  }
   const digitCount =
     activeField === 'degrees' && mode.notation === 'azimuth' ? 3 : 2;
   const isFull =
@@ -86,20 +90,20 @@ function typeDigit(entry: CourseEntry, digit: string): CourseEntry {
     text.length === digitCount &&
     !text.includes('.');
   const next = setFieldText(entry, activeField, text);
-  return isFull ? advanceField(next) : next;
+  return isFull ? {...advanceField(next), hasAutoAdvanced: true} : next;
 }
 
 function typeDecimalPoint(entry: CourseEntry): CourseEntry {
-  const {activeField, isFieldPristine, degrees, seconds} = entry;
+  const {activeField, hasAutoAdvanced, degrees, seconds} = entry;
   // A full field has already advanced, so a point straight after it continues that field.
-  if (isFieldPristine && activeField === 'minutes') {
+  if (hasAutoAdvanced && activeField === 'minutes') {
     return setFieldText(
       {...entry, minutes: '', seconds: ''},
       'degrees',
-      `${degrees || 0}.`,
+      `${degrees}.`,
     );
   }
-  if (isFieldPristine && activeField === 'distance' && /^\d\d$/.test(seconds)) {
+  if (hasAutoAdvanced && activeField === 'distance' && /^\d\d$/.test(seconds)) {
     return setFieldText(entry, 'seconds', `${seconds}.`);
   }
   return setFieldText(entry, activeField, `${getTypedText(entry) || 0}.`);
@@ -151,9 +155,9 @@ function typeSeparator(entry: CourseEntry, character: string): CourseEntry {
   }
   const typedText = getTypedText(entry);
   if (!typedText) {
-    return entry;
+    return activateField(entry, entry.activeField);
   }
-  // The distance keeps commas and spaces, so `25,50` and `1,250.50` parse as in any field.
+  // The distance keeps its separators, so `25,50` is read, and `25-50` refused, as in any field.
   return entry.activeField === 'distance'
     ? setFieldText(entry, 'distance', typedText + character)
     : advanceField(entry);

@@ -1,11 +1,14 @@
 import {MAX_COURSE_COUNT} from '../traverse';
 import type {Lot} from '../types';
-import type {CourseTarget} from './courseEdits';
+import {type CourseTarget, getTargetCourse} from './courseEdits';
+import {setEntryBearing} from './courseEntry';
 import {type EditorState, commitLot, undoEdit} from './editorState';
 import {type KeypadKey, applyKey} from './keypad';
 import {
+  type PendingCourse,
   applyPendingCourse,
   createPendingCourse,
+  findChangedParts,
   hasPendingChanges,
 } from './pendingCourse';
 
@@ -59,6 +62,22 @@ export function discardPendingCourse(state: EditorState): EditorState {
   };
 }
 
+/** A new azimuth origin reinterprets typed digits, but only restates a stored bearing, so it never reverses a course. */
+function pressKey(
+  lot: Lot,
+  pendingCourse: PendingCourse,
+  key: KeypadKey,
+): PendingCourse {
+  const {target} = pendingCourse;
+  const entry = applyKey(pendingCourse.entry, key);
+  const stored = getTargetCourse(lot, target);
+  return key.kind === 'azimuthOrigin' &&
+    stored &&
+    !findChangedParts(lot, pendingCourse).isBearingChanged
+    ? {target, entry: setEntryBearing(entry, stored.bearingDeg)}
+    : {target, entry};
+}
+
 export function pressKeys(
   state: EditorState,
   keys: readonly KeypadKey[],
@@ -66,11 +85,10 @@ export function pressKeys(
   if (!state.pendingCourse) {
     return state;
   }
-  const entry = keys.reduce(applyKey, state.pendingCourse.entry);
-  const next = {
-    ...state,
-    pendingCourse: {...state.pendingCourse, entry},
-    entryMode: entry.mode,
-  };
+  const pendingCourse = keys.reduce(
+    (current, key) => pressKey(state.lot, current, key),
+    state.pendingCourse,
+  );
+  const next = {...state, pendingCourse, entryMode: pendingCourse.entry.mode};
   return hasPendingChanges(next) ? {...next, redoStack: []} : next;
 }

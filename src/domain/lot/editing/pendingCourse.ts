@@ -28,16 +28,24 @@ export function createPendingCourse(
   return {target, entry: createCourseEntry(mode, getTargetCourse(lot, target))};
 }
 
+/** Compares the keypad's text with the text that it opened with. */
+export function findChangedParts(lot: Lot, {target, entry}: PendingCourse) {
+  const initialEntry = createPendingCourse(lot, target, entry.mode).entry;
+  return {
+    isBearingChanged: !hasSameBearingText(entry, initialEntry),
+    isDistanceChanged: entry.distance !== initialEntry.distance,
+  };
+}
+
 export function hasPendingChanges({lot, pendingCourse}: LotDraft): boolean {
   if (!pendingCourse) {
     return false;
   }
-  const {target, entry} = pendingCourse;
-  const initialEntry = createPendingCourse(lot, target, entry.mode).entry;
-  return (
-    entry.distance !== initialEntry.distance ||
-    !hasSameBearingText(entry, initialEntry)
+  const {isBearingChanged, isDistanceChanged} = findChangedParts(
+    lot,
+    pendingCourse,
   );
+  return isBearingChanged || isDistanceChanged;
 }
 
 /** Returns the lot with the pending changes; null when they are incomplete or invalid. */
@@ -47,7 +55,20 @@ export function applyPendingCourse(draft: LotDraft): Lot | null {
     return lot;
   }
   const result = parseCourseEntry(pendingCourse.entry);
-  return 'error' in result
-    ? null
-    : setCourse(lot, pendingCourse.target, result.course);
+  if ('error' in result) {
+    return null;
+  }
+  // An unchanged part keeps its stored value, which may have more digits than the keypad shows.
+  const stored = getTargetCourse(lot, pendingCourse.target) ?? result.course;
+  const {isBearingChanged, isDistanceChanged} = findChangedParts(
+    lot,
+    pendingCourse,
+  );
+  const {bearingDeg, bearingText} = isBearingChanged ? result.course : stored;
+  const {distance} = isDistanceChanged ? result.course : stored;
+  return setCourse(lot, pendingCourse.target, {
+    bearingDeg,
+    bearingText,
+    distance,
+  });
 }

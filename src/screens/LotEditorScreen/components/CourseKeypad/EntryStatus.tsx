@@ -5,7 +5,11 @@ import {Icon} from '@/components/Icon';
 import {Text} from '@/components/Text';
 import {TONE_STYLES} from '@/components/tones';
 import {VERDICT_STYLES} from '@/components/verdictStyles';
-import {type PendingCourse, parseEntryBearing} from '@/domain/lot/editing';
+import {
+  type PendingCourse,
+  hasDecimalDegrees,
+  parseEntryBearing,
+} from '@/domain/lot/editing';
 import {
   describeVerdict,
   formatBearing,
@@ -15,7 +19,7 @@ import {useOpenLot} from '@/hooks/useOpenLot';
 
 import {previewLotAtom} from '../../atoms';
 
-/** Echoes a direction that the fields do not spell out: an azimuth or a cardinal direction. */
+/** Echoes a direction that the fields do not spell out, or says how to type the next part. */
 function describeEntry({entry, target}: PendingCourse): string | null {
   const bearing = parseEntryBearing(entry);
   const bearingText =
@@ -25,6 +29,15 @@ function describeEntry({entry, target}: PendingCourse): string | null {
   }
   if (bearingText && !entry.degrees) {
     return bearingText;
+  }
+  if (bearingText && hasDecimalDegrees(entry)) {
+    return `Decimal degrees = ${bearingText}`;
+  }
+  if (!entry.degrees && entry.mode.notation === 'azimuth') {
+    return 'Type 4°05′ as 004 05';
+  }
+  if (!entry.degrees && entry.eastWest) {
+    return 'Type 4°05′ as 04 05';
   }
   return target.kind === 'tieLine' ? 'From the tie point to corner 1' : null;
 }
