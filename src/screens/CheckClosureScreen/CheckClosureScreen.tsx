@@ -31,6 +31,7 @@ export function CheckClosureScreen() {
   const plot = (
     <LotPlot
       computation={computation}
+      tiePointName={lot.tiePoint?.name}
       proposedComputation={selectedProposal?.computation}
       selectedCourseIndex={
         selectedProposal?.kind === 'missingCourse'

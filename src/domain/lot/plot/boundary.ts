@@ -114,6 +114,30 @@ export function projectBoundary(
   };
 }
 
+function reservePolyline(
+  points: readonly Point[],
+  frame: Size,
+  collisions: CollisionIndex,
+): void {
+  for (const {start, end} of createSegments(
+    simplifyPolyline(points, frame, COLLISION_TOLERANCE),
+  )) {
+    collisions.addCapsule({start, end, radius: LINE_CLEARANCE});
+  }
+}
+
+/** Returns the path data of a second outline, and adds it to `collisions`. */
+export function drawProposedBoundary(
+  shape: LotShape,
+  viewport: Viewport,
+  frame: Size,
+  collisions: CollisionIndex,
+): string {
+  const points = projectOutline(shape, viewport, frame);
+  reservePolyline(points, frame, collisions);
+  return formatVisiblePath(points, frame);
+}
+
 /** Draws the courses and the gap, and adds them to `collisions`. */
 export function drawBoundary(
   {closingCourse, verdict}: LotComputation,
@@ -121,11 +145,10 @@ export function drawBoundary(
   frame: Size,
   collisions: CollisionIndex,
 ): PlotPaths {
-  createSegments(simplifyPolyline(points, frame, COLLISION_TOLERANCE))
-    .concat(gap ?? [])
-    .forEach(({start, end}) =>
-      collisions.addCapsule({start, end, radius: LINE_CLEARANCE}),
-    );
+  reservePolyline(points, frame, collisions);
+  if (gap) {
+    collisions.addCapsule({...gap, radius: LINE_CLEARANCE});
+  }
 
   const outlinePath = formatVisiblePath(points, frame);
   const paths: PlotPaths = {boundary: outlinePath};

@@ -147,6 +147,20 @@ describe('closure', () => {
     expect(parsePathXs(paths.closingCourse)).toHaveLength(2);
   });
 
+  it('keeps course labels off a proposed outline', () => {
+    const proposedShape = computeLot(
+      createTestLot(['N, 20', 'E, 31', 'S, 20', 'W, 31']),
+    );
+    const {labels, paths} = layoutLot(RECTANGLE, {proposedShape});
+    const eastSideX = Math.max(...parsePathXs(paths.proposedBoundary));
+    expect(
+      labels.filter(
+        ({role, center, fontSize}) =>
+          role === 'course' && Math.abs(center.x - eastSideX) < fontSize / 2,
+      ),
+    ).toEqual([]);
+  });
+
   it('fits a proposed outline that is larger than the lot', () => {
     const proposedShape = computeLot(
       createTestLot(['N, 20', 'E, 300', 'S, 20', 'W, 300']),

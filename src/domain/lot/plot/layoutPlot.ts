@@ -5,7 +5,7 @@ import {CornerLayout} from './CornerLayout';
 import {
   type LotShape,
   drawBoundary,
-  formatOutlinePath,
+  drawProposedBoundary,
   projectBoundary,
 } from './boundary';
 import {placeCaption} from './caption';
@@ -101,6 +101,9 @@ export function layoutPlot(
   const corners = new CornerLayout(boundary, frame, collisions, medium);
   corners.placeCenteredBadges();
   const boundaryPaths = drawBoundary(computation, boundary, frame, collisions);
+  const proposedBoundary = proposedShape
+    ? drawProposedBoundary(proposedShape, viewport, frame, collisions)
+    : '';
   const tie = drawTieLine(computation, viewport, frame, collisions);
 
   const visibleLines = findVisibleCourses(boundary.segments, frame);
@@ -174,9 +177,7 @@ export function layoutPlot(
     grid: computeGridLines(computation, viewport, frame)
       .map(formatSegmentPath)
       .join(''),
-    proposedBoundary: proposedShape
-      ? formatOutlinePath(proposedShape, viewport, frame)
-      : '',
+    proposedBoundary,
     selection: selectedLine ? formatSegmentPath(selectedLine.segment) : '',
     ...boundaryPaths,
     ...tie?.paths,
