@@ -3,7 +3,7 @@ import type {BlunderCandidate} from './types';
 /** The first candidate stands out when it is this many times as probable as the second. */
 const DECISIVE_ODDS = 3;
 
-export type BlunderConclusion =
+type BlunderConclusion =
   /** The first candidate stands out. */
   | 'likely'
   /** Several candidates fit about equally. */

@@ -5,7 +5,7 @@ export interface TextEdit {
 }
 
 /** The value that would close the lot best, and the reader of the text that holds it. */
-export interface DigitTarget {
+interface DigitTarget {
   value: number;
   /** Must be linear in each digit. */
   parseValue: (text: string) => number;

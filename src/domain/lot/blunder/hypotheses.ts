@@ -30,7 +30,7 @@ export interface Hypothesis extends Omit<BlunderCandidate, 'probability'> {
 }
 
 /** A boundary as written, with the sums that let each edit be scored in constant time. */
-export interface WrittenBoundary extends Closure {
+interface WrittenBoundary extends Closure {
   courses: readonly Course[];
   declaredArea: number | null;
   resolution: BearingResolution;
