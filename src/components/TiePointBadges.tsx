@@ -3,15 +3,14 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import {View} from 'react-native';
 
 import type {TiePoint} from '@/domain/lot/types';
+import {usePoint} from '@/hooks/usePoint';
 
 import {Badge} from './Badge';
 
-interface TiePointBadgesProps {
-  tiePoint: TiePoint | null;
-  isMissing: boolean;
-}
+export function TiePointBadges({tiePoint}: {tiePoint: TiePoint | null}) {
+  // An ID derives from its record, so a point that an update moved is missing too.
+  const isMissing = usePoint(tiePoint?.pointId ?? undefined).data === null;
 
-export function TiePointBadges({tiePoint, isMissing}: TiePointBadgesProps) {
   if (!tiePoint?.isSample && !isMissing) {
     return null;
   }

@@ -15,8 +15,6 @@ interface LotTimestamps {
 
 export interface SavedLot extends LotTimestamps {
   lot: Lot;
-  /** The tie point's source record is no longer among the stored points. */
-  isTiePointMissing: boolean;
 }
 
 interface LotRow {
@@ -29,7 +27,6 @@ interface LotRow {
   is_adjusted: number;
   created_at: string;
   updated_at: string;
-  is_tie_point_missing: number;
 }
 
 interface CourseRow {
@@ -67,7 +64,6 @@ function mapLotRow(row: LotRow): SavedLot {
     },
     createdAt: row.created_at,
     updatedAt: row.updated_at,
-    isTiePointMissing: row.is_tie_point_missing === 1,
   };
 }
 
@@ -78,10 +74,9 @@ export async function selectLots(
 ): Promise<SavedLot[]> {
   const parameters = lotId === undefined ? [] : [lotId];
   const lotRows = await transaction.execute<LotRow>(
-    `SELECT lots.*, lots.tie_point_id IS NOT NULL AND points.id IS NULL AS is_tie_point_missing
-     FROM lots LEFT JOIN points ON points.id = lots.tie_point_id
+    `SELECT * FROM lots
      ${lotId === undefined ? '' : 'WHERE lots.id = ?'}
-     ORDER BY lots.updated_at DESC, lots.rowid DESC`,
+     ORDER BY updated_at DESC, rowid DESC`,
     parameters,
   );
   const courseRows = await transaction.execute<CourseRow>(

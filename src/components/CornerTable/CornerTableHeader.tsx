@@ -24,7 +24,7 @@ export function CornerTableHeader({
   onCopyAll,
 }: CornerTableHeaderProps) {
   return (
-    <View className="px-5">
+    <View className="gap-1.5 px-5 pb-1.5">
       <View className="flex-row items-center justify-between gap-4">
         <View className="max-w-40 flex-1">
           <SwitchRow
@@ -40,12 +40,12 @@ export function CornerTableHeader({
           onPress={onCopyAll}
         />
       </View>
-      {(isAdjusted || tiePoint.isSample) && (
-        <View className="flex-row flex-wrap gap-1.5 pb-3">
-          {isAdjusted && <AdjustmentBadge />}
-          <TiePointBadges tiePoint={tiePoint} isMissing={false} />
+      {isAdjusted && (
+        <View className="flex-row">
+          <AdjustmentBadge />
         </View>
       )}
+      <TiePointBadges tiePoint={tiePoint} />
     </View>
   );
 }

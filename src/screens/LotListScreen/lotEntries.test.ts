@@ -10,7 +10,6 @@ function createSavedLot(id: string) {
     lot: createTestLot([], {id, name: 'Saved'}),
     createdAt: updatedAt,
     updatedAt,
-    isTiePointMissing: false,
   };
 }
 

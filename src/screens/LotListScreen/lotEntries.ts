@@ -12,7 +12,6 @@ export interface LotEntry {
   updatedAt: string;
   isSaved: boolean;
   hasDraft: boolean;
-  isTiePointMissing: boolean;
 }
 
 /** Returns one entry per lot, those with a draft first, each group in its given order. */
@@ -21,15 +20,14 @@ export function mergeLotEntries(
   drafts: StoredLotDraft[],
 ): LotEntry[] {
   const savedEntries = new Map(
-    savedLots.map(({lot, updatedAt, isTiePointMissing}) => [
+    savedLots.map(({lot, updatedAt}) => [
       lot.id,
-      {lot, updatedAt, isTiePointMissing, isSaved: true, hasDraft: false},
+      {lot, updatedAt, isSaved: true, hasDraft: false},
     ]),
   );
   const draftEntries = drafts.map(({lot, updatedAt}) => ({
     lot,
     updatedAt,
-    isTiePointMissing: false,
     isSaved: false,
     ...savedEntries.get(lot.id),
     hasDraft: true,

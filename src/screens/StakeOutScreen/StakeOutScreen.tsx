@@ -49,7 +49,7 @@ export function StakeOutScreen() {
           onChangeText={setCornerText}
         />
       )}
-      {stationKind === 'fix' && <FixStation tiePoint={lot.tiePoint} />}
+      {stationKind === 'fix' && <FixStation lot={lot} />}
       {lines.length > 0 && (
         <StakeOutNotes
           lot={lot}

@@ -31,6 +31,10 @@ export function formatHectares(area: number): string | null {
     : `${formatQuantity(area / SQUARE_METRES_PER_HECTARE, 4)} ha`;
 }
 
+export function formatPerimeter(perimeter: number): string {
+  return `${formatQuantity(perimeter, 2)} m`;
+}
+
 export function formatMisclosure(misclosure: number): string {
   return `${formatQuantity(misclosure, 3)} m`;
 }

@@ -8,6 +8,7 @@ import {formatClosureRatio, formatDistance} from './formatQuantities';
 import {
   describeArea,
   describeAreaDifference,
+  describeCorrection,
   describeVerdict,
   formatCourseLabel,
 } from './lotText';
@@ -59,6 +60,23 @@ describe('lot text', () => {
     const lot = createTestLot(['N, 200', 'E, 100', 'S, 200', 'W, 90']);
     expect(describeArea(computeLot(lot))).toBe(
       '20,000.00 m² (2.0000 ha, unreliable)',
+    );
+  });
+
+  it('marks an adjusted area', () => {
+    expect(
+      describeArea(computeLot(createTagaytayLot({isAdjusted: true}))),
+    ).toMatch(/m² \(adjusted\)$/);
+  });
+
+  it('quotes an out-of-range bearing as written', () => {
+    const asWritten = {
+      bearingDeg: 60.5,
+      bearingText: 'N 59°90′ E',
+      distance: 9,
+    };
+    expect(describeCorrection({kind: 'changed', asWritten})).toBe(
+      'As written: N 59°90′ E, 9.00 m',
     );
   });
 

@@ -12,7 +12,7 @@ import {formatBearing} from './formatBearing';
 import {
   formatArea,
   formatClosureRatio,
-  formatCourse,
+  formatDistance,
   formatHectares,
   formatMisclosure,
 } from './formatQuantities';
@@ -88,15 +88,23 @@ export function describeMisclosure({
     : `${formatMisclosure(misclosure)}, ${formatBearing(misclosureBearingDeg, 'minute')} to corner 1`;
 }
 
-/** `6,709.24 m²` or `20,691.41 m² (2.0691 ha, unreliable)`; null without an area. */
-export function describeArea({
-  area,
+/** Returns the words that accompany the area wherever it appears, such as `adjusted, unreliable`. Usually empty. */
+export function formatAreaQualifier({
+  isAdjusted,
   isAreaUnreliable,
-}: LotComputation): string | null {
+}: LotComputation): string {
+  return [isAdjusted && 'adjusted', isAreaUnreliable && 'unreliable']
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** `6,709.24 m²` or `20,691.41 m² (2.0691 ha, unreliable)`; null without an area. */
+export function describeArea(computation: LotComputation): string | null {
+  const {area} = computation;
   if (area === null) {
     return null;
   }
-  const notes = [formatHectares(area), isAreaUnreliable && 'unreliable']
+  const notes = [formatHectares(area), formatAreaQualifier(computation)]
     .filter(Boolean)
     .join(', ');
   return notes ? `${formatArea(area)} (${notes})` : formatArea(area);
@@ -113,8 +121,10 @@ export function describeAreaDifference({difference}: AreaComparison): string {
 
 export function describeCorrection(correction: CourseCorrection): string {
   switch (correction.kind) {
-    case 'changed':
-      return `As written: ${formatCourse(correction.asWritten)}`;
+    case 'changed': {
+      const {bearingDeg, bearingText, distance} = correction.asWritten;
+      return `As written: ${bearingText ?? formatBearing(bearingDeg)}, ${formatDistance(distance)}`;
+    }
     case 'inserted':
       return 'Added: not on the title';
     case 'repeatRemoved':

@@ -6,6 +6,7 @@ import {ClosureBanner} from '@/components/ClosureBanner';
 import {
   BEARING_BASIS_LABELS,
   formatArea,
+  formatAreaQualifier,
   formatBearing,
   formatHectares,
   formatQuantity,
@@ -32,7 +33,6 @@ export function LotResults() {
     misclosure,
     misclosureBearingDeg,
     verdict,
-    isAdjusted,
     isAreaUnreliable,
   } = computation;
   const isClosureChecked = verdict !== null && verdict !== 'notChecked';
@@ -47,12 +47,7 @@ export function LotResults() {
       <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
         <ResultFigure
           label="Area"
-          qualifier={[
-            isAdjusted && 'adjusted',
-            isAreaUnreliable && 'unreliable',
-          ]
-            .filter(Boolean)
-            .join(', ')}
+          qualifier={formatAreaQualifier(computation)}
           isUnreliable={isAreaUnreliable}
           value={area === null ? null : formatQuantity(area, 2)}
           unit="m²"

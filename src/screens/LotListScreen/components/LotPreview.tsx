@@ -2,7 +2,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import {useMemo} from 'react';
-import {View} from 'react-native';
+import {ScrollView, View} from 'react-native';
 
 import {ActionBar} from '@/components/ActionBar';
 import {Button} from '@/components/Button';
@@ -17,8 +17,8 @@ import {
   BEARING_BASIS_LABELS,
   computeLot,
   describeArea,
-  formatDistance,
   formatLotName,
+  formatPerimeter,
 } from '@/domain/lot';
 
 import {type LotEntry, formatEntryCaption} from '../lotEntries';
@@ -30,23 +30,20 @@ interface LotPreviewProps {
 }
 
 export function LotPreview({entry, actions}: LotPreviewProps) {
-  const {lot, isSaved, isTiePointMissing} = entry;
+  const {lot, isSaved} = entry;
   const computation = useMemo(() => computeLot(lot), [lot]);
 
   return (
     <View testID="lot-preview" className="flex-1">
-      <View className="flex-1 gap-4 px-5 pb-2 pt-4">
+      <ScrollView contentContainerClassName="grow gap-4 px-5 pb-2 pt-4">
         <View className="gap-1">
           <Text variant="title" role="heading">
             {formatLotName(lot)}
           </Text>
           <Text variant="caption">{formatEntryCaption(entry)}</Text>
-          <TiePointBadges
-            tiePoint={lot.tiePoint}
-            isMissing={isTiePointMissing}
-          />
+          <TiePointBadges tiePoint={lot.tiePoint} />
         </View>
-        <View className="flex-1 overflow-hidden rounded-card">
+        <View className="min-h-36 flex-1 overflow-hidden rounded-card">
           <LotPlot
             computation={computation}
             tiePointName={lot.tiePoint?.name}
@@ -61,7 +58,7 @@ export function LotPreview({entry, actions}: LotPreviewProps) {
           />
           <ValueRow
             label="Perimeter"
-            value={formatDistance(computation.perimeter)}
+            value={formatPerimeter(computation.perimeter)}
             isText
           />
           <ValueRow
@@ -70,7 +67,7 @@ export function LotPreview({entry, actions}: LotPreviewProps) {
             isText
           />
         </RowGroup>
-      </View>
+      </ScrollView>
       <ActionBar>
         <Button
           label="Open lot"

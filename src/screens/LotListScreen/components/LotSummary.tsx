@@ -5,14 +5,20 @@ import {ClosureBadge} from '@/components/ClosureBadge';
 import {LotThumbnail} from '@/components/LotThumbnail';
 import {Text} from '@/components/Text';
 import {TiePointBadges} from '@/components/TiePointBadges';
-import {computeLot, formatArea, formatLotName} from '@/domain/lot';
+import {
+  computeLot,
+  formatArea,
+  formatAreaQualifier,
+  formatLotName,
+} from '@/domain/lot';
 
 import {type LotEntry, formatEntryCaption} from '../lotEntries';
 
 export function LotSummary({entry}: {entry: LotEntry}) {
-  const {lot, isTiePointMissing} = entry;
+  const {lot} = entry;
   const computation = useMemo(() => computeLot(lot), [lot]);
-  const {area, isAreaUnreliable} = computation;
+  const {area} = computation;
+  const areaQualifier = formatAreaQualifier(computation);
 
   return (
     <View className="flex-row items-start gap-3.5">
@@ -30,12 +36,14 @@ export function LotSummary({entry}: {entry: LotEntry}) {
           ) : (
             <Text variant="label" className="max-w-full">
               {formatArea(area)}
-              {isAreaUnreliable && <Text variant="caption"> unreliable</Text>}
+              {areaQualifier !== '' && (
+                <Text variant="caption">{` ${areaQualifier}`}</Text>
+              )}
             </Text>
           )}
           <ClosureBadge computation={computation} />
         </View>
-        <TiePointBadges tiePoint={lot.tiePoint} isMissing={isTiePointMissing} />
+        <TiePointBadges tiePoint={lot.tiePoint} />
       </View>
     </View>
   );

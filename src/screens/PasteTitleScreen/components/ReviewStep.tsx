@@ -98,14 +98,16 @@ export function ReviewStep({parsedLot, onAccept}: ReviewStepProps) {
         setSelectedKey(rows.find(({courseIndex}) => courseIndex === index)?.key)
       }
       isTieLineSelected={selectedRow?.rowIndex === null}
-      onSelectTieLine={() => setSelectedKey(rows[0]?.key)}
+      onSelectTieLine={() =>
+        setSelectedKey(rows.find(({rowIndex}) => rowIndex === null)?.key)
+      }
     />
   );
 
   return (
     <>
       <ScreenHeader title="Review" subtitle={formatLotName(lot)}>
-        <ClosureBadge computation={review.computation} />
+        {!isTablet && <ClosureBadge computation={review.computation} />}
       </ScreenHeader>
       <SplitView
         primary={

@@ -1,5 +1,7 @@
 import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
+import {Text} from '@/components/Text';
+import {TiePointBadges} from '@/components/TiePointBadges';
 import {formatZone} from '@/domain/geodesy';
 import {type TiePoint, formatTiePointName} from '@/domain/lot';
 
@@ -22,6 +24,7 @@ export function TiePointStatus({
         tone="success"
         title={`Tied to ${formatTiePointName(confirmed)}`}
         message={`${confirmed.datum} · ${formatZone(confirmed.zone)}`}>
+        <TiePointBadges tiePoint={confirmed} />
         <Button
           variant="text"
           label="Remove"
@@ -39,10 +42,8 @@ export function TiePointStatus({
       message="Check that this is the monument on the title."
     />
   ) : (
-    <Notice
-      tone="neutral"
-      title="No tie point chosen"
-      message="You can also search for it or type its coordinates later, in the lot."
-    />
+    <Text variant="caption">
+      No tie point chosen. You can also choose it later, in the lot.
+    </Text>
   );
 }

@@ -7,10 +7,10 @@ import {FixCaption} from '@/components/FixCaption';
 import {LocationNotice} from '@/components/LocationNotice';
 import {Notice} from '@/components/Notice';
 import {Text} from '@/components/Text';
-import type {TiePoint} from '@/domain/lot';
+import type {Lot} from '@/domain/lot';
 import {useLocationFix} from '@/hooks/useLocationFix';
 
-export function FixStation({tiePoint}: {tiePoint: TiePoint | null}) {
+export function FixStation({lot: {tiePoint, tieLine}}: {lot: Lot}) {
   const navigation = useNavigation();
   const {fix, isLocating, requestFix} = useLocationFix();
 
@@ -47,6 +47,13 @@ export function FixStation({tiePoint}: {tiePoint: TiePoint | null}) {
         />
       </View>
       <LocationNotice />
+      {!tieLine && (
+        <Notice
+          tone="warning"
+          title="This lot has no tie line"
+          message="Without one, only the tie point has a position."
+        />
+      )}
       {fix && (
         <Notice
           tone="neutral"

@@ -28,7 +28,7 @@ export function StakeOutNotes({
       />
       <ClosureBadge computation={computation} />
       {computation.isAdjusted && <AdjustmentBadge />}
-      <TiePointBadges tiePoint={lot.tiePoint} isMissing={false} />
+      <TiePointBadges tiePoint={lot.tiePoint} />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import {
   describeMisclosure,
   describeVerdict,
   formatArea,
+  formatPerimeter,
   formatQuantity,
 } from '../../traverse';
 import {NOT_SET} from '../fields';
@@ -50,7 +51,7 @@ function listRows(report: LotReport, scaleDenominator: number): Cell[][] {
       },
       {
         label: 'Perimeter',
-        value: `${formatQuantity(perimeter, 2)} m`,
+        value: formatPerimeter(perimeter),
         columnSpan: 2,
       },
     ],

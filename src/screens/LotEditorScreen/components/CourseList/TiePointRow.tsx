@@ -9,11 +9,9 @@ import {TiePointBadges} from '@/components/TiePointBadges';
 import {formatZone} from '@/domain/geodesy';
 import {formatTiePointName} from '@/domain/lot/traverse';
 import type {TiePoint} from '@/domain/lot/types';
-import {usePoint} from '@/hooks/usePoint';
 
 export function TiePointRow({tiePoint}: {tiePoint: TiePoint | null}) {
   const navigation = useNavigation();
-  const sourcePoint = usePoint(tiePoint?.pointId ?? undefined);
 
   return (
     <Pressable
@@ -31,10 +29,7 @@ export function TiePointRow({tiePoint}: {tiePoint: TiePoint | null}) {
             </Text>
             <Text variant="caption">{`${tiePoint.datum} · ${formatZone(tiePoint.zone)}`}</Text>
           </View>
-          <TiePointBadges
-            tiePoint={tiePoint}
-            isMissing={tiePoint.pointId !== null && sourcePoint.data === null}
-          />
+          <TiePointBadges tiePoint={tiePoint} />
         </View>
       ) : (
         <Text variant="label" className="flex-1 text-primary">
