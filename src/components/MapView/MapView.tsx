@@ -20,6 +20,8 @@ import {useThemeName} from '@/hooks/useTheme';
 import type {MapWebViewHandle} from '@/services/MapWebView';
 import {useServices} from '@/services/ServicesContext';
 
+import {PageCover} from './PageCover';
+
 interface MapViewProps {
   accessibilityLabel: string;
   /** Applied once for each new object. */
@@ -65,7 +67,7 @@ export function MapView({
   const theme = useThemeName();
   const isOnline = useIsOnline();
   const [session, setSession] = useState<PageSession | null>(null);
-  const [terminationCount, setTerminationCount] = useState(0);
+  const [remountCount, setRemountCount] = useState(0);
   const webViewRef = useRef<MapWebViewHandle>(null);
   const sentMoveRef = useRef<CameraMove>(null);
   /** Null until the page reports the outcome of the latest move. */
@@ -122,21 +124,19 @@ export function MapView({
 
   function remountPage(): void {
     setSession(null);
-    setTerminationCount(count => count + 1);
+    setRemountCount(count => count + 1);
   }
 
   return (
-    <View className="flex-1 overflow-hidden bg-map-sea">
+    <View key={remountCount} className="flex-1 overflow-hidden bg-map-sea">
       <MapWebView
-        key={terminationCount}
         ref={webViewRef}
         html={html}
         accessibilityLabel={accessibilityLabel}
         onMessage={handleMessage}
         onProcessTerminated={remountPage}
       />
-      {/* A web view is white until its page has drawn. */}
-      {!session && <View className="absolute inset-0 bg-map-sea" />}
+      {!session && <PageCover onRetry={remountPage} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-// The browser preview has no hardware Back button. e2e/map.spec.ts covers the rest.
+// What the browser preview cannot show. e2e/map.spec.ts covers the rest.
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
 
@@ -50,4 +50,16 @@ test('Back closes the summary, then the list, and only then leaves the app', asy
 
   expect(pressBack()).toBe(true);
   expect(pressBack()).toBe(false);
+});
+
+test('a page that never reports ready shows an error, which Retry clears', async () => {
+  render(
+    <App services={createTestServices(createDataset([createPointRecord()]))} />,
+  );
+  const retryButton = await findButton('Retry');
+  expect(screen.getByText('The map did not start')).toBeOnTheScreen();
+
+  fireEvent.press(retryButton);
+
+  expect(screen.queryByText('The map did not start')).toBeNull();
 });
