@@ -16,7 +16,7 @@ import {
 } from '../traverse';
 import type {Lot, LotComputation, TiePoint} from '../types';
 
-interface CornerTextOptions {
+export interface CornerTextOptions {
   lot: Lot;
   tiePoint: TiePoint;
   computation: LotComputation;

@@ -30,7 +30,7 @@ const CLOSING_COURSE_ID = 'closing';
 const MIN_CROSSING_TOLERANCE = 0.05;
 
 /** Returns the degrees to add to a true bearing: grid bearing = true bearing − convergence. */
-function computeTrueToGridRotation(tiePoint: TiePoint): number {
+export function computeTrueToGridRotation(tiePoint: TiePoint): number {
   return -convertGridToGeographic(tiePoint, tiePoint.zone).convergenceDeg;
 }
 
