@@ -55,7 +55,7 @@ test('imported point', async ({page, openApp}) => {
   await captureScreen(page, 'point-imported-summary');
   await getButton(page, 'Plot a lot').click();
   await page.getByTestId('tie-point-row').click();
-  await getPointRows(page).first().click();
+  await openPoint(page, 'GCP 1', 'Loon');
   await captureScreen(page, 'point-imported-tie-point');
 });
 
