@@ -48,6 +48,17 @@ test('replaces the points and places of the previous dataset', async () => {
   ]);
 });
 
+test('has the indexes of the schema after an install', async () => {
+  const connection = await openTestConnection();
+  const listIndexes = () =>
+    connection.execute(
+      "SELECT sql FROM sqlite_master WHERE type = 'index' ORDER BY name",
+    );
+  const expectedIndexes = await listIndexes();
+  await installTestDataset(connection, createDataset([createPointRecord()]));
+  expect(await listIndexes()).toEqual(expectedIndexes);
+});
+
 test('reports progress up to the total count', async () => {
   const reports: ImportProgress[] = [];
   await installTestDataset(await openTestConnection(), UPDATE, {

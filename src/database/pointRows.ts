@@ -8,7 +8,7 @@ interface SelectedRow extends Omit<ControlPoint, 'wgs84'> {
   wgs84Longitude: number;
 }
 
-const POINT_COLUMNS = `
+const SELECTED_COLUMNS = `
   points.id AS id,
   monument_id AS monumentId,
   survey_number AS surveyNumber,
@@ -64,7 +64,7 @@ export async function selectRankedPoints(
 ): Promise<ControlPoint[]> {
   // CROSS JOIN makes the subquery the outer loop.
   const rows = await executor.execute<SelectedRow>(
-    `SELECT ${POINT_COLUMNS}
+    `SELECT ${SELECTED_COLUMNS}
      FROM (${subquery}) CROSS JOIN points ON points.rowid = point_rowid
      ${SOURCE_JOINS}
      ORDER BY match_rank, sort_key, survey_number`,

@@ -1,15 +1,16 @@
 import {type PointRecord, createPointId} from '@/domain/dataset';
-import {convertLocalToWgs84} from '@/domain/geodesy';
-import {
-  convertWgs84ToGeocentric,
-  createSearchKeyBuilder,
-} from '@/domain/search';
-import {MAX_SQL_PARAMETER_COUNT, type SqlValue} from '@/services/SqlDatabase';
+import {MAX_SQL_PARAMETER_COUNT} from '@/services/SqlDatabase';
 
 import type {SqlExecutor} from './connection';
 import {insertRows} from './insertRows';
 import {rebuildPointCells} from './pointCells';
 import {createPlaceholders} from './pointConditions';
+import {
+  ANNOTATION_COLUMNS,
+  POINT_COLUMNS,
+  createPointEncoder,
+  encodeAnnotations,
+} from './pointEncoding';
 
 export interface ImportProgress {
   completedCount: number;
@@ -22,73 +23,8 @@ export interface ImportOptions {
   signal?: AbortSignal;
 }
 
-const ANNOTATION_COLUMNS = ['barangay', 'elevation', 'order_class', 'remarks'];
-const POINT_COLUMNS = [
-  'id',
-  'is_in_dataset',
-  'signature',
-  'wgs84_latitude',
-  'wgs84_longitude',
-  'geocentric_x',
-  'geocentric_y',
-  'geocentric_z',
-  'search_text',
-  'sort_key',
-  'monument_key',
-  'province_key',
-  'municipality_key',
-  'monument_id',
-  'survey_number',
-  'province',
-  'municipality',
-  'datum',
-  'zone',
-  'easting',
-  'northing',
-  'latitude',
-  'longitude',
-];
-
 /** One statement can look up the IDs of a whole batch. */
 const BATCH_SIZE = MAX_SQL_PARAMETER_COUNT;
-
-function encodeAnnotations(record: PointRecord): SqlValue[] {
-  return [record.barangay, record.elevation, record.order, record.remarks];
-}
-
-function createPointEncoder({isInDataset}: {isInDataset: boolean}) {
-  const buildSearchKeys = createSearchKeyBuilder();
-  return (id: string, record: PointRecord): SqlValue[] => {
-    const wgs84 = convertLocalToWgs84(record);
-    const geocentric = convertWgs84ToGeocentric(wgs84);
-    const keys = buildSearchKeys(record);
-    return [
-      id,
-      Number(isInDataset),
-      keys.signature,
-      wgs84.latitude,
-      wgs84.longitude,
-      geocentric.x,
-      geocentric.y,
-      geocentric.z,
-      keys.searchText,
-      keys.sortKey,
-      keys.monumentKey,
-      keys.provinceKey,
-      keys.municipalityKey,
-      record.monumentId,
-      record.surveyNumber,
-      record.province,
-      record.municipality,
-      record.datum,
-      record.zone,
-      record.easting,
-      record.northing,
-      record.latitude,
-      record.longitude,
-    ];
-  };
-}
 
 async function writeInBatches(
   records: readonly PointRecord[],
