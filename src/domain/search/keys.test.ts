@@ -34,6 +34,11 @@ describe('createNaturalSortKey', () => {
     );
   });
 
+  test('puts an ID without a type after the others', () => {
+    const keys = ['Z 9', '1'].map(createNaturalSortKey);
+    expect([...keys].sort()).toEqual(keys);
+  });
+
   test('puts a suffixed ID between its number and the next', () => {
     const keys = ['MBM 2', 'MBM 2-A', 'MBM 3', 'MBM 10'].map(
       createNaturalSortKey,

@@ -46,16 +46,22 @@ export function createMonumentKey(monumentId: string): string {
     .replace(/(?<!\d) | (?!\d)/g, '');
 }
 
+/** Follows `z` in binary order. */
+const LEADING_NUMBER_PREFIX = '{';
+
 /**
  * Returns a key whose binary order is the natural order of `text` (2 before
  * 10). Each number is prefixed with one character that encodes its length.
+ * Text that starts with a number, such as an ID without its type, sorts last.
  */
 export function createNaturalSortKey(text: string): string {
-  return tokenizeText(text)
+  const tokens = tokenizeText(text);
+  const key = tokens
     .map(token =>
       isNumberToken(token)
         ? String.fromCharCode('0'.charCodeAt(0) + token.length) + token
         : token,
     )
     .join('');
+  return isNumberToken(tokens[0] ?? '') ? LEADING_NUMBER_PREFIX + key : key;
 }
