@@ -78,9 +78,7 @@ test.describe('Search', () => {
     await expectRows(page, ['BLLM 1 MCadm 592-DLas Piñas']);
   });
 
-  test('Reset clears the filters, and closing the sheet discards a draft', async ({
-    page,
-  }) => {
+  test('Reset clears an applied filter', async ({page}) => {
     const monumentField = page.getByRole('textbox', {name: 'Monument ID'});
     await getButton(page, 'Monument').click();
     await monumentField.fill('ma 3');
@@ -90,8 +88,14 @@ test.describe('Search', () => {
     await getButton(page, 'Monument: ma 3').click();
     await getButton(page, 'Reset').click();
     await expect(monumentField).toBeEmpty();
-    await monumentField.fill('bbm');
+    await expect(page.getByTestId('point-count')).toHaveText(TOTAL_COUNT_TEXT);
+  });
+
+  test('closing the sheet discards a draft', async ({page}) => {
+    await getButton(page, 'Monument').click();
+    await page.getByRole('textbox', {name: 'Monument ID'}).fill('bbm');
     await getButton(page, 'Close').click();
+
     await expect(getButton(page, 'Monument')).toBeVisible();
     await expect(page.getByTestId('point-count')).toHaveText(TOTAL_COUNT_TEXT);
   });

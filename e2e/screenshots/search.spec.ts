@@ -39,7 +39,7 @@ test('failed upgrade', async ({page, openApp}) => {
     effect: 'fail',
   });
   await openApp();
-  await page.getByText('Sukat kept the ones you had').waitFor();
+  await page.getByText('Control points not updated').waitFor();
   await captureScreen(page, 'launch-upgrade-failed');
 });
 

@@ -17,8 +17,22 @@ export function PointConflictNotices({
   point,
   onSelectPoint,
 }: PointConflictNoticesProps) {
-  const {data: otherPoints = []} = useConflictingPoints(point.id);
+  const {
+    data: otherPoints = [],
+    isError,
+    refetch,
+  } = useConflictingPoints(point.id);
 
+  if (isError) {
+    return (
+      <Notice
+        tone="warning"
+        title="Not checked for other records"
+        message="Tap to try again."
+        onPress={() => void refetch()}
+      />
+    );
+  }
   if (otherPoints.length > MAX_NOTICE_COUNT) {
     return (
       <Notice

@@ -27,7 +27,7 @@ export function useBundledDataset() {
   useEffect(() => {
     if (outcome === 'upgrade-failed') {
       toast.showError(
-        'The newer control points could not be stored, so Sukat kept the ones you had. Check this device’s free storage.',
+        'Control points not updated. Check this device’s free storage.',
       );
     }
   }, [outcome, toast]);
