@@ -1,11 +1,16 @@
 import type {ControlPoint} from '@/domain/dataset/types';
-import {createMonumentKey, createPlaceKey, tokenizeText} from '@/domain/search';
+import {
+  createMonumentKey,
+  createPlaceKey,
+  findSurveyNumber,
+  tokenizeText,
+} from '@/domain/search';
 
 /** What a description says about its monument, as search keys. */
 export interface TiePointQuery {
   /** Possible keys of the monument ID. */
   monumentKeys: string[];
-  survey: {kind: string; number: string} | null;
+  survey: {series: string; number: string} | null;
   /** Keys of the places named with the monument, then of those in the lot's location. */
   placeKeys: string[];
 }
@@ -22,16 +27,7 @@ const MAX_ID_TOKEN_COUNT = 8;
 /** Punctuation, survey numbers, barangays and the words around a place name. */
 const PLACE_DELIMITER =
   /[,;()"]|(?:\b[a-z]+[ .-]*)?\d[\w-]*|\b(?:barangay|barrio|brgy|sitio)\b[^,]*|\b(?:[mp]?cad(?:m|as\w+)?|mapping|townsite|municipality|mun|mp|mpal|dist(?:rict)?|prov(?:ince)?|city|of|the|located|in|at)\b/i;
-/** MCadm, PCadm and Cadm numbers share the series of Cad. */
-const SURVEY = /\b(?:[mp]?(cad)[a-z]*|(pls|psc|gss)m?) (\d+)/;
 const DATUM_NAME = /\bPR[SD]\W{0,2}(?:19)?92/gi;
-
-function findSurvey(text: string): TiePointQuery['survey'] {
-  const [, cadastre, otherKind, number] =
-    SURVEY.exec(tokenizeText(text).join(' ')) ?? [];
-  const kind = cadastre ?? otherKind;
-  return kind && number ? {kind, number} : null;
-}
 
 /** An ID ends at the first number, or at a suffix after it; any of the words before may be its start. */
 function listMonumentKeys(pointText: string): string[] {
@@ -73,7 +69,7 @@ export function createTiePointQuery(
   const placeText = `${monumentText.replace(/^\D*\d+/, '')}, ${locationText ?? ''}`;
   return {
     monumentKeys: listMonumentKeys(monumentText),
-    survey: findSurvey(pointText),
+    survey: findSurveyNumber(pointText),
     placeKeys: listPlaceKeys(placeText),
   };
 }
@@ -89,11 +85,11 @@ export function rankTiePoints(
   const isRareId = points.length <= MAX_SUGGESTION_COUNT;
   return points
     .map(point => {
-      const pointSurvey = findSurvey(point.surveyNumber ?? '');
+      const pointSurvey = findSurveyNumber(point.surveyNumber ?? '');
       const matchesSurvey =
         survey &&
         pointSurvey &&
-        survey.kind === pointSurvey.kind &&
+        survey.series === pointSurvey.series &&
         survey.number === pointSurvey.number;
       const townIndex = placeKeys.indexOf(createPlaceKey(point.municipality));
       const provinceIndex = placeKeys.indexOf(createPlaceKey(point.province));
