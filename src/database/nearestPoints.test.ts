@@ -105,7 +105,7 @@ describe.each([
               origin,
               {offset, limit: 20},
             );
-            expect(page.map(({point}) => point.id)).toEqual(
+            expect(page.map(({id}) => id)).toEqual(
               rankByBruteForce(RECORDS.filter(isMatch), origin).slice(
                 offset,
                 offset + 20,
@@ -131,13 +131,16 @@ test('returns a full page from the opposite side of the Earth', async () => {
 
 test('a fix on a PRS92 monument is 0 m from it', async () => {
   const record = createPointRecord({datum: 'PRS92'});
+  const fix = convertGridToWgs84(record, record.zone);
   const nearest = await findNearestPoints(
     await openConnectionWithPoints([record]),
     EMPTY_POINT_FILTER,
-    convertGridToWgs84(record, record.zone),
+    fix,
     {offset: 0, limit: 20},
   );
-  expect(nearest).toMatchObject([{distance: expect.closeTo(0, 2)}]);
+  expect(
+    nearest.map(({wgs84}) => computeDistanceAndAzimuth(fix, wgs84)),
+  ).toMatchObject([{distance: expect.closeTo(0, 2)}]);
 });
 
 test('returns each record that shares a position on exactly one page', async () => {
@@ -155,5 +158,5 @@ test('returns each record that shares a position on exactly one page', async () 
       ),
     ),
   );
-  expect(new Set(pages.flat().map(({point}) => point.id)).size).toBe(9);
+  expect(new Set(pages.flat().map(({id}) => id)).size).toBe(9);
 });

@@ -1,8 +1,5 @@
 import type {ControlPoint} from '@/domain/dataset';
-import {
-  type GeographicPosition,
-  computeDistanceAndAzimuth,
-} from '@/domain/geodesy';
+import type {GeographicPosition} from '@/domain/geodesy';
 import {
   type PointFilter,
   computeMaximumLatitudeSpan,
@@ -17,14 +14,6 @@ import {
 } from './pointConditions';
 import type {PageRange} from './pointRepository';
 import {selectRankedPoints} from './pointRows';
-
-export interface NearestPoint {
-  point: ControlPoint;
-  /** Metres on the WGS84 ellipsoid. */
-  distance: number;
-  /** Clockwise from true north, towards the point. */
-  azimuthDeg: number;
-}
 
 /** Metres. Within a survey, this circle usually holds a full page. */
 const INITIAL_RADIUS = 6_000;
@@ -86,7 +75,7 @@ export async function findNearestPoints(
   filter: PointFilter,
   origin: GeographicPosition,
   {offset, limit}: PageRange,
-): Promise<NearestPoint[]> {
+): Promise<ControlPoint[]> {
   const filterCondition = buildFilterCondition(filter);
 
   function selectPage(radius: number | null) {
@@ -106,19 +95,16 @@ export async function findNearestPoints(
     );
   }
 
-  let points = await selectPage(INITIAL_RADIUS);
-  if (points.length < limit) {
-    points = await selectPage(
-      await findEnclosingRadius(
-        executor,
-        filterCondition,
-        origin,
-        offset + limit,
-      ),
-    );
+  const points = await selectPage(INITIAL_RADIUS);
+  if (points.length === limit) {
+    return points;
   }
-  return points.map(point => ({
-    point,
-    ...computeDistanceAndAzimuth(origin, point.wgs84),
-  }));
+  return selectPage(
+    await findEnclosingRadius(
+      executor,
+      filterCondition,
+      origin,
+      offset + limit,
+    ),
+  );
 }

@@ -70,6 +70,18 @@ export async function findIdsWithConflicts(
   return new Set(rows.map(({id}) => id));
 }
 
+/** Returns the rows of a point list. */
+export async function flagConflicts(
+  executor: SqlExecutor,
+  points: readonly ControlPoint[],
+): Promise<{point: ControlPoint; hasConflict: boolean}[]> {
+  const conflictIds = await findIdsWithConflicts(
+    executor,
+    points.map(({id}) => id),
+  );
+  return points.map(point => ({point, hasConflict: conflictIds.has(point.id)}));
+}
+
 export async function countPoints(
   executor: SqlExecutor,
   filter: PointFilter,

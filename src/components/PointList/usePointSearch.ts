@@ -3,9 +3,8 @@ import {keepPreviousData, useInfiniteQuery} from '@tanstack/react-query';
 import type {Connection} from '@/database/connection';
 import {findNearestPoints} from '@/database/nearestPoints';
 import {
-  type PageRange,
   countPoints,
-  findIdsWithConflicts,
+  flagConflicts,
   searchPoints,
 } from '@/database/pointRepository';
 import type {PointFilter} from '@/domain/search';
@@ -16,19 +15,6 @@ const PAGE_SIZE = 50;
 /** Each keystroke caches a result, so unused ones are released early. */
 const CACHE_TIME_MS = 30_000;
 
-async function searchNearestPoints(
-  connection: Connection,
-  filter: PointFilter,
-  fix: LocationFix,
-  range: PageRange,
-) {
-  const nearest = await findNearestPoints(connection, filter, fix, range);
-  return {
-    points: nearest.map(({point}) => point),
-    totalCount: await countPoints(connection, filter),
-  };
-}
-
 async function loadPage(
   connection: Connection,
   filter: PointFilter,
@@ -37,19 +23,12 @@ async function loadPage(
 ) {
   const range = {offset, limit: PAGE_SIZE};
   const {points, totalCount} = fix
-    ? await searchNearestPoints(connection, filter, fix, range)
+    ? {
+        points: await findNearestPoints(connection, filter, fix, range),
+        totalCount: await countPoints(connection, filter),
+      }
     : await searchPoints(connection, filter, range);
-  const conflictIds = await findIdsWithConflicts(
-    connection,
-    points.map(({id}) => id),
-  );
-  return {
-    items: points.map(point => ({
-      point,
-      hasConflict: conflictIds.has(point.id),
-    })),
-    totalCount,
-  };
+  return {items: await flagConflicts(connection, points), totalCount};
 }
 
 /** Pages through the matches of `filter`: nearest first if `fix` is given, otherwise best first. */

@@ -67,7 +67,7 @@ async function resolveTarget(
               offset: 0,
               limit: 1,
             })
-          )[0]?.point;
+          )[0];
       const accuracyBounds = padBounds(
         createPositionBounds(fix),
         fix.accuracy / METRES_PER_DEGREE,

@@ -8,6 +8,7 @@ import {Text} from '@/components/Text';
 import type {Connection} from '@/database/connection';
 import {findPointsInBounds} from '@/database/mapRepository';
 import {findNearestPoints} from '@/database/nearestPoints';
+import {flagConflicts} from '@/database/pointRepository';
 import type {ControlPoint} from '@/domain/dataset';
 import type {PointFilter} from '@/domain/search';
 import {useConnection} from '@/hooks/useConnection';
@@ -38,10 +39,7 @@ async function loadPoints(
   if (panel.kind === 'coincident') {
     return findPointsInBounds(connection, filter, panel.bounds);
   }
-  const nearest = fix
-    ? await findNearestPoints(connection, filter, fix, NEAREST_RANGE)
-    : [];
-  return nearest.map(({point}) => point);
+  return fix ? findNearestPoints(connection, filter, fix, NEAREST_RANGE) : [];
 }
 
 /** Lists the points nearest to the fix, or the points that share a position. */
@@ -53,14 +51,15 @@ export function PointListCard({
   onClose,
 }: PointListCardProps) {
   const connection = useConnection();
-  const {
-    data: points,
-    isPending,
-    isError,
-    refetch,
-  } = useQuery({
+  const {data, isPending, isError, refetch} = useQuery({
     queryKey: ['points', 'mapList', panel, filter, fix],
-    queryFn: () => loadPoints(connection, panel, filter, fix),
+    queryFn: async () => {
+      const points = await loadPoints(connection, panel, filter, fix);
+      return {
+        items: await flagConflicts(connection, points.slice(0, MAX_ROW_COUNT)),
+        isTruncated: points.length > MAX_ROW_COUNT,
+      };
+    },
   });
 
   return (
@@ -78,17 +77,17 @@ export function PointListCard({
       }>
       {isPending && <SkeletonRows rowCount={3} />}
       {isError && <ReadErrorNotice onRetry={() => void refetch()} />}
-      {points && points.length > MAX_ROW_COUNT && (
+      {data?.isTruncated && (
         <Text variant="caption">
           These are the first {MAX_ROW_COUNT}. Search or filter to reach the
           others.
         </Text>
       )}
       <RowGroup>
-        {points?.slice(0, MAX_ROW_COUNT).map(point => (
+        {data?.items.map(item => (
           <PointRow
-            key={point.id}
-            point={point}
+            key={item.point.id}
+            {...item}
             fix={fix}
             onPress={({id}) => onSelectPoint(id)}
           />
