@@ -1,4 +1,4 @@
-import {validateDistance} from '../traverse';
+import {formatDistanceDigits, validateDistance} from '../traverse';
 import type {Course} from '../types';
 import {
   type TextEdit,
@@ -11,11 +11,6 @@ import type {BlunderKind, CourseEdit} from './types';
 
 const DECIMAL_SHIFT_FACTORS = [0.001, 0.01, 0.1, 10, 100, 1000];
 
-/** Centimetres, or millimetres when the value has them. */
-function formatDigits(distance: number): string {
-  return distance.toFixed(3).replace(/0$/, '');
-}
-
 function countDecimals(text: string): number {
   return text.length - text.indexOf('.') - 1;
 }
@@ -25,7 +20,7 @@ export function listDistanceEdits(
   {bearingDeg, bearingText, distance}: Course,
   targetDistance: number,
 ): CourseEdit[] {
-  const text = formatDigits(distance);
+  const text = formatDistanceDigits(distance);
   const target = {value: targetDistance, parseValue: Number};
   const decimalShifts = DECIMAL_SHIFT_FACTORS.map(factor => ({
     text: String(distance * factor),

@@ -4,6 +4,7 @@ import {
   type BearingResult,
   convertAzimuthToQuadrant,
   formatAngleFields,
+  formatDistanceDigits,
   parseBearing,
   parseDistance,
   reverseBearing,
@@ -100,7 +101,7 @@ export function createCourseEntry(
   return course
     ? {
         ...setEntryBearing(entry, course.bearingDeg),
-        distance: course.distance.toFixed(3).replace(/0$/, ''),
+        distance: formatDistanceDigits(course.distance),
       }
     : entry;
 }

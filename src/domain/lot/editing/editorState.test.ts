@@ -49,19 +49,25 @@ describe('course edits', () => {
     expect(getBearings(editedLot)).toEqual(expectedBearings);
   });
 
-  it('keeps the value as written until an edit restores it', () => {
+  describe('of a corrected course', () => {
     const asWritten = {bearingDeg: 0, distance: 17.79};
     const correction = {kind: 'changed', asWritten} as const;
     const correctedLot = {
       ...lot,
       courses: [{...createTestCourse('N, 27.79'), correction}],
     };
-    expect(reverseCourse(correctedLot, FIRST_COURSE).courses).toMatchObject([
-      {correction},
-    ]);
-    expect(
-      setCourse(correctedLot, FIRST_COURSE, asWritten).courses,
-    ).toMatchObject([{correction: null}]);
+
+    it('keep the value as written', () => {
+      expect(reverseCourse(correctedLot, FIRST_COURSE).courses).toMatchObject([
+        {correction},
+      ]);
+    });
+
+    it('drop the correction when they restore that value', () => {
+      expect(
+        setCourse(correctedLot, FIRST_COURSE, asWritten).courses,
+      ).toMatchObject([{correction: null}]);
+    });
   });
 });
 

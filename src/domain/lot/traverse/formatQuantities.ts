@@ -16,6 +16,11 @@ export function formatDistance(distance: number): string {
   return `${formatQuantity(distance, 3).replace(/0$/, '')} m`;
 }
 
+/** The digits of `formatDistance`, without grouping or unit: `1106.65`. */
+export function formatDistanceDigits(distance: number): string {
+  return distance.toFixed(3).replace(/0$/, '');
+}
+
 export function formatCourse({bearingDeg, distance}: Course): string {
   return `${formatBearing(bearingDeg)}, ${formatDistance(distance)}`;
 }
