@@ -24,7 +24,7 @@ export function explainClosedLot({
     return {
       title: 'The added course is computed',
       message:
-        'It was made to fit the gap, so it also hides any mistake in the other courses. Compare it with the approved plan.',
+        'It was made to fit the gap, so it also hides any mistake in the other courses. To check the lot, delete it and enter the course from the approved plan.',
     };
   }
   if (verdict === 'notChecked') {
