@@ -1,6 +1,6 @@
 import {useAtomValue, useSetAtom} from 'jotai';
-import {useCallback} from 'react';
-import {View, useWindowDimensions} from 'react-native';
+import {useCallback, useEffect} from 'react';
+import {BackHandler, View, useWindowDimensions} from 'react-native';
 
 import {updateEditorStateAtom} from '@/atoms/lotEditorAtoms';
 import {FieldError} from '@/components/FieldError';
@@ -61,6 +61,15 @@ export function CourseKeypad({
         : actions.editNextCourse(target),
     [actions, isBlank, target],
   );
+
+  // An incomplete course cannot be committed, so Back then leaves the editor and it stays in the draft.
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => actions.finishEntry() !== null,
+    );
+    return () => subscription.remove();
+  }, [actions]);
 
   if (!pendingCourse) {
     return null;
