@@ -15,8 +15,8 @@ import {
 import type {PageRange} from './pointRepository';
 import {selectRankedPoints} from './pointRows';
 
-/** Metres. Within a survey, this circle usually holds a full page. */
-const INITIAL_RADIUS = 6_000;
+/** Metres. On land, one of these circles usually holds a full page. */
+const INITIAL_RADII = [3_000, 15_000];
 /** Cells of 1/16°, about 7 km. The country's land fills about 8,000 of them. */
 const SAMPLE_CELL_LEVEL = 4;
 
@@ -95,9 +95,11 @@ export async function findNearestPoints(
     );
   }
 
-  const points = await selectPage(INITIAL_RADIUS);
-  if (points.length === limit) {
-    return points;
+  for (const radius of INITIAL_RADII) {
+    const points = await selectPage(radius);
+    if (points.length === limit) {
+      return points;
+    }
   }
   return selectPage(
     await findEnclosingRadius(
