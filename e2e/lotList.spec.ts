@@ -3,16 +3,20 @@ import {
   getRowValue,
   getVisibleText,
   openTab,
+  selectSegment,
   setDatabaseFault,
 } from './support/app';
 import {expect, test} from './support/fixtures';
+import {importControlList, removeControlList} from './support/importPoints';
 import {
   RECTANGLE_LOT,
   TAGAYTAY_LOT,
   createLot,
+  enterLot,
   getLotResult,
 } from './support/lotEditor';
 import {createSavedLot, getLotRows, swipeRowLeft} from './support/lotList';
+import {openPoint} from './support/search';
 
 const EMPTY_STATE = 'No lots yet – create one';
 
@@ -75,6 +79,26 @@ test('a draft can be resumed, and discarded after a confirmation', async ({
   await getButton(page, 'Discard').click();
   await getButton(page, 'Discard draft').click();
   await expect(getVisibleText(page, EMPTY_STATE)).toBeVisible();
+});
+
+test('a draft and its corners show that the tie point is gone', async ({
+  page,
+  openApp,
+}) => {
+  await importControlList(page);
+  await openTab(page, 'Search');
+  await openPoint(page, 'GCP 1', 'Loon');
+  await getButton(page, 'Plot a lot').click();
+  await enterLot(page, RECTANGLE_LOT);
+  await openApp();
+  await removeControlList(page);
+  const badge = getVisibleText(page, 'Tie point not in current dataset');
+
+  await openTab(page, 'Lots');
+  await expect(badge).toBeVisible();
+  await getButton(page, 'Resume').click();
+  await selectSegment(page, 'Corners');
+  await expect(badge).toBeVisible();
 });
 
 test('@tablet the selected lot is previewed beside the list', async ({
