@@ -31,9 +31,16 @@ export function executeLikeAndroid(
   const statement = database.prepare(sql);
   try {
     statement.bind(convertParametersLikeAndroid(sql, parameters));
+    // `getAsObject` would decode the column names again for each row.
+    const columnNames = statement.getColumnNames();
     const rows: SqlRow[] = [];
     while (statement.step()) {
-      rows.push(statement.getAsObject() as SqlRow);
+      const values = statement.get();
+      const row: SqlRow = {};
+      columnNames.forEach((name, index) => {
+        row[name] = values[index] as SqlValue;
+      });
+      rows.push(row);
     }
     return rows;
   } finally {

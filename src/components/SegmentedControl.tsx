@@ -46,7 +46,9 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(segment.value)}
             style={isSelected ? SHADOWS.raised : undefined}
             className={mergeClasses(
-              'min-h-10 min-w-10 shrink grow items-center justify-center rounded-segment px-1 active:opacity-70',
+              'min-h-10 min-w-10 grow items-center justify-center rounded-segment px-1 active:opacity-70',
+              // A single word has nowhere to wrap.
+              segment.label.includes(' ') && 'shrink',
               isSelected && 'bg-surface dark:bg-border',
             )}>
             <Text
