@@ -30,6 +30,7 @@ function createEmptyDescription(
     tieLine: null,
     tiePointText: null,
     courses: [],
+    isLastCourseComputed: false,
     declaredArea: null,
     bearingBasis: null,
     warnings: [warning],

@@ -66,6 +66,8 @@ export interface ParsedLot {
   /** The monument of the first tie. */
   tiePointText: string | null;
   courses: ParsedCourse[];
+  /** True for a Sukat report whose last course was computed, not written on the title. */
+  isLastCourseComputed: boolean;
   /** Square metres. */
   declaredArea: number | null;
   bearingBasis: BearingBasis | 'magnetic' | null;

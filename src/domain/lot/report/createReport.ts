@@ -6,6 +6,7 @@ import {
 
 import {hasGap} from '../plot';
 import {
+  COMPUTED_COURSE_NOTE,
   computeLot,
   describeCorrection,
   formatBearing,
@@ -49,7 +50,7 @@ function listCourses({
       ? {
           ...line,
           bearingText: formatBearing(bearingDeg, 'second'),
-          note: 'Computed closing course',
+          note: COMPUTED_COURSE_NOTE,
         }
       : {
           ...line,

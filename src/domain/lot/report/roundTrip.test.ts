@@ -10,7 +10,8 @@ import {
   createTestLot,
 } from '../../../../dev/testing/lotFixtures';
 import {parseTechnicalDescription} from '../description';
-import {createLotCourse} from '../traverse';
+import {INITIAL_REVIEW_STATE, computeReview} from '../titleReview';
+import {createLot, createLotCourse} from '../traverse';
 import type {Course, CourseCorrection, Lot} from '../types';
 import {createReport} from './createReport';
 import {formatCsv} from './csv';
@@ -100,6 +101,23 @@ describe.each([
       expectRoundTrip(lot);
     },
   );
+
+  it('leaves the closure unchecked when the last course is computed', () => {
+    const text = formatReport(
+      createReport(LOTS['a computed closing course'], new Date(0)),
+    );
+
+    const {computation} = computeReview(
+      createLot('pasted'),
+      parseTechnicalDescription(text),
+      INITIAL_REVIEW_STATE,
+    );
+
+    expect(computation).toMatchObject({
+      verdict: 'notChecked',
+      courses: {length: courses.length},
+    });
+  });
 
   it('warns only of the tie line when a tie point has none', () => {
     const report = createReport(

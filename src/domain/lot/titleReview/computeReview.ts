@@ -13,7 +13,7 @@ import {
   createReviewRows,
   listBoundaryCourses,
 } from './reviewRows';
-import type {ReviewState} from './reviewState';
+import {type ReviewState, hasCorrections} from './reviewState';
 
 /** The convergence 1° from the central meridian at 15° N: the edge of a zone in central Luzon. */
 const ZONE_EDGE_CONVERGENCE_DEG = 0.26;
@@ -70,13 +70,16 @@ function applyReview(
   // Values entered for a lot without courses are meant for this title. Any others belong to the replaced courses.
   const baseLot =
     lot.courses.length === 0 ? lot : createLot(lot.id, lot.tiePoint);
+  // As an ordinary course, a computed one would make the lot read "Closes".
+  const hasComputedClosingCourse =
+    parsedLot.isLastCourseComputed && !hasCorrections(state);
   return {
     ...baseLot,
     name: baseLot.name.trim() || (parsedLot.name ?? lot.name),
     tiePoint: state.tiePoint ?? baseLot.tiePoint,
     tieLine: (tieRow && createReviewedCourse(tieRow)) ?? baseLot.tieLine,
-    courses,
-    hasComputedClosingCourse: false,
+    courses: hasComputedClosingCourse ? courses.slice(0, -1) : courses,
+    hasComputedClosingCourse,
     declaredArea:
       state.declaredArea === undefined
         ? (parsedLot.declaredArea ?? baseLot.declaredArea)

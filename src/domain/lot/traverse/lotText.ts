@@ -19,6 +19,9 @@ import {
 
 export const TIE_LINE_LABEL = 'TP–1';
 
+/** Reports print it beside the course, and the description parser reads it back. */
+export const COMPUTED_COURSE_NOTE = 'Computed closing course';
+
 export const VERDICT_LABELS: Record<ClosureVerdict, string> = {
   closes: 'Closes',
   closesLoosely: 'Closes loosely',

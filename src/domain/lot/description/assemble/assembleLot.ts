@@ -1,5 +1,9 @@
-import {COURSE_LIMIT_MESSAGE, MAX_COURSE_COUNT} from '../../traverse';
-import type {DescriptionText} from '../details/excerpts';
+import {
+  COMPUTED_COURSE_NOTE,
+  COURSE_LIMIT_MESSAGE,
+  MAX_COURSE_COUNT,
+} from '../../traverse';
+import {type DescriptionText, findMatchInSpans} from '../details/excerpts';
 import {readArea} from '../details/readArea';
 import {readBearingBasis} from '../details/readBearingBasis';
 import {readLocation, readLotName} from '../details/readLotName';
@@ -78,6 +82,12 @@ export function assembleLot(
     tieLine: line && isReadableCourse(line) ? line : null,
     tiePointText: ties[0]?.pointText ?? null,
     courses,
+    isLastCourseComputed:
+      findMatchInSpans(
+        new RegExp(COMPUTED_COURSE_NOTE),
+        section.noteSpans,
+        text,
+      ) !== null,
     declaredArea: area.value,
     bearingBasis: bearingBasis.value,
     warnings,
