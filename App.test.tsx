@@ -140,3 +140,35 @@ test('Retry after a failed database open shows the stored lots', async () => {
 
   expect(await findFirstText('Tagaytay lot')).toBeOnTheScreen();
 });
+
+describe('accessibility actions', () => {
+  async function performAction(buttonName, actionName) {
+    const button = await screen.findByRole(
+      'button',
+      {name: buttonName},
+      WAIT_OPTIONS,
+    );
+    fireEvent(button, 'accessibilityAction', {nativeEvent: {actionName}});
+  }
+
+  beforeEach(async () => {
+    render(<App services={await createServicesWithLot()} />);
+    await pressControl('tab', 'Lots');
+  });
+
+  test('delete asks for confirmation', async () => {
+    await performAction(/^Tagaytay lot/, 'delete');
+
+    expect(await findFirstText(/^Delete .*\?$/)).toBeOnTheScreen();
+  });
+
+  test('Move down reorders a course', async () => {
+    await pressControl('button', /^Tagaytay lot/);
+
+    await performAction(/^Course 1–2: /, 'Move down');
+
+    expect(
+      screen.getByRole('button', {name: /^Course 2–3: .*107\.00/}),
+    ).toBeOnTheScreen();
+  });
+});
