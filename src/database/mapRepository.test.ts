@@ -2,11 +2,13 @@ import type {ControlPoint} from '@/domain/dataset';
 import {
   type Bounds,
   COUNTRY_BOUNDS,
+  REGION_CELL_RANGE,
   computeBounds,
   computePixelsPerDegree,
   createPositionBounds,
   getCellRangeBounds,
   isInBounds,
+  mergeCells,
   padBounds,
   selectCellRange,
 } from '@/domain/map';
@@ -77,28 +79,56 @@ describe.each([5.5, 8, 11, 13, 14, 17, 21])(
   },
 );
 
+test.each([5.5, 7.5, 9])(
+  'the merged cells of the region equal the queried cells at zoom %d',
+  async zoom => {
+    const range = selectCellRange(
+      {south: 12, west: 120.5, north: 15, east: 123},
+      zoom,
+    );
+    const expected = await findPointCells(connection, BLLM_FILTER, range);
+
+    const regionCells = await findPointCells(
+      connection,
+      BLLM_FILTER,
+      REGION_CELL_RANGE,
+    );
+
+    expect(expected.length).toBeGreaterThan(1);
+    expect(new Set(mergeCells(regionCells, range))).toEqual(new Set(expected));
+  },
+);
+
 test('a cell with one point names it, at its WGS84 position', async () => {
-  const single = await openConnectionWithPoints([createPointRecord()]);
-  const expected = (await selectPoints(single, '', [])).map(({id, wgs84}) => ({
-    ...createPositionBounds(wgs84),
-    pointCount: 1,
-    point: {id, monumentId: 'BLLM 1', description: 'MCadm 592-D, Las Piñas'},
-  }));
+  const singlePointConnection = await openConnectionWithPoints([
+    createPointRecord(),
+  ]);
+  const expected = (await selectPoints(singlePointConnection, '', [])).map(
+    ({id, wgs84}) => ({
+      ...createPositionBounds(wgs84),
+      pointCount: 1,
+      point: {id, monumentId: 'BLLM 1', description: 'MCadm 592-D, Las Piñas'},
+    }),
+  );
   expect(
-    await findPointCells(single, EMPTY_POINT_FILTER, COUNTRY_RANGE),
+    await findPointCells(
+      singlePointConnection,
+      EMPTY_POINT_FILTER,
+      COUNTRY_RANGE,
+    ),
   ).toEqual(expected);
 });
 
 test('the stored cells follow a dataset update', async () => {
-  const updated = await openConnectionWithPoints(generatePoints(50));
+  const updatedConnection = await openConnectionWithPoints(generatePoints(50));
   await installTestDataset(
-    updated,
+    updatedConnection,
     createDataset([createPointRecord({monumentId: 'BBM 9'})], {
       version: '2.0.0',
     }),
   );
   expect(
-    await findPointCells(updated, EMPTY_POINT_FILTER, COUNTRY_RANGE),
+    await findPointCells(updatedConnection, EMPTY_POINT_FILTER, COUNTRY_RANGE),
   ).toMatchObject([{pointCount: 1, point: {monumentId: 'BBM 9'}}]);
 });
 
@@ -115,15 +145,22 @@ test('findFilterBounds returns null without a match', async () => {
 });
 
 test('findPointsInBounds lists every record of one position, in natural order', async () => {
-  const shared = await openConnectionWithPoints([
+  const coincidentConnection = await openConnectionWithPoints([
     createPointRecord({monumentId: 'BBM 10'}),
     createPointRecord({monumentId: 'BBM 2'}),
     createPointRecord({monumentId: 'MBM 1', easting: 497_496}),
   ]);
-  const [first] = await selectPoints(shared, '', []);
+  const [first] = await selectPoints(coincidentConnection, '', []);
   const bounds = computeBounds(first ? [first.wgs84] : []);
 
-  const found = await findPointsInBounds(shared, EMPTY_POINT_FILTER, bounds);
+  const foundPoints = await findPointsInBounds(
+    coincidentConnection,
+    EMPTY_POINT_FILTER,
+    bounds,
+  );
 
-  expect(found.map(({monumentId}) => monumentId)).toEqual(['BBM 2', 'BBM 10']);
+  expect(foundPoints.map(({monumentId}) => monumentId)).toEqual([
+    'BBM 2',
+    'BBM 10',
+  ]);
 });

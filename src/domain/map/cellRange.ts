@@ -1,3 +1,4 @@
+import {REGION_BOUNDS} from './bounds';
 import type {Bounds} from './messages';
 import {computePixelsPerDegree} from './zoom';
 
@@ -19,16 +20,23 @@ export interface CellRange {
   maxColumn: number;
 }
 
+/** Returns the row of a latitude, or the column of a longitude. */
+export function getCellIndex(angleDeg: number, level: number): number {
+  return Math.floor(angleDeg * 2 ** level);
+}
+
 function createCellRange(bounds: Bounds, level: number): CellRange {
-  const cellsPerDegree = 2 ** level;
   return {
     level,
-    minRow: Math.floor(bounds.south * cellsPerDegree),
-    maxRow: Math.floor(bounds.north * cellsPerDegree),
-    minColumn: Math.floor(bounds.west * cellsPerDegree),
-    maxColumn: Math.floor(bounds.east * cellsPerDegree),
+    minRow: getCellIndex(bounds.south, level),
+    maxRow: getCellIndex(bounds.north, level),
+    minColumn: getCellIndex(bounds.west, level),
+    maxColumn: getCellIndex(bounds.east, level),
   };
 }
+
+/** The whole map in cells of about 14 km, of which control points occupy 1,000 to 1,500. */
+export const REGION_CELL_RANGE = createCellRange(REGION_BOUNDS, 3);
 
 function countCells(range: CellRange): number {
   return (

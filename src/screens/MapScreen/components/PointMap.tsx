@@ -1,27 +1,21 @@
-import {skipToken, useQuery} from '@tanstack/react-query';
 import {useSetAtom} from 'jotai';
 import {useState} from 'react';
 import {View} from 'react-native';
 
 import {mapCameraAtom} from '@/atoms/mapCameraAtom';
 import {MapView} from '@/components/MapView';
-import {findPointCells} from '@/database/mapRepository';
-import {
-  type CameraMove,
-  type MapFix,
-  type MapInsets,
-  type PageMessage,
-  type Viewport,
-  selectCellRange,
+import type {
+  CameraMove,
+  MapFix,
+  MapInsets,
+  PageMessage,
+  Viewport,
 } from '@/domain/map';
 import type {PointFilter} from '@/domain/search';
-import {useConnection} from '@/hooks/useConnection';
 import {usePoint} from '@/hooks/usePoint';
 
+import {useViewportCells} from '../useViewportCells';
 import {ReadErrorNotice} from './ReadErrorNotice';
-
-/** Each pan caches a result, so unused ones are released early. */
-const CACHE_TIME_MS = 30_000;
 
 interface PointMapProps {
   filter: PointFilter;
@@ -39,23 +33,10 @@ export function PointMap({
   onMessage,
   ...mapProps
 }: PointMapProps) {
-  const connection = useConnection();
   const storeCamera = useSetAtom(mapCameraAtom);
   const {data: point} = usePoint(selectedPointId);
   const [viewport, setViewport] = useState<Viewport>();
-  const range =
-    viewport && selectCellRange(viewport.bounds, viewport.camera.zoom);
-  const {
-    data: cells,
-    isError,
-    refetch,
-  } = useQuery({
-    queryKey: ['points', 'cells', filter, range],
-    queryFn: range
-      ? () => findPointCells(connection, filter, range)
-      : skipToken,
-    gcTime: CACHE_TIME_MS,
-  });
+  const {viewportCells, isError, refetch} = useViewportCells(filter, viewport);
 
   function handleMessage(message: PageMessage): void {
     if (message.type === 'viewportChanged') {
@@ -70,7 +51,7 @@ export function PointMap({
       <MapView
         {...mapProps}
         accessibilityLabel="Control point map"
-        viewportCells={viewport && cells && {viewportId: viewport.id, cells}}
+        viewportCells={viewportCells}
         selection={
           point && {
             pointId: point.id,
