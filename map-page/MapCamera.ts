@@ -10,13 +10,15 @@ import {
 } from '@/domain/map';
 
 import {projectBounds, toLatLng, toLatLngBounds} from './coordinates';
+import {LEGEND_SIZE_PX} from './grid/EdgeLabels';
+import {PIN_SIZE_PX} from './markers/pointMarkers';
 
 /** Between a framed position and the app's controls: room for a pin and its label. */
 const FRAME_PADDING_PX = 44;
-/** Also clears the scale bar. */
-const BOTTOM_PADDING_PX = 68;
-/** The most that one padding takes of the uncovered width or height. */
-const MAX_PADDING_RATIO = 0.35;
+/** A pin's radius above the scale bar. */
+const BOTTOM_PADDING_PX = LEGEND_SIZE_PX.height + PIN_SIZE_PX / 2;
+/** The most that two opposite paddings take of the uncovered width or height. */
+const MAX_PADDING_RATIO = 0.7;
 
 /** Moves the view within the part of the map that the app's controls leave uncovered. */
 export class MapCamera {
@@ -123,16 +125,16 @@ export class MapCamera {
     if (maxPadding.x <= 0 || maxPadding.y <= 0) {
       return {};
     }
-    const x = Math.min(sidePadding, maxPadding.x);
+    const x = Math.min(sidePadding, maxPadding.x / 2);
+    // In a short map the top padding shrinks first, since nothing covers a pin there.
+    const topPadding = Math.min(FRAME_PADDING_PX, maxPadding.y / 3);
+    const bottomPadding = Math.min(
+      BOTTOM_PADDING_PX,
+      maxPadding.y - topPadding,
+    );
     return {
-      paddingTopLeft: L.point(
-        left + x,
-        top + Math.min(FRAME_PADDING_PX, maxPadding.y),
-      ),
-      paddingBottomRight: L.point(
-        x,
-        bottom + Math.min(BOTTOM_PADDING_PX, maxPadding.y),
-      ),
+      paddingTopLeft: L.point(left + x, top + topPadding),
+      paddingBottomRight: L.point(x, bottom + bottomPadding),
     };
   }
 }

@@ -6,8 +6,8 @@ import {toLatLng} from './coordinates';
 import {createImage} from './elements';
 import type {MarkerLayout} from './markers/MarkerLayout';
 
-/** Pixels, as in styles.css. */
-const FIX_SIZE = 18;
+/** As in styles.css. */
+const FIX_SIZE_PX = 18;
 const FIX_Z_INDEX_OFFSET = 5000;
 
 export function createAccuracyCircle(fix: MapFix): L.Circle {
@@ -26,6 +26,6 @@ export function addFixMarker(layout: MarkerLayout, fix: MapFix): void {
       createContent: () => createImage('Your position', 'fix'),
       zIndexOffset: FIX_Z_INDEX_OFFSET,
     },
-    FIX_SIZE,
+    FIX_SIZE_PX,
   );
 }

@@ -5,11 +5,11 @@ import {type LotScene, computeBounds, getBoundsCenter} from '@/domain/map';
 import {toLatLng} from './coordinates';
 import {createElement, createImage, createPinSymbol} from './elements';
 import type {MarkerLayout} from './markers/MarkerLayout';
-import {PIN_SIZE, addPinLabel} from './markers/pointMarkers';
+import {PIN_SIZE_PX, addPinLabel} from './markers/pointMarkers';
 
-/** Pixels: a disc with one or two digits, and what each further digit adds. */
-const CORNER_SIZE = 22;
-const CORNER_DIGIT_WIDTH = 7;
+/** A disc with one or two digits, and what each further digit adds. */
+const CORNER_SIZE_PX = 22;
+const CORNER_DIGIT_WIDTH_PX = 7;
 
 export function createLotPaths({
   monument,
@@ -44,7 +44,7 @@ export function addLotMarkers(
       createContent: () =>
         createImage(`Tie point ${monument.name}`, '', createPinSymbol()),
     },
-    PIN_SIZE,
+    PIN_SIZE_PX,
   );
   corners.forEach((position, index) => {
     const text = String(index + 1);
@@ -54,7 +54,7 @@ export function addLotMarkers(
         position,
         createContent: () => createElement('span', 'corner', text),
       },
-      CORNER_SIZE + CORNER_DIGIT_WIDTH * Math.max(text.length - 2, 0),
+      CORNER_SIZE_PX + CORNER_DIGIT_WIDTH_PX * Math.max(text.length - 2, 0),
     );
   });
   addPinLabel(layout, monument.name, monument.position);

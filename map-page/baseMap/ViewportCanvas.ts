@@ -26,14 +26,18 @@ export class ViewportCanvas {
     this.map = map;
     this.drawFrame = drawFrame;
     map.createPane('base').append(this.canvas);
-    map.on('zoomanim', ({center, zoom}) => this.followZoom(center, zoom));
-    map.on('zoom', () => this.followZoom(map.getCenter(), map.getZoom()));
+    map.on('zoomanim', ({center, zoom}) =>
+      this.applyZoomTransform(center, zoom),
+    );
+    map.on('zoom', () =>
+      this.applyZoomTransform(map.getCenter(), map.getZoom()),
+    );
     map.on('move', () => {
       if (this.frame?.zoom === map.getZoom()) {
-        this.coverView();
+        this.updateFrame();
       }
     });
-    map.on('moveend', () => this.coverView());
+    map.on('moveend', () => this.updateFrame());
   }
 
   redraw(): void {
@@ -63,7 +67,7 @@ export class ViewportCanvas {
   }
 
   /** Redraws only if the view has left the canvas or its zoom. */
-  private coverView(): void {
+  private updateFrame(): void {
     const {frame, map} = this;
     if (
       frame?.zoom === map.getZoom() &&
@@ -78,7 +82,7 @@ export class ViewportCanvas {
     }
   }
 
-  private followZoom(center: L.LatLng, zoom: number): void {
+  private applyZoomTransform(center: L.LatLng, zoom: number): void {
     const {frame, map} = this;
     if (!frame) {
       return;

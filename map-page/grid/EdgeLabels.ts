@@ -9,7 +9,7 @@ import {projectGridLines} from './projectGridLines';
 
 const LABEL_GAP_PX = 4;
 /** The scale bar, which is wider than its caption, in the bottom left corner. */
-const LEGEND_SIZE = {width: 130, height: 52};
+export const LEGEND_SIZE_PX = {width: 130, height: 52};
 
 /** What stays at the edges of the uncovered area: grid labels, the scale bar and the tile credit. */
 export class EdgeLabels {
@@ -60,8 +60,8 @@ export class EdgeLabels {
   private getLegendBox({bottom, left}: MapInsets): Box {
     return {
       x: left,
-      y: this.map.getSize().y - bottom - LEGEND_SIZE.height,
-      ...LEGEND_SIZE,
+      y: this.map.getSize().y - bottom - LEGEND_SIZE_PX.height,
+      ...LEGEND_SIZE_PX,
     };
   }
 

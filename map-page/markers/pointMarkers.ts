@@ -11,9 +11,9 @@ export const MIN_PIN_SPACING_PX = 48;
 /** Zoomed out, clusters leave room for place names. */
 const OVERVIEW_SPACING_PX = 76;
 const OVERVIEW_ZOOM_RANGE = {min: 6.5, max: 13};
-/** Pixels, as in styles.css. */
-export const PIN_SIZE = 30;
-const SELECTED_PIN_SIZE = 56;
+/** As in styles.css. */
+export const PIN_SIZE_PX = 30;
+const SELECTED_PIN_SIZE_PX = 56;
 const SELECTED_Z_INDEX_OFFSET = 10_000;
 
 interface PointHandlers {
@@ -31,7 +31,7 @@ export function addPinLabel(
   layout: MarkerLayout,
   text: string,
   position: GeographicPosition,
-  symbolSize = PIN_SIZE,
+  symbolSize = PIN_SIZE_PX,
 ): void {
   layout.tryAddLabel({text, style: 'monument', position, symbolSize});
 }
@@ -50,13 +50,13 @@ function addCluster(
         createContent: () => createButton(label, createPinSymbol()),
         onPress: () => onPressPoint(point.id),
       },
-      PIN_SIZE,
+      PIN_SIZE_PX,
     );
     return;
   }
 
   const text = abbreviateCount(pointCount);
-  const size = PIN_SIZE + 3 * (text.length - 1);
+  const size = PIN_SIZE_PX + 3 * (text.length - 1);
   layout.addSymbol(
     {
       contentKey: `cluster ${pointCount} ${JSON.stringify(bounds)}`,
@@ -88,9 +88,9 @@ function addSelectedPin(
         createImage(`${monumentId}, selected`, 'selected', createPinSymbol()),
       zIndexOffset: SELECTED_Z_INDEX_OFFSET,
     },
-    SELECTED_PIN_SIZE,
+    SELECTED_PIN_SIZE_PX,
   );
-  addPinLabel(layout, monumentId, position, SELECTED_PIN_SIZE);
+  addPinLabel(layout, monumentId, position, SELECTED_PIN_SIZE_PX);
 }
 
 /** Adds every cluster and pin, then the IDs of the pins that have room for them. */
