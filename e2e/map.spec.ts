@@ -1,5 +1,7 @@
 import type {Locator, Page} from '@playwright/test';
 
+import type {AppMessage} from '@/domain/map';
+
 import sampleDataset from '../data/sample-dataset.json';
 import {
   getButton,
@@ -138,6 +140,34 @@ test('points that share a position open a list, and each can be selected', async
 
   await getButton(page, 'Close').click();
   await expect(getPointRows(page)).toHaveCount(5);
+});
+
+test('the page drops cells for a viewport that has since changed', async ({
+  page,
+  openApp,
+}) => {
+  await openApp();
+  await waitForMapIdle(page);
+  await dragMap(page, 40, 0);
+  await waitForMapIdle(page);
+  const frame = getMapFrame(page);
+  const messages: AppMessage[] = [
+    {type: 'setCells', viewportId: 1, cells: []},
+    // Messages arrive in order, so the fix marker shows that the cells were handled.
+    {type: 'setFix', fix: {latitude: 12, longitude: 122, accuracy: 5}},
+  ];
+
+  for (const message of messages) {
+    await frame
+      .locator('body')
+      .evaluate(
+        (_body, text) => postMessage(text, '*'),
+        JSON.stringify(message),
+      );
+  }
+
+  await expect(frame.getByRole('img', {name: 'Your position'})).toBeVisible();
+  expect(await countMapPoints(page)).toBe(sampleDataset.points.length);
 });
 
 test('a failed read is shown and can be retried', async ({page, openApp}) => {
