@@ -12,7 +12,7 @@ import {useLots} from '@/hooks/useLots';
 /** About 15 cm per pixel, at which a house lot fills a phone's map. */
 const MAX_FIT_ZOOM = 20;
 /** Clears the buttons in the top corners. */
-const SIDE_PADDING = 76;
+const SIDE_PADDING_PX = 76;
 
 /** Returns null while the lot has no position on the ground. */
 export function useLotScene(
@@ -30,27 +30,27 @@ export function useLotScene(
       ),
     [savedLots, lot.id],
   );
-  const located = useMemo(
+  const locatedLot = useMemo(
     () => locateLot(lot, computation),
     [lot, computation],
   );
   const cameraMove = useMemo(
     (): CameraMove | null =>
-      located && {
+      locatedLot && {
         kind: 'fit',
         bounds: computeBounds([
-          ...located.corners,
-          located.endPoint,
-          ...(isMonumentFramed ? [located.monument.position] : []),
+          ...locatedLot.corners,
+          locatedLot.endPoint,
+          ...(isMonumentFramed ? [locatedLot.monument.position] : []),
         ]),
         maxZoom: MAX_FIT_ZOOM,
-        sidePadding: SIDE_PADDING,
+        sidePadding: SIDE_PADDING_PX,
       },
-    [located, isMonumentFramed],
+    [locatedLot, isMonumentFramed],
   );
 
   return (
-    located &&
-    cameraMove && {lotScene: createLotScene(located, outlines), cameraMove}
+    locatedLot &&
+    cameraMove && {lotScene: createLotScene(locatedLot, outlines), cameraMove}
   );
 }

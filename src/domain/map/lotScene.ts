@@ -44,25 +44,25 @@ export function locateLot(
 export function listLotOutlines(lots: readonly Lot[]): LotOutline[] {
   return lots.flatMap(lot => {
     const computation = computeLot(lot);
-    const located =
+    const locatedLot =
       computation.area === null ? null : locateLot(lot, computation);
-    return located
-      ? [{name: formatLotName(lot), corners: located.corners}]
+    return locatedLot
+      ? [{name: formatLotName(lot), corners: locatedLot.corners}]
       : [];
   });
 }
 
-/** Adds to `located` the `outlines` that are near the lot or its monument. */
+/** Adds to `locatedLot` the `outlines` that are near the lot or its monument. */
 export function createLotScene(
-  located: LocatedLot,
+  locatedLot: LocatedLot,
   outlines: readonly LotOutline[],
 ): LotScene {
   const nearbyBounds = padBounds(
-    computeBounds([located.monument.position, ...located.corners]),
+    computeBounds([locatedLot.monument.position, ...locatedLot.corners]),
     NEARBY_MARGIN_DEG,
   );
   return {
-    ...located,
+    ...locatedLot,
     otherLots: outlines.filter(({corners}) =>
       corners.some(corner => isInBounds(corner, nearbyBounds)),
     ),

@@ -31,7 +31,7 @@ export function MapScreen(props: TabScreenProps<'Map'>) {
           insets={insets}
           selectedPointId={isSummary ? panel.pointId : undefined}
           fix={fix}
-          onMessage={actions.handlePress}
+          onMessage={actions.handlePageMessage}
         />
       )}
       header={

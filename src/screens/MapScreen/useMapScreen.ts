@@ -82,7 +82,7 @@ export function useMapScreen({navigation, route}: TabScreenProps<'Map'>) {
     ]);
   }
 
-  function handlePress(message: PageMessage): void {
+  function handlePageMessage(message: PageMessage): void {
     if (message.type === 'pointPressed') {
       setPanels([{kind: 'summary', pointId: message.pointId}]);
     } else if (message.type === 'coincidentPointsPressed') {
@@ -117,7 +117,7 @@ export function useMapScreen({navigation, route}: TabScreenProps<'Map'>) {
     isLocating,
     closePanel,
     selectPoint,
-    handlePress,
+    handlePageMessage,
     locateUser,
   };
 }
