@@ -144,23 +144,27 @@ test('findFilterBounds returns null without a match', async () => {
   ).toBeNull();
 });
 
-test('findPointsInBounds lists every record of one position, in natural order', async () => {
-  const coincidentConnection = await openConnectionWithPoints([
-    createPointRecord({monumentId: 'BBM 10'}),
-    createPointRecord({monumentId: 'BBM 2'}),
-    createPointRecord({monumentId: 'MBM 1', easting: 497_496}),
-  ]);
-  const [first] = await selectPoints(coincidentConnection, '', []);
-  const bounds = computeBounds(first ? [first.wgs84] : []);
+test.each([
+  [10, ['BBM 2', 'BBM 10']],
+  [1, ['BBM 2']],
+])(
+  'findPointsInBounds lists at most %d records of one position, in natural order',
+  async (limit, expected) => {
+    const coincidentConnection = await openConnectionWithPoints([
+      createPointRecord({monumentId: 'BBM 10'}),
+      createPointRecord({monumentId: 'BBM 2'}),
+      createPointRecord({monumentId: 'MBM 1', easting: 497_496}),
+    ]);
+    const [firstPoint] = await selectPoints(coincidentConnection, '', []);
+    const bounds = computeBounds(firstPoint ? [firstPoint.wgs84] : []);
 
-  const foundPoints = await findPointsInBounds(
-    coincidentConnection,
-    EMPTY_POINT_FILTER,
-    bounds,
-  );
+    const foundPoints = await findPointsInBounds(
+      coincidentConnection,
+      EMPTY_POINT_FILTER,
+      bounds,
+      limit,
+    );
 
-  expect(foundPoints.map(({monumentId}) => monumentId)).toEqual([
-    'BBM 2',
-    'BBM 10',
-  ]);
-});
+    expect(foundPoints.map(({monumentId}) => monumentId)).toEqual(expected);
+  },
+);

@@ -101,15 +101,21 @@ export async function findFilterBounds(
 /** About 0.1 mm. A limit bound as text may not convert back to the same double. */
 const BOUNDS_TOLERANCE_DEG = 1e-9;
 
-/** Returns the points in `bounds`, limits included, in natural order. */
+/** Returns the first `limit` points in `bounds`, edges included, in natural order. */
 export function findPointsInBounds(
   executor: SqlExecutor,
   filter: PointFilter,
   bounds: Bounds,
+  limit: number,
 ): Promise<ControlPoint[]> {
   const {sql, parameters} = buildAreaCondition(
     filter,
     padBounds(bounds, BOUNDS_TOLERANCE_DEG),
   );
-  return selectPoints(executor, `WHERE ${sql}`, parameters);
+  // The unary plus keeps the planner on the position index.
+  return selectPoints(
+    executor,
+    `WHERE ${sql} ORDER BY +sort_key, survey_number LIMIT ${limit}`,
+    parameters,
+  );
 }

@@ -37,7 +37,13 @@ async function loadPoints(
   fix: LocationFix | null,
 ): Promise<ControlPoint[]> {
   if (panel.kind === 'coincident') {
-    return findPointsInBounds(connection, filter, panel.bounds);
+    // One extra row shows that the list is truncated.
+    return findPointsInBounds(
+      connection,
+      filter,
+      panel.bounds,
+      MAX_ROW_COUNT + 1,
+    );
   }
   return fix ? findNearestPoints(connection, filter, fix, NEAREST_RANGE) : [];
 }
