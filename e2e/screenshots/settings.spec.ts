@@ -1,5 +1,7 @@
 import type {Page} from '@playwright/test';
 
+import {TABLET_MIN_WIDTH} from '@/constants/tokens';
+
 import {
   getButton,
   getVisibleText,
@@ -17,11 +19,11 @@ async function captureUpdateState(page: Page, text: string, name: string) {
   await captureScreen(page, `settings-${name}`);
 }
 
-test('settings and about', async ({page, openApp}, {project}) => {
+test('settings and about', async ({page, openApp, viewport}) => {
   await openApp();
   await openTab(page, 'Settings');
   await captureScreen(page, 'settings-default');
-  if (project.name.startsWith('phone')) {
+  if (viewport.width < TABLET_MIN_WIDTH) {
     await getButton(page, /^About Sukat/).click();
     await captureScreen(page, 'about-top');
   }

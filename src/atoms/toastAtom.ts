@@ -1,6 +1,6 @@
 import {atom} from 'jotai';
 
-export interface ToastMessage {
+interface ToastMessage {
   tone: 'success' | 'danger';
   text: string;
 }

@@ -20,6 +20,7 @@ interface SegmentedControlProps<Value> {
   className?: string;
 }
 
+/** In a row, give it a width or `flex-1`: on a phone it would otherwise take the whole row. */
 export function SegmentedControl<Value>({
   label,
   segments,

@@ -12,6 +12,8 @@ interface AngleFormatControlProps {
   label: string;
   value: AngleFormat;
   onChange: (format: AngleFormat) => void;
+  /** Replaces the fixed width that a row needs. */
+  className?: string;
 }
 
 export function AngleFormatControl(props: AngleFormatControlProps) {

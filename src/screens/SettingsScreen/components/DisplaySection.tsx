@@ -33,6 +33,7 @@ export function DisplaySection() {
             label="Angle format"
             value={angleFormat}
             onChange={setAngleFormat}
+            className="self-stretch"
           />
         </SettingRow>
         <SettingRow label="Decimals">
