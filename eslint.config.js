@@ -15,7 +15,7 @@ module.exports = defineConfig(
   {rules: {eqeqeq: 'error', 'no-nested-ternary': 'error'}},
   {files: ['**/*.js'], languageOptions: {globals: globals.node}},
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['index.js', '**/*.{ts,tsx}'],
     extends: [typescript.configs.strict, reactHooks.configs.flat.recommended],
     rules: {
       '@typescript-eslint/no-empty-object-type': [
