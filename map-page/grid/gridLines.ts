@@ -12,7 +12,7 @@ const MAX_INTERVAL = 4 * DEGREE;
 /** Wider than the longest label, `120°58′36.5″E`. */
 const MIN_SPACING_PX = 96;
 
-export interface GridLine {
+interface GridLine {
   angleDeg: number;
   label: string;
 }

@@ -1,6 +1,5 @@
 export {deriveFromGrid} from './coordinates';
 export {
-  DatasetFileError,
   MAX_DATASET_BYTE_COUNT,
   UnsupportedFormatError,
   parseDatasetFile,

@@ -17,7 +17,7 @@ const HEADER_DATUMS: [LocalDatum, RegExp][] = [
 const SYSTEM_MENTION = /PRS|WGS|ITRF|1911|datum|[PU]TM|EPSG|^zone\W+\S+$/i;
 
 /** Rows of text around the points. */
-export interface Annotations {
+interface Annotations {
   /** Titles and footers, which describe the whole file. */
   fileRows: CsvRow[];
   /** Headings between points, which describe only the points after them. */

@@ -22,10 +22,7 @@ import {
 import type {COORDINATE_FIELDS} from './columns';
 import {RowError, createCellError, unwrapCell} from './rowError';
 
-export type CoordinateCells = Record<
-  (typeof COORDINATE_FIELDS)[number],
-  string
->;
+type CoordinateCells = Record<(typeof COORDINATE_FIELDS)[number], string>;
 
 const LABELS: CoordinateCells = {
   easting: 'Easting',

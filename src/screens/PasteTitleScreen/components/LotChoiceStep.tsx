@@ -48,7 +48,7 @@ export function LotChoiceStep({
       <ConfirmSheet
         isVisible={pendingLot !== null}
         title="Review another lot?"
-        message="This discards what you mended in the lot you were reviewing."
+        message="This discards your corrections to the lot you were reviewing."
         confirmLabel="Discard"
         onConfirm={() => pendingLot && onChoose(pendingLot)}
         onClose={() => setPendingLot(null)}

@@ -59,7 +59,7 @@ export function TextStep({
 
   const losses = [
     change.nextText !== text && 'the text here',
-    isCorrected && 'what you mended in its review',
+    isCorrected && 'your corrections to it',
   ];
 
   return (
@@ -81,7 +81,7 @@ export function TextStep({
               {isCorrected && (
                 <Notice
                   tone="primary"
-                  title="Your mended rows are kept"
+                  title="Your corrections are kept"
                   message="Tap here to change the text instead."
                   onPress={() => requestChange('Change', text)}
                   className="mb-1.5"
