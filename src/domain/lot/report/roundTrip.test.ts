@@ -102,22 +102,32 @@ describe.each([
     },
   );
 
-  it('leaves the closure unchecked when the last course is computed', () => {
-    const text = formatReport(
-      createReport(LOTS['a computed closing course'], new Date(0)),
-    );
+  it.each([
+    ['nothing', {}],
+    ['the area', {declaredArea: 3400}],
+    [
+      'the tie line',
+      {corrections: {'tie:0': {bearingDeg: 270, distance: 860}}},
+    ],
+  ])(
+    'leaves a computed course unchecked when the review corrects %s',
+    (_name, changes) => {
+      const text = formatReport(
+        createReport(LOTS['a computed closing course'], new Date(0)),
+      );
 
-    const {computation} = computeReview(
-      createLot('pasted'),
-      parseTechnicalDescription(text),
-      INITIAL_REVIEW_STATE,
-    );
+      const {computation} = computeReview(
+        createLot('pasted'),
+        parseTechnicalDescription(text),
+        {...INITIAL_REVIEW_STATE, ...changes},
+      );
 
-    expect(computation).toMatchObject({
-      verdict: 'notChecked',
-      courses: {length: courses.length},
-    });
-  });
+      expect(computation).toMatchObject({
+        verdict: 'notChecked',
+        courses: {length: courses.length},
+      });
+    },
+  );
 
   it('warns only of the tie line when a tie point has none', () => {
     const report = createReport(

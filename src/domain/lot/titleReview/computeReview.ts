@@ -13,7 +13,7 @@ import {
   createReviewRows,
   listBoundaryCourses,
 } from './reviewRows';
-import {type ReviewState, hasCorrections} from './reviewState';
+import type {ReviewState} from './reviewState';
 
 /** The convergence 1° from the central meridian at 15° N: the edge of a zone in central Luzon. */
 const ZONE_EDGE_CONVERGENCE_DEG = 0.26;
@@ -59,8 +59,14 @@ function applyReview(
   state: ReviewState,
 ): Lot {
   const tieRow = rows.find(({rowIndex}) => rowIndex === null);
+  // As an ordinary course, a computed one would make the lot read "Closes".
+  const hasComputedClosingCourse =
+    parsedLot.isLastCourseComputed && rows.at(-1)?.status === 'clean';
+  const enteredRows = hasComputedClosingCourse ? rows.slice(0, -1) : rows;
   const courses = [];
-  for (const row of rows.filter(({courseIndex}) => courseIndex !== null)) {
+  for (const row of enteredRows.filter(
+    ({courseIndex}) => courseIndex !== null,
+  )) {
     const course = createReviewedCourse(row);
     if (!course) {
       break;
@@ -70,15 +76,12 @@ function applyReview(
   // Values entered for a lot without courses are meant for this title. Any others belong to the replaced courses.
   const baseLot =
     lot.courses.length === 0 ? lot : createLot(lot.id, lot.tiePoint);
-  // As an ordinary course, a computed one would make the lot read "Closes".
-  const hasComputedClosingCourse =
-    parsedLot.isLastCourseComputed && !hasCorrections(state);
   return {
     ...baseLot,
     name: baseLot.name.trim() || (parsedLot.name ?? lot.name),
     tiePoint: state.tiePoint ?? baseLot.tiePoint,
     tieLine: (tieRow && createReviewedCourse(tieRow)) ?? baseLot.tieLine,
-    courses: hasComputedClosingCourse ? courses.slice(0, -1) : courses,
+    courses,
     hasComputedClosingCourse,
     declaredArea:
       state.declaredArea === undefined
