@@ -11,13 +11,14 @@ import {
   BARE_CONTROL_LIST,
   CONTROL_LIST,
   chooseCsvFile,
+  createLotOnImportedPoint,
   importControlList,
   openPointImport,
   removeControlList,
 } from './support/importPoints';
-import {RECTANGLE_LOT, enterLot, saveLot} from './support/lotEditor';
+import {saveLot} from './support/lotEditor';
 import {getLotRows} from './support/lotList';
-import {getPointRows, openPoint} from './support/search';
+import {getPointRows} from './support/search';
 
 test.beforeEach(({openApp}) => openApp({network: 'offline'}));
 
@@ -34,7 +35,7 @@ test('the review lists refused rows and stores nothing', async ({page}) => {
   await expect(getPointRows(page).first()).toContainText('SAMPLE');
 });
 
-test('imported points replace the sample, once each, until their file is removed', async ({
+test('a file imported twice replaces the sample with one row per point', async ({
   page,
 }) => {
   await importControlList(page);
@@ -44,6 +45,12 @@ test('imported points replace the sample, once each, until their file is removed
     /GCP 1.*My point/,
     /GCP 2.*My point/,
   ]);
+});
+
+test('removing the imported file restores the sample', async ({page}) => {
+  await importControlList(page);
+  await openTab(page, 'Search');
+  await expect(getPointRows(page)).toHaveCount(2);
 
   await removeControlList(page);
   await openTab(page, 'Search');
@@ -54,11 +61,7 @@ test('a lot gets the badge when the file of its tie point is removed', async ({
   page,
   openApp,
 }) => {
-  await importControlList(page);
-  await openTab(page, 'Search');
-  await openPoint(page, 'GCP 1', 'Loon');
-  await getButton(page, 'Plot a lot').click();
-  await enterLot(page, RECTANGLE_LOT);
+  await createLotOnImportedPoint(page);
   await saveLot(page);
 
   await openApp();

@@ -7,16 +7,17 @@ import {
   setDatabaseFault,
 } from './support/app';
 import {expect, test} from './support/fixtures';
-import {importControlList, removeControlList} from './support/importPoints';
+import {
+  createLotOnImportedPoint,
+  removeControlList,
+} from './support/importPoints';
 import {
   RECTANGLE_LOT,
   TAGAYTAY_LOT,
   createLot,
-  enterLot,
   getLotResult,
 } from './support/lotEditor';
 import {createSavedLot, getLotRows, swipeRowLeft} from './support/lotList';
-import {openPoint} from './support/search';
 
 const EMPTY_STATE = 'No lots yet – create one';
 
@@ -85,11 +86,7 @@ test('a draft and its corners show that the tie point is gone', async ({
   page,
   openApp,
 }) => {
-  await importControlList(page);
-  await openTab(page, 'Search');
-  await openPoint(page, 'GCP 1', 'Loon');
-  await getButton(page, 'Plot a lot').click();
-  await enterLot(page, RECTANGLE_LOT);
+  await createLotOnImportedPoint(page);
   await openApp();
   await removeControlList(page);
   const badge = getVisibleText(page, 'Tie point not in current dataset');

@@ -1,6 +1,8 @@
 import {type Page, expect} from '@playwright/test';
 
 import {getButton, openTab} from './app';
+import {RECTANGLE_LOT, enterLot} from './lotEditor';
+import {openPoint} from './search';
 
 export const CONTROL_LIST_NAME = 'bohol-control.csv';
 
@@ -37,6 +39,15 @@ export async function importControlList(page: Page): Promise<void> {
   await chooseCsvFile(page, CONTROL_LIST);
   await getButton(page, 'Import 2 points').click();
   await expect(getButton(page, `Remove ${CONTROL_LIST_NAME}`)).toBeVisible();
+}
+
+/** Imports `CONTROL_LIST` and ties a rectangle to GCP 1, without saving. */
+export async function createLotOnImportedPoint(page: Page): Promise<void> {
+  await importControlList(page);
+  await openTab(page, 'Search');
+  await openPoint(page, 'GCP 1', 'Loon');
+  await getButton(page, 'Plot a lot').click();
+  await enterLot(page, RECTANGLE_LOT);
 }
 
 export async function removeControlList(page: Page): Promise<void> {
