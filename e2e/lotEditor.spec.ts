@@ -185,8 +185,13 @@ test('a computed closing course follows later edits', async ({page}) => {
 
 test('tapping a line on the plot selects its row', async ({page}) => {
   await createLot(page, {courses: RECTANGLE_LOT.courses});
-  await page
-    .getByTestId('lot-plot')
+  const plot = page.getByTestId('lot-plot');
+  // Closing the keypad resizes the plot, and a forced click does not wait for the redraw.
+  const {height} = await plot.boundingBox();
+  await expect
+    .poll(async () => (await plot.locator('svg').first().boundingBox()).height)
+    .toBeCloseTo(height, 0);
+  await plot
     .getByText(/Due West/)
     .last()
     .click({force: true});
