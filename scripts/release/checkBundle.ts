@@ -20,6 +20,8 @@ export function checkBundle(platform: string, outputDirectory: string): void {
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
+    // As the Gradle and Xcode builds do: the cache key omits Babel's configuration.
+    '--reset-cache',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
