@@ -8,7 +8,7 @@ import type {
 
 const FIX_TIMEOUT_MS = 15_000;
 /** Metres. iOS shows its Precise Location switch only through a radius this large. */
-const MIN_APPROXIMATE_ACCURACY = 1000;
+export const MIN_APPROXIMATE_ACCURACY = 1000;
 
 export type LocationProblem =
   'denied' | 'timeout' | 'unavailable' | 'approximate' | 'outsidePhilippines';

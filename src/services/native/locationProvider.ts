@@ -1,23 +1,9 @@
 import Geolocation from '@react-native-community/geolocation';
-import {Linking, PermissionsAndroid, Platform} from 'react-native';
+import {Linking, Platform} from 'react-native';
 
-import type {LocationPermission, LocationProvider} from '../LocationProvider';
-import {requestAndroidFix, requestIosFix} from './requestFix';
-
-async function requestAndroidPermission(): Promise<LocationPermission> {
-  const {ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION} =
-    PermissionsAndroid.PERMISSIONS;
-  const results = await PermissionsAndroid.requestMultiple([
-    ACCESS_FINE_LOCATION,
-    ACCESS_COARSE_LOCATION,
-  ]);
-  if (results[ACCESS_FINE_LOCATION] === 'granted') {
-    return 'precise';
-  }
-  return results[ACCESS_COARSE_LOCATION] === 'granted'
-    ? 'approximate'
-    : 'denied';
-}
+import type {LocationProvider} from '../LocationProvider';
+import {androidLocation} from './androidLocation';
+import {createIosLocation} from './iosLocation';
 
 export function createLocationProvider(): LocationProvider {
   Geolocation.setRNConfiguration({
@@ -26,26 +12,8 @@ export function createLocationProvider(): LocationProvider {
     enableBackgroundLocationUpdates: false,
   });
 
-  // On iOS the library answers only the first authorization request of a
-  // launch, and the user may change the answer in Settings afterwards. So the
-  // prompt is awaited once, and requestFix() reports a denial.
-  let iosPrompt: Promise<unknown> | undefined;
-  async function requestIosPermission(): Promise<LocationPermission> {
-    iosPrompt ??= new Promise<unknown>(resolve =>
-      Geolocation.requestAuthorization(() => resolve(null), resolve),
-    );
-    await iosPrompt;
-    return 'precise';
-  }
-
   return {
-    requestPermission:
-      Platform.OS === 'android'
-        ? requestAndroidPermission
-        : requestIosPermission,
-
-    requestFix: Platform.OS === 'android' ? requestAndroidFix : requestIosFix,
-
+    ...(Platform.OS === 'android' ? androidLocation : createIosLocation()),
     openSystemSettings: () => Linking.openSettings(),
   };
 }
