@@ -17,3 +17,9 @@ test('readText returns the system clipboard', async () => {
 
   expect(await clipboard.readText()).toBe('thence N. 4° E.');
 });
+
+test('an Android item with no text reads as empty', async () => {
+  NativeClipboard.getString.mockResolvedValue('null');
+
+  expect(await clipboard.readText()).toBe('');
+});
