@@ -2,10 +2,13 @@ import type {ComponentProps} from 'react';
 import {View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 
+import {useIsKeyboardCompact} from '@/hooks/useIsKeyboardCompact';
 import {mergeClasses} from '@/utils/mergeClasses';
 
 /** Space between the caret and the keyboard: the rest of the field and three lines of error text. */
 const KEYBOARD_CLEARANCE = 96;
+/** One line of error text. More would scroll the field under the header. */
+const COMPACT_KEYBOARD_CLEARANCE = 40;
 
 /** Scrolling content with the screen margins. Keeps the focused field and its error above the keyboard. */
 export function ScrollBody({
@@ -13,9 +16,13 @@ export function ScrollBody({
   children,
   ...props
 }: ComponentProps<typeof KeyboardAwareScrollView>) {
+  const isKeyboardCompact = useIsKeyboardCompact();
+
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={
+        isKeyboardCompact ? COMPACT_KEYBOARD_CLEARANCE : KEYBOARD_CLEARANCE
+      }
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{flexGrow: 1}}
       {...props}>

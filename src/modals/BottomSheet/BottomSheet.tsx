@@ -1,14 +1,17 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactNode} from 'react';
-import {Platform, ScrollView, View, useWindowDimensions} from 'react-native';
+import {Platform, Pressable, View, useWindowDimensions} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {IconButton} from '@/components/IconButton';
 import {Text} from '@/components/Text';
+import {useIsKeyboardCompact} from '@/hooks/useIsKeyboardCompact';
 import {useIsTablet} from '@/hooks/useIsTablet';
 import {mergeClasses} from '@/utils/mergeClasses';
+
+import {SheetScrollView} from './SheetScrollView';
 
 const SCREEN_MARGIN = 24;
 
@@ -44,6 +47,10 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const {width, height} = useWindowDimensions();
   const isTablet = useIsTablet();
+  const isKeyboardCompact = useIsKeyboardCompact();
+  const bottomStyle = isTablet
+    ? {marginBottom: insets.bottom + SCREEN_MARGIN}
+    : {paddingBottom: insets.bottom};
   // onModalHide precedes the end of the native dismissal; only iOS reports that, as onDismiss.
   const closedEventName = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
@@ -51,7 +58,17 @@ export function BottomSheet({
     <Modal
       isVisible={isVisible}
       onBackButtonPress={onClose}
-      onBackdropPress={onClose}
+      // The default backdrop is an unlabelled control for a screen reader.
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          testID="sheet-backdrop"
+          onPress={() => onClose()}
+          style={{flex: 1, backgroundColor: 'black'}}
+        />
+      }
       {...{[closedEventName]: () => onClosed?.()}}
       animationIn={isTablet ? 'fadeIn' : 'slideInUp'}
       animationOut={isTablet ? 'fadeOut' : 'slideOutDown'}
@@ -62,6 +79,7 @@ export function BottomSheet({
       deviceWidth={width}
       deviceHeight={height + insets.top + insets.bottom}
       statusBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       style={{margin: 0}}>
       <KeyboardAvoidingView
         behavior="padding"
@@ -69,45 +87,42 @@ export function BottomSheet({
         style={{flex: 1, justifyContent: isTablet ? 'center' : 'flex-end'}}>
         <View
           onAccessibilityEscape={onClose}
-          style={[
-            {marginTop: insets.top + SCREEN_MARGIN},
-            isTablet
-              ? {marginBottom: insets.bottom + SCREEN_MARGIN}
-              : {paddingBottom: insets.bottom},
-          ]}
+          style={
+            isKeyboardCompact
+              ? {marginTop: insets.top}
+              : {marginTop: insets.top + SCREEN_MARGIN, ...bottomStyle}
+          }
           className={mergeClasses(
             'w-full max-w-[520px] shrink self-center overflow-hidden rounded-t-sheet bg-surface',
             isTablet && 'max-h-[720px] rounded-b-sheet',
             isFullHeight && 'flex-1',
           )}>
-          <View
-            className={mergeClasses(
-              'flex-row items-center pb-1 pr-2 pt-3',
-              leading ? 'pl-1' : 'pl-5',
-            )}>
-            {leading}
-            <View className="flex-1">
-              <Text variant="title" role="heading" numberOfLines={2}>
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="caption" numberOfLines={2}>
-                  {subtitle}
+          {!isKeyboardCompact && (
+            <View
+              className={mergeClasses(
+                'flex-row items-center pb-1 pr-2 pt-3',
+                leading ? 'pl-1' : 'pl-5',
+              )}>
+              {leading}
+              <View className="flex-1">
+                <Text variant="title" role="heading" numberOfLines={2}>
+                  {title}
                 </Text>
-              ) : null}
+                {subtitle ? (
+                  <Text variant="caption" numberOfLines={2}>
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              <IconButton icon={X} label="Close" onPress={onClose} />
             </View>
-            <IconButton icon={X} label="Close" onPress={onClose} />
-          </View>
+          )}
           {isFullHeight ? (
             <View className="flex-1">{children}</View>
           ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="gap-4 px-5 pb-4 pt-1">
-              {children}
-            </ScrollView>
+            <SheetScrollView>{children}</SheetScrollView>
           )}
-          {footer ? (
+          {footer && !isKeyboardCompact ? (
             <View className="flex-row gap-2 px-5 pb-4 pt-2">{footer}</View>
           ) : null}
         </View>
