@@ -64,6 +64,13 @@ describe('bearings', () => {
     `77°30' S.E.`,
     `along the creek S. 77 deg. 30' E.`,
     'S. 77 degrees and 30 minutes E.',
+    'South seventy-seven degrees and thirty minutes East',
+    `south seventy-seven degrees thirty minutes east (S. 77° 30' E.)`,
+    '77 degrees 30 minutes southeast, east',
+    'S. 77½° E.',
+    `S 77^0 30' E`,
+    'S. 77&#xB0; 30&#146; E.',
+    `S. 77 deg. 30' E. along Lot 8`,
   ])('reads %j without a warning', bearing => {
     expect(parseBearingText(bearing)).toMatchObject({
       courseCount: 4,
@@ -85,6 +92,10 @@ describe('bearings', () => {
       distance: 30.5,
       warnings: [],
     });
+  });
+
+  it('reads 90° without its first letter, which makes no difference', () => {
+    expect(parseBearingText(`DUE 90 00' W`).bearingDeg).toBe(270);
   });
 
   it('reads decimal seconds', () => {
@@ -109,6 +120,10 @@ describe('bearings', () => {
     `S. 77 deg. 30' F`,
     'S 77 30? 0? E',
     'S77 30 OOE',
+    `So. 77 deg. 30' E`,
+    `S. 77 deg. 30' EL`,
+    `S. 77 deg. 30' £`,
+    `S.12 77° 30' E`,
   ])('reads the damaged %j and flags it', bearing => {
     expect(parseBearingText(bearing)).toMatchObject({
       bearingDeg: 102.5,
@@ -219,6 +234,11 @@ describe('distances', () => {
     ['1.030,50 m', 1030.5],
     ['30.50 m. along a road 8.00 m. wide', 30.5],
     ['thirty (30) meters', 30],
+    ['thirty meters and fifty centimeters', 30.5],
+    ['30 meters and 50 centimeters', 30.5],
+    ['30 1/2 meters', 30.5],
+    ['30.50 rn.', 30.5],
+    ['30.50 sq. m.', 30.5],
   ])('reads %j without a warning', (text, distance) => {
     expect(parseDistanceText(text)).toMatchObject({
       courseCount: 4,
@@ -280,7 +300,7 @@ describe('distances', () => {
   });
 
   it('does not take a footnote number for the distance', () => {
-    expect(parseDistanceText('[5] 30.50 m.')).toMatchObject({
+    expect(parseDistanceText('(5) 30.50 m.')).toMatchObject({
       distance: 30.5,
       flaggedTexts: ['5'],
     });
@@ -305,6 +325,7 @@ describe('distances', () => {
     'T,030.50 m.',
     '3E.50',
     '30 varas',
+    '30½ m.',
   ])('keeps the row and bearing of the unreadable %j', text => {
     expect(parseDistanceText(text)).toMatchObject({
       courseCount: 4,
@@ -326,6 +347,7 @@ describe('course wording', () => {
     'thence 30.50 m. S. 77-30 E. to point 3;',
     'thence to point 3, S. 77-30 E., 30.50 m.;',
     'thence to point 3 with a distance of 30.50 m., bearing S. 77-30 E.;',
+    'thence S. 77-30 E. to point 3 at a distance of 30.50 m.;',
     'thence S. 77-30 E., 30.50 m. to point 2-f;',
     'thence S. 77-30 E., 30.50 m. to point 3, identical to corner 8 of Lot 2;',
     'thence S. 77-30 E., 30.50 m. to point 3, which is N. 10-00 E., 5.00 m. from BM 7;',
@@ -342,6 +364,14 @@ describe('course wording', () => {
       distance: 30.5,
       warnings: [],
     });
+  });
+
+  it('prefers the length that is called the distance, and flags the other', () => {
+    expect(
+      parseSecondCourse(
+        'thence S. 77-30 E., passing 2 m. from a well, for a distance of 30.50 m.;',
+      ),
+    ).toMatchObject({courseCount: 4, distance: 30.5, flaggedTexts: ['2 m']});
   });
 
   it('keeps a row for a course that has neither value', () => {

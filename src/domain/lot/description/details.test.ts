@@ -22,6 +22,10 @@ describe('tie lines', () => {
     'Beginning from BBM 4 S. 40-15 W., 1250.75 m. to point 1;',
     'Sheet CM 14-26 N 120-59 E. Beginning at point 1, being S. 40-15 W., 1250.75 m. from BBM 4;',
     'From BBM 4 thence S. 40-15 W., 1250.75 m. to point 1, with these lines:',
+    'Beginning at point 1, 1,250.75 meters S. 40-15 W. of BBM 4;',
+    'Beginning at point 1, which is 1250.75 m. from BBM 4 on a bearing of S. 40-15 W.;',
+    'Beginning from BBM 4, being S. 40-15 W., 1250.75 m. to point 1;',
+    'From BBM 4 to corner 1: S. 40-15 W., 1250.75 m.;',
     'Tie line: from BBM 4 to corner 1, S. 40-15 W., 1250.75 m.;',
   ])('reads %j', tie => {
     expect(parseTitle({tie})).toMatchObject({
@@ -71,13 +75,26 @@ describe('tie lines', () => {
     });
   });
 
-  it('flags a tie line that has several legs', () => {
+  it.each([
+    'Beginning at BBM 4; thence due South, 400.00 m. to station A; thence due West, 300.00 m. to point 1;',
+    'Beginning at BBM 4; thence due South, 100.00 m.; thence due West, 300.00 m.; thence due South, 300.00 m. to point 1;',
+    'Beginning at a stake, being due South, 400.00 m. from BBM 4; thence due West, 300.00 m. to point 1;',
+  ])('sums the legs of %j, and says so', tie => {
+    expect(parseTitle({tie})).toMatchObject({
+      tieLine: {bearingText: 'S 36°52′12″ W', distance: 500},
+      tiePointText: 'BBM 4',
+      courses: SAMPLE_COURSES,
+      warnings: [{kind: 'doubtfulTieLine'}],
+    });
+  });
+
+  it('gives no sum when a leg is unreadable', () => {
     const tie =
-      'Beginning at BBM 4; thence S. 10-00 W., 500.00 m. to station A; thence S. 40-15 W., 90.00 m. to point 1;';
+      'Beginning at BBM 4; thence along the creek, 400.00 m. to station A; thence due West, 300.00 m. to point 1;';
     expect(parseTitle({tie})).toMatchObject({
       tieLine: null,
       courses: SAMPLE_COURSES,
-      warnings: [{kind: 'unusedCourse'}, {kind: 'unusedCourse'}],
+      warnings: [{kind: 'unreadableBearing'}, {kind: 'doubtfulTieLine'}],
     });
   });
 
@@ -221,6 +238,14 @@ describe('declared area', () => {
     ['six hundred ten square meters and fifty (50) square decimeters', 610.5],
     ['six hundred ten and five tenths square meters', 610.5],
     ['six hundred ten point fifty (610.50) square meters', 610.5],
+    ['SIXHUNDRED TEN (610) square meters', 610],
+    ['(610) six hundred ten square meters', 610],
+    ['610 meters', 610],
+    [
+      'six hundred ten square meters and fifty square centimeters (610.50)',
+      610.5,
+    ],
+    ['six point zero one hundred ten hectares (6.0110)', 60_110],
     ['six and 10/100 (6.10) hectares', 61_000],
     ['six hectares, ten ares and five centares', 61_005],
     ['six hectares, ten ares and five centares (61,005)', 61_005],
@@ -271,6 +296,39 @@ describe('declared area', () => {
         notes: '\nA parcel of land containing 90 sq. m. is excluded.',
       }).declaredArea,
     ).toBeNull();
+  });
+
+  it.each([
+    {heading: 'A portion of Lot 900, which has an area of 9,000 sq. m.'},
+    {heading: 'A parcel of land bounded on the north by a 200 sq. m. lot.'},
+    {
+      notes:
+        'In the following year the owner sold the next lot, with an area of 200 sq. m.',
+    },
+  ])(
+    'leaves out the area in %j, which a closed boundary contradicts',
+    parts => {
+      expect(parseTitle({...parts, area: ''})).toMatchObject({
+        declaredArea: null,
+        warnings: [{kind: 'unreadArea'}],
+      });
+    },
+  );
+
+  it('flags an informal area that an open boundary does not bear out', () => {
+    expect(
+      parseTitle({
+        heading: 'A parcel of land with an area of 610 sq. m.',
+        second: 'thence S. 77-30 E., 80.50 m. to point 3;',
+        area: '',
+      }),
+    ).toMatchObject({declaredArea: 610, warnings: [{kind: 'doubtfulArea'}]});
+  });
+
+  it('does not take "an area" without "of" for a statement of size', () => {
+    expect(
+      parseTitle({area: 'which is an area reserved for a park.'}).warnings,
+    ).toEqual([]);
   });
 
   it('flags a figure that starts with an illegible character', () => {

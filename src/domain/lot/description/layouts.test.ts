@@ -90,6 +90,22 @@ describe('tables and spreadsheet rows', () => {
       row => `${row.distance} ${row.bearing}`,
     ],
     [
+      'a CAD line table',
+      '',
+      row => `L${row.from} ${row.distance} ${row.bearing}`,
+    ],
+    [
+      'remarks with a length',
+      '',
+      row =>
+        `${row.from}-${row.to} | ${row.bearing} | ${row.distance} | Road, 8.00 m.`,
+    ],
+    [
+      'rows below damaged coordinates',
+      'N.1597, 685.402 E. 497,495.895',
+      row => `${row.from}-${row.to}\t${row.bearing}\t${row.distance}`,
+    ],
+    [
       'coordinates before bearing',
       'Corner Northing Easting Bearing Distance',
       row =>

@@ -160,6 +160,10 @@ describe('parseTechnicalDescription', () => {
     'tie point: ',
     'being N 1 E 1 m from ',
     'from ',
+    'N 1 E\n',
+    '1-2 N 1 E 1 m\t',
+    'thence N 1 E 1 m to point 1; ',
+    'ab-\n',
   ])('terminates on the longest text made of %j', unit => {
     const filler = unit.repeat(
       (MAX_DESCRIPTION_LENGTH - 2000) / 3 / unit.length,

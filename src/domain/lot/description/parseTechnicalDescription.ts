@@ -1,4 +1,6 @@
 import {assembleLots} from './assemble/assembleLots';
+import {groupClauses} from './assemble/groupClauses';
+import {splitSideBySide} from './assemble/splitSideBySide';
 import type {DescriptionText} from './details/excerpts';
 import {maskCoordinatePairs} from './normalize/coordinatePairs';
 import {normalizeTables} from './normalize/normalizeTables';
@@ -48,7 +50,7 @@ function readAzimuthLots(
   const phrases = readPhrases(firstToken, token =>
     readAzimuth(token, originDeg),
   );
-  const lots = assembleLots(phrases, text);
+  const lots = assembleLots(groupClauses(phrases, text.normalized), text);
   for (const {courses, warnings} of lots) {
     const course = courses.find(({bearingDeg}) => bearingDeg !== null);
     if (course && !origin) {
@@ -63,20 +65,38 @@ function readAzimuthLots(
   return lots;
 }
 
+function tokenizeDescription({normalized}: DescriptionText): Token {
+  return tokenizeText(maskCoordinatePairs(normalizeTables(normalized)));
+}
+
 function readLots(source: string): ParsedLot[] {
   const text = {source, normalized: translateSpanish(normalizeText(source))};
-  const firstToken = tokenizeText(
-    maskCoordinatePairs(normalizeTables(text.normalized)),
+  const firstToken = tokenizeDescription(text);
+  const clauses = groupClauses(
+    readPhrases(firstToken, readBearing),
+    text.normalized,
   );
-  const phrases = readPhrases(firstToken, readBearing);
-  const hasCompassLetters = phrases.some(
-    phrase =>
-      phrase.kind === 'bearing' &&
-      (phrase.value !== null || isDirection(phrase.first)),
+  const hasCompassLetters = clauses.some(
+    ({bearing}) =>
+      bearing && (bearing.value !== null || isDirection(bearing.first)),
   );
-  return hasCompassLetters
-    ? assembleLots(phrases, text)
-    : readAzimuthLots(firstToken, text);
+  if (!hasCompassLetters) {
+    return readAzimuthLots(firstToken, text);
+  }
+  const lots = assembleLots(clauses, text);
+  // Descriptions that stand side by side repeat each corner number.
+  const columns = lots.some(({warnings}) =>
+    warnings.some(({kind}) => kind === 'cornerSequence'),
+  )
+    ? splitSideBySide(clauses, text.normalized)
+    : [];
+  return columns.length === 0
+    ? lots
+    : columns.flatMap(normalized => {
+        const column = {source, normalized};
+        const phrases = readPhrases(tokenizeDescription(column), readBearing);
+        return assembleLots(groupClauses(phrases, normalized), column);
+      });
 }
 
 /**
@@ -88,7 +108,8 @@ function readLots(source: string): ParsedLot[] {
  * 2. `tokenize` splits the text into numbers and classified words.
  * 3. `phrases` reads bearings, distances and corner numbers from the tokens.
  * 4. `assemble` groups phrases into courses and courses into lots.
- * 5. `details` reads each lot's name, tie point, area and bearing basis.
+ * 5. `checks` flags what only the other courses of a lot show to be wrong.
+ * 6. `details` reads each lot's name, tie point, area and bearing basis.
  */
 export function parseTechnicalDescription(text: string): ParsedDescription {
   if (text.length > MAX_DESCRIPTION_LENGTH) {

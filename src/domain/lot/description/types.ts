@@ -1,6 +1,6 @@
 import type {CoordinateSet} from '@/domain/geodesy';
 
-import type {BearingBasis, Course} from '../types';
+import type {BearingBasis, Course, CourseCorrection} from '../types';
 
 /** UTF-16 offsets into the source text. `end` is exclusive. */
 export interface TextSpan {
@@ -45,6 +45,8 @@ export interface ParsedCourse {
   bearingText: string;
   span: TextSpan;
   warnings: DescriptionWarning[];
+  /** Set if the text is a Sukat report that marks the course as corrected. */
+  correction?: CourseCorrection;
 }
 
 /** One monument and the line from it to corner 1. */

@@ -1,10 +1,11 @@
 import type {DescriptionText} from '../details/excerpts';
-import type {Phrase} from '../phrases/phrase';
 import type {ParsedLot} from '../types';
 import {assembleLot} from './assembleLot';
 import type {Clause, LotClauses} from './clause';
-import {groupClauses} from './groupClauses';
+import {orderInterleavedColumns, pairSeparatedColumns} from './joinColumns';
 import {locateSections} from './locateSections';
+import {removeEmptyClauses} from './removeEmptyClauses';
+import {resolveTieLine} from './resolveTieLine';
 import {selectCourseClauses} from './selectCourseClauses';
 import {splitLots} from './splitLots';
 
@@ -37,13 +38,17 @@ function isRestatement(
 }
 
 export function assembleLots(
-  phrases: readonly Phrase[],
+  clauses: readonly Clause[],
   text: DescriptionText,
 ): ParsedLot[] {
-  const clauses = selectCourseClauses(groupClauses(phrases, text.normalized));
-  const lots = splitLots(clauses, text.normalized).filter(
-    (lot, index, allLots) => !isRestatement(lot, allLots[index - 1]),
+  const courseClauses = orderInterleavedColumns(
+    selectCourseClauses(pairSeparatedColumns(clauses)),
   );
+  const lots = splitLots(courseClauses, text.normalized)
+    .filter((lot, index, allLots) => !isRestatement(lot, allLots[index - 1]))
+    .map(lot =>
+      resolveTieLine({...lot, boundary: removeEmptyClauses(lot.boundary)}),
+    );
   return locateSections(lots, text.normalized).map(section =>
     assembleLot(section, text),
   );

@@ -1,4 +1,5 @@
 import {classifyClosure, computeClosure} from '../../traverse';
+import type {Closure, ClosureVerdict, Course} from '../../types';
 import type {
   BearingPhrase,
   DestinationPhrase,
@@ -7,6 +8,7 @@ import type {
   MarkerPhrase,
 } from '../phrases/phrase';
 import type {TokenRange} from '../tokenize/token';
+import type {DescriptionWarning} from '../types';
 
 /** The phrases that describe one line. Damage can remove any of them. */
 export interface Clause extends TokenRange {
@@ -25,27 +27,52 @@ export interface Clause extends TokenRange {
 
 /** The clauses of one lot. */
 export interface LotClauses {
+  /** Independent lines from a monument. */
   ties: Clause[];
+  /** Lines that continue from the end of a tie to corner 1. */
+  tieLegs: Clause[];
+  /** True if only closure shows that the first line is a tie line. */
+  isTieInferred?: boolean;
   boundary: Clause[];
   /** Courses near the lot that are not part of its boundary. */
   unused: Clause[];
+}
+
+/** A warning about `clause` that comes from comparing it with the other clauses of its lot. */
+export interface ClauseWarning {
+  clause: Clause;
+  warning: DescriptionWarning;
 }
 
 export function hasValues({bearing, distance}: Clause): boolean {
   return bearing !== undefined || distance !== undefined;
 }
 
-/** Returns null if a value is unreadable or `clauses` are too few to enclose a lot. */
-export function getClosureVerdict(clauses: readonly Clause[]) {
-  const courses = clauses.map(({bearing, distance}) => ({
-    bearingDeg: bearing?.value ?? NaN,
-    distance: distance?.value ?? NaN,
-  }));
-  return courses.some(course =>
-    Number.isNaN(course.bearingDeg + course.distance),
-  )
+/** An unreadable value is NaN. */
+export function getCourse({bearing, distance}: Clause): Course {
+  return {bearingDeg: bearing?.value ?? NaN, distance: distance?.value ?? NaN};
+}
+
+export interface ClauseClosure extends Closure {
+  verdict: ClosureVerdict | null;
+}
+
+/** Returns null if a value is unreadable. */
+export function computeClauseClosure(
+  clauses: readonly Clause[],
+): ClauseClosure | null {
+  const courses = clauses.map(getCourse);
+  const closure = computeClosure(courses);
+  return Number.isNaN(closure.misclosure)
     ? null
-    : classifyClosure(courses, computeClosure(courses));
+    : {...closure, verdict: classifyClosure(courses, closure)};
+}
+
+/** Returns null if a value is unreadable or `clauses` are too few to enclose a lot. */
+export function getClosureVerdict(
+  clauses: readonly Clause[],
+): ClosureVerdict | null {
+  return computeClauseClosure(clauses)?.verdict ?? null;
 }
 
 export function getEndCorner({label, destination}: Clause): number | null {

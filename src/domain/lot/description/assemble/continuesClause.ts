@@ -1,10 +1,11 @@
-import type {Phrase} from '../phrases/phrase';
+import type {BearingPhrase, Phrase} from '../phrases/phrase';
 import {type Clause, hasValues} from './clause';
 
 /** Room for ", more or less, " between a distance and its "from". */
 const MAX_FROM_GAP_LENGTH = 24;
 /** The words between a leading distance and its bearing: "20 m, with a bearing of N 45° E". */
 const BEARING_INTRODUCTION = /^[., ]{0,3}(?:\w{1,4} ){0,2}bearing(?: of)? $/i;
+const DISTANCE_INTRODUCTION = /^[^;]*distance of $/i;
 
 /** Returns whether `clause` is clearly a course, so that other words may come before its destination. */
 function opensCourse({thence, tie, bearing, distance}: Clause): boolean {
@@ -30,9 +31,22 @@ function startsNextCourse({last: {next}}: Phrase): boolean {
   );
 }
 
-function acceptsBearing(clause: Clause, gap: string): boolean {
+function acceptsBearing(
+  clause: Clause,
+  {value}: BearingPhrase,
+  gap: string,
+): boolean {
   if (clause.bearing) {
-    return false;
+    // Figures in brackets restate a bearing that is in words.
+    return (
+      clause.last === clause.bearing.last &&
+      value === clause.bearing.value &&
+      /^\W*\($/.test(gap)
+    );
+  }
+  // "500 m from BLLM 1, on a bearing of N 45° E"
+  if (clause.from && !clause.destination) {
+    return /bearing(?: of)? $/i.test(gap);
   }
   if (clause.distance && BEARING_INTRODUCTION.test(gap)) {
     return !isComplete(clause);
@@ -76,17 +90,15 @@ export function continuesClause(
         (!clause.tie || phrase.toCorner === 1)
       );
     case 'bearing':
-      return acceptsBearing(clause, gap);
+      return acceptsBearing(clause, phrase, gap);
     case 'distance':
       if (!clause.distance) {
-        return (
-          !isComplete(clause) ||
-          (!clause.bearing && /^[^;]*distance of $/i.test(gap))
-        );
+        return !isComplete(clause) || DISTANCE_INTRODUCTION.test(gap);
       }
       return (
         !isComplete(clause) &&
-        !clause.from &&
+        (!clause.from ||
+          (!!clause.thence && DISTANCE_INTRODUCTION.test(gap))) &&
         (!/;\s|\n/.test(gap) ||
           (phrase.hasUnit && !clause.distance.hasUnit && gap.length <= 2))
       );

@@ -1,5 +1,6 @@
 import {formatDistance} from '../../traverse';
 import type {Course} from '../../types';
+import {readCorrection} from '../details/readCorrection';
 import {type TokenRange, getSpan, isNumber} from '../tokenize/token';
 import type {DescriptionWarning, ParsedCourse, TextSpan} from '../types';
 import type {Clause} from './clause';
@@ -29,10 +30,16 @@ function getCourseSpan(clause: Clause, source: string): TextSpan {
     );
     span.start -= /\b[NS]\b[^;\r\nNS]*$/.exec(prefix)?.[0].length ?? 0;
   }
-  const remainder = source.slice(span.end, span.end + MAX_REMAINDER_LENGTH);
-  const isBrokenOff = !clause.distance && !clause.destination && !clause.from;
-  span.end +=
-    (isBrokenOff ? /^[^;\r\n]*/ : /^["'”’]?/).exec(remainder)?.[0].length ?? 0;
+  if (!clause.distance && !clause.destination && !clause.from) {
+    span.end += source
+      .slice(span.end, span.end + MAX_REMAINDER_LENGTH)
+      .search(/[;\r\n]|$/);
+  } else if (
+    last.next.separator.startsWith('"') ||
+    last.next.separator.startsWith("'")
+  ) {
+    span.end++;
+  }
   return span;
 }
 
@@ -40,7 +47,7 @@ function getCourseSpan(clause: Clause, source: string): TextSpan {
 function hasFragmentBetween(
   previous: TokenRange | undefined,
   phrase: TokenRange | undefined,
-  letters: RegExp,
+  letters: string,
 ): boolean {
   if (
     !previous ||
@@ -52,20 +59,27 @@ function hasFragmentBetween(
   const {previous: fragment, separator} = phrase.first;
   return isNumber(fragment)
     ? /^°?[.,]?$/.test(separator)
-    : letters.test(fragment.text);
+    : fragment.text.length === 1 && letters.includes(fragment.text);
 }
 
 /** A fragment on either side of the bearing means that it may have been cut short. */
-function hasFragment({thence, tie, label, bearing, distance}: Clause): boolean {
+function hasFragment({
+  thence,
+  tie,
+  label,
+  bearing,
+  distance,
+  last,
+}: Clause): boolean {
   return (
-    hasFragmentBetween(label ?? tie ?? thence, bearing, /^[NS]$/) ||
-    hasFragmentBetween(bearing, distance, /^[NSEW]$/)
+    hasFragmentBetween(label ?? tie ?? thence, bearing, 'NS') ||
+    (last !== bearing?.last && hasFragmentBetween(bearing, distance, 'NSEW'))
   );
 }
 
 /** Returns the message for the user if the clause leaves open which number is its distance. */
 function findDistanceAmbiguity(
-  {bearing, distance, extraDistance, destination, from}: Clause,
+  {bearing, distance, extraDistance, destination, from, last}: Clause,
   source: string,
 ): string | null {
   const isOnlyCandidate =
@@ -73,23 +87,31 @@ function findDistanceAmbiguity(
   if (!distance?.value || isOnlyCandidate) {
     return null;
   }
-  // A length in brackets restates the distance in another unit.
+  // A length in brackets restates the distance, in figures or in another unit.
   const isRestated =
-    extraDistance?.last.kind === 'otherUnit' &&
-    extraDistance.first.separator.includes('(');
+    extraDistance?.value === distance.value ||
+    (extraDistance?.last.kind === 'otherUnit' &&
+      extraDistance.first.separator.includes('('));
+  // In a table, a length among the words after the distance is a remark: "Road, 8.00 m".
+  const isRemark =
+    bearing?.last.next === distance.first && distance.last.next.kind === 'word';
   if (
     extraDistance &&
     !isRestated &&
-    (destination || from || distance.hasUnit !== extraDistance.hasUnit)
+    (destination ||
+      from ||
+      (distance.hasUnit !== extraDistance.hasUnit && !isRemark))
   ) {
     return `There are two distances. ${formatDistance(distance.value)} was used`;
   }
-  // After "to", a length may locate the end point instead of measuring the line.
+  // After "to", a length may locate the end point. After any words, a bare number may be no length at all.
   const gap = bearing
-    ? source.slice(bearing.last.end, distance.first.start)
+    ? source.slice(bearing.last.end, Math.min(distance.first.start, last.end))
     : '';
-  return /\bto (?:a|the|point|corner|monument)\b/i.test(gap) &&
-    !/distance/i.test(gap)
+  const isDetached = distance.hasUnit
+    ? /\bto (?:a|the|point|corner|monument)\b/i.test(gap)
+    : !destination && /[a-z]{2}/i.test(gap);
+  return isDetached && !/dist|length/i.test(gap)
     ? 'The distance may belong to another line'
     : null;
 }
@@ -105,6 +127,7 @@ export function createCourse(clause: Clause, source: string): ParsedCourse {
       : '',
     span,
     warnings: bearing?.warnings.slice() ?? [],
+    correction: clause.label && readCorrection(clause, source),
   };
   const addWarning = (
     kind: DescriptionWarning['kind'],
@@ -121,7 +144,7 @@ export function createCourse(clause: Clause, source: string): ParsedCourse {
       'There is an extra letter or number beside the bearing',
     );
   }
-  course.warnings.push(...(distance?.warnings ?? []));
+  distance?.warnings.forEach(warning => course.warnings.push(warning));
   const ambiguity = findDistanceAmbiguity(clause, source);
   if (course.distance === null) {
     addWarning(

@@ -1,4 +1,4 @@
-import type {MarkerPhrase, Phrase} from '../phrases/phrase';
+import type {DistancePhrase, MarkerPhrase, Phrase} from '../phrases/phrase';
 import type {Clause} from './clause';
 import {continuesClause} from './continuesClause';
 
@@ -7,6 +7,18 @@ const MAX_GAP_LENGTH = 300;
 
 function hasLeadingDistance({bearing, distance}: Clause): boolean {
   return !!bearing && !!distance && distance.first.start < bearing.first.start;
+}
+
+/** Of two lengths, the one called the distance wins; then one with a unit, since the other may be a footnote number. */
+function outranks(later: DistancePhrase, earlier: DistancePhrase): boolean {
+  const isNamed = ({first: {previous}}: DistancePhrase) =>
+    (previous.kind === 'of' ? previous.previous : previous).kind === 'distance';
+  return (
+    (isNamed(later) &&
+      !isNamed(earlier) &&
+      earlier.first.previous.kind === 'word') ||
+    (later.hasUnit && !earlier.hasUnit && earlier.last.kind === 'integer')
+  );
 }
 
 function addPhrase(clause: Clause, phrase: Phrase): void {
@@ -20,11 +32,7 @@ function addPhrase(clause: Clause, phrase: Phrase): void {
     case 'distance':
       // A number before the bearing is the distance only if none follows the bearing.
       if (clause.bearing && clause.distance && !hasLeadingDistance(clause)) {
-        // Of two distances, the one with a unit wins: the other may be a footnote number.
-        const isPreferred =
-          phrase.hasUnit &&
-          !clause.distance.hasUnit &&
-          clause.distance.last.kind === 'integer';
+        const isPreferred = outranks(phrase, clause.distance);
         clause.extraDistance = isPreferred ? clause.distance : phrase;
         if (!isPreferred) {
           return;

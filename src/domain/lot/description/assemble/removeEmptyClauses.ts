@@ -12,11 +12,12 @@ import {
 export function removeEmptyClauses(boundary: readonly Clause[]): Clause[] {
   return boundary.filter((clause, index) => {
     const previous = boundary[index - 1];
-    if (hasValues(clause) || !previous || getEndCorner(previous) !== null) {
+    if (hasValues(clause) || !previous) {
       return true;
     }
     return index === boundary.length - 1
-      ? getClosureVerdict(boundary.slice(0, -1)) !== 'closes'
-      : getEndCorner(clause) !== index + 1;
+      ? clause.label !== undefined ||
+          getClosureVerdict(boundary.slice(0, -1)) !== 'closes'
+      : getEndCorner(previous) !== null || getEndCorner(clause) !== index + 1;
   });
 }

@@ -8,6 +8,16 @@ import {
   isTieClause,
 } from './clause';
 
+/** Recognises `N 1,892, 239.281 E 529,075.276`, whose damage hid it from `maskCoordinatePairs`. */
+function isGridPosition({first, last, bearing, distance}: Clause): boolean {
+  return (
+    first === bearing?.first &&
+    last === distance?.last &&
+    distance.warnings[0]?.kind === 'distanceOutOfRange' &&
+    (bearing.value === null || bearing.warnings.length > 0)
+  );
+}
+
 /** Returns whether `clause` has enough of a course's parts to be one wherever it stands. */
 function isDefiniteCourse(clause: Clause): boolean {
   const {beginning, tie, thence, label, bearing, distance, from, destination} =
@@ -146,7 +156,8 @@ function isCornerReference(
 }
 
 /** Keeps the clauses that are courses, readable or not. */
-export function selectCourseClauses(clauses: readonly Clause[]): Clause[] {
+export function selectCourseClauses(allClauses: readonly Clause[]): Clause[] {
+  const clauses = allClauses.filter(clause => !isGridPosition(clause));
   const definiteClauses = clauses.filter(isDefiniteCourse);
   const selected: Clause[] = [];
   let nextIndex = 0;

@@ -7,6 +7,7 @@ import {
   getStartCorner,
   isTieClause,
 } from './clause';
+import {mergeGroups} from './mergeGroups';
 
 /** A line that holds only the name of a lot. */
 const LOT_HEADING_LINE = /\n[^\w\n]{0,9}(?:lot|parcel) [^\n]{1,60}\n/i;
@@ -61,36 +62,6 @@ function leadsToFirstCorner(clause: Clause, next: Clause | undefined): boolean {
   );
 }
 
-/** Moves groups that are too short to be lots into the lot before them, or else the first lot. */
-function mergeShortGroups(groups: LotClauses[]): LotClauses[] {
-  const isLot = ({ties, boundary}: LotClauses) =>
-    boundary.length >= (ties.length > 0 ? 1 : MIN_CORNER_COUNT);
-  const lots = groups.filter(isLot);
-  let lot =
-    lots[0] ?? groups.find(({boundary}) => boundary.length > 0) ?? groups[0];
-  if (!lot) {
-    return [];
-  }
-  for (const group of groups) {
-    if (isLot(group) || group === lot) {
-      lot = group;
-      continue;
-    }
-    // Some tables state the tie line after the boundary.
-    const target =
-      group.boundary.length === 0 && lot.ties.length === 0
-        ? lot.ties
-        : lot.unused;
-    for (const clause of [
-      ...group.ties,
-      ...group.boundary.filter(({bearing}) => bearing),
-    ]) {
-      target.push(clause);
-    }
-  }
-  return lots.length > 0 ? lots : [lot];
-}
-
 /** Divides the course clauses of the normalized `text` into lots, and each lot into ties and boundary. */
 export function splitLots(
   clauses: readonly Clause[],
@@ -101,7 +72,7 @@ export function splitLots(
   clauses.forEach((clause, index) => {
     const next = clauses[index + 1];
     if (!group || startsLot(group.boundary, clause, next, text)) {
-      group = {ties: [], boundary: [], unused: []};
+      group = {ties: [], tieLegs: [], boundary: [], unused: []};
       groups.push(group);
     }
     if (group.boundary.length > 0) {
@@ -115,10 +86,10 @@ export function splitLots(
       (clause.thence || clause.destination)
     ) {
       // After a tie line, this is a further leg of it and not an independent tie.
-      group.unused.push(clause);
+      group.tieLegs.push(clause);
     } else {
       group.boundary.push(clause);
     }
   });
-  return mergeShortGroups(groups);
+  return mergeGroups(groups);
 }

@@ -1,30 +1,33 @@
-import {formatArea} from '../../traverse';
 import type {LotSection} from '../assemble/locateSections';
-import {readFigure} from '../phrases/readFigure';
 import {
   type Token,
   getSpan,
   isNumber,
   listTokens,
-  skipOptional,
+  startsCell,
 } from '../tokenize/token';
 import type {Reading} from '../types';
+import {evaluateQuantity, readAreaMention} from './evaluateArea';
 import {
   type AreaQuantity,
   readAreaQuantity,
   readAreaUnit,
 } from './readAreaQuantity';
-import {isNumberWord, readNumberWords} from './readNumberWords';
 
 /** Tokens in the longest number that is written in words and repeated in figures. */
 const MAX_NUMBER_TOKEN_COUNT = 32;
 /** Tokens between the word "area" and its value. */
 const MAX_INTRODUCTION_TOKEN_COUNT = 8;
-/** Words that can stand before a number. Any other word there may be a misspelt part of it. */
-const NUMBER_INTRODUCTION =
-  /^(?:of|area|about|approximately|contain(?:s|ing)|compris(?:es|ing)|is|less|)$/;
+/** Room for ", with an approximate total land" between the last course and the word "area". */
+const MAX_STATEMENT_GAP_LENGTH = 40;
+/** An area within this factor of the computed one is taken to be the lot's own. */
+const MAX_AREA_RATIO = 1.25;
 
-const UNREAD_MESSAGE = 'The area could not be read';
+/** What the readable courses enclose, in square metres. */
+interface AreaEstimate {
+  area: number | null;
+  isClosed: boolean;
+}
 
 /** Reads the longest quantity whose first unit is `unit` and that starts after offset `minStart`. */
 function readQuantityBefore(
@@ -40,7 +43,7 @@ function readQuantityBefore(
   ) {
     if (
       !isNumber(token) &&
-      !isNumberWord(token) &&
+      token.kind !== 'numberWord' &&
       !/^(?:and|point|[oilsb]{1,3})$/.test(token.lowerText)
     ) {
       break;
@@ -65,8 +68,8 @@ function findQuantities(tokens: readonly Token[]): AreaQuantity[] {
   return quantities;
 }
 
-/** Returns the "area" or "containing" that introduces `quantity`. */
-function findKeyword({first}: AreaQuantity): Token | null {
+/** Returns the "area" or "containing" that introduces the text at `first`. */
+function findKeyword({first}: {first: Token}): Token | null {
   let token = first.previous;
   for (let count = 0; count < MAX_INTRODUCTION_TOKEN_COUNT; count++) {
     if (token.kind === 'area' || token.kind === 'containing') {
@@ -84,88 +87,77 @@ function isComputedArea(keyword: Token | null): boolean {
   );
 }
 
-function evaluateQuantity(quantity: AreaQuantity): Reading {
-  const {wordsValue, figureValue, first} = quantity;
-  // Rounding removes the floating-point error of a conversion from hectares.
-  const value = Number((figureValue ?? wordsValue ?? 0).toFixed(4));
-  const span = getSpan(quantity);
-  if (!(value > 0 && Number.isFinite(value))) {
-    return {
-      value: null,
-      warnings: [{kind: 'unreadArea', message: UNREAD_MESSAGE, span}],
-    };
-  }
-  const isStartCertain =
-    NUMBER_INTRODUCTION.test(first.previous.lowerText) ||
-    /[:(]/.test(first.separator);
-  // A short word or a number with no space after it may be the start of the figure: `G,611`.
-  const delimiter =
-    isNumber(first.previous) || first.previous.text.length === 1
-      ? /\s/
-      : /[\s,;"=~-]$/;
-  const touchesUnknownText =
-    !isStartCertain && !delimiter.test(first.separator.slice(-2));
-
-  // The words often leave out the decimals.
-  const hasMismatch = wordsValue !== null && Math.abs(wordsValue - value) >= 1;
-
-  let message: string | undefined;
-  if (hasMismatch && isStartCertain) {
-    message = `The area is ${formatArea(wordsValue)} in words but ${formatArea(value)} in figures. The figures were used`;
-  } else if (
-    hasMismatch ||
-    quantity.isFigureDoubtful ||
-    touchesUnknownText ||
-    (figureValue === null && !isStartCertain)
-  ) {
-    message = `The area is unclear. It was read as ${formatArea(value)}`;
-  }
-  return {
-    value,
-    warnings: message ? [{kind: 'doubtfulArea', message, span}] : [],
-  };
+function startsSentence(token: Token): boolean {
+  return startsCell(token) || /[.;]/.test(token.separator);
 }
 
-/** Handles a mention of the area that no value with a unit follows: `Area (sq m): 500`, `Area: 500` or damage. */
-function readAreaMention(keyword: Token): Reading | null {
-  const unit = readAreaUnit(
-    keyword.next.lowerText === 'in' ? keyword.next.next : keyword.next,
-  );
-  const valueStart = skipOptional(unit?.last.next ?? keyword.next, 'of');
-  const words = readNumberWords(valueStart);
-  const figure = valueStart.startsLine
-    ? null
-    : readFigure(words?.last.next ?? valueStart);
-  if (
-    figure &&
-    (words || figure.last.next.startsLine || figure.last.next.kind === 'metres')
-  ) {
-    return evaluateQuantity({
-      ...figure,
-      wordsValue: null,
-      figureValue: figure.value * (unit?.squareMetres ?? 1),
-      isFigureDoubtful: figure.isDoubtful || !unit,
-    });
+/** Recognises the set forms: a label such as "Lot area", or "containing" at the start of a sentence or after the last course. */
+function isFormalStatement(quantity: AreaQuantity, courseEnd: number): boolean {
+  const keyword = findKeyword(quantity);
+  if (!keyword) {
+    return false;
   }
-  const isStatement =
-    figure !== null ||
-    keyword.previous.lowerText === 'an' ||
-    /[:=]/.test(keyword.next.separator);
-  const span = {
-    start: keyword.start,
-    end: Math.max(keyword.end, valueStart.next.next.previous.end),
-  };
-  return isStatement
+  const opening = findKeyword({first: keyword}) ?? keyword;
+  const gap = opening.start - courseEnd;
+  return (
+    startsSentence(opening) ||
+    startsSentence(opening.previous) ||
+    (gap >= 0 && gap <= MAX_STATEMENT_GAP_LENGTH)
+  );
+}
+
+/**
+ * An area in any other sentence may be that of the parent lot or a neighbour.
+ * It is dropped if a closed boundary contradicts it, and flagged if an open one does.
+ */
+function checkOwnership(
+  quantity: AreaQuantity,
+  courseEnd: number,
+  {area, isClosed}: AreaEstimate,
+): Reading {
+  const reading = evaluateQuantity(quantity);
+  const ratio = (reading.value ?? 0) / (area ?? Infinity);
+  if (
+    Math.max(ratio, 1 / ratio) <= MAX_AREA_RATIO ||
+    isFormalStatement(quantity, courseEnd)
+  ) {
+    return reading;
+  }
+  const span = getSpan(quantity);
+  return isClosed
     ? {
         value: null,
-        warnings: [{kind: 'unreadArea', message: UNREAD_MESSAGE, span}],
+        warnings: [
+          {
+            kind: 'unreadArea',
+            message:
+              'This area seems to belong to another lot, so it was not used',
+            span,
+          },
+        ],
       }
-    : null;
+    : {
+        ...reading,
+        warnings: [
+          {
+            kind: 'doubtfulArea',
+            message: 'This area may belong to another lot. Clear it if it does',
+            span,
+          },
+        ],
+      };
 }
 
 /** Reads the declared area in square metres: the statement after the courses, or else the nearest before them. */
-export function readArea({anchor, span, courseSpan}: LotSection): Reading {
-  const tokens = listTokens(anchor, span);
+export function readArea(
+  {anchor, span, courseSpan}: LotSection,
+  estimate: AreaEstimate,
+): Reading {
+  const tokens = listTokens(
+    anchor,
+    span,
+    token => token.kind === 'area' || readAreaUnit(token) !== null,
+  );
   const quantities = findQuantities(tokens).filter(
     quantity => !isComputedArea(findKeyword(quantity)),
   );
@@ -192,7 +184,7 @@ export function readArea({anchor, span, courseSpan}: LotSection): Reading {
 
   const closingStatement = statements.find(isAfterCourses);
   if (closingStatement) {
-    return evaluateQuantity(closingStatement);
+    return checkOwnership(closingStatement, courseSpan.end, estimate);
   }
   // An illegible closing statement is not replaced by an earlier area, which may be the parent lot's.
   const other =
@@ -201,7 +193,7 @@ export function readArea({anchor, span, courseSpan}: LotSection): Reading {
     quantities[0];
   return (
     findMention(courseSpan.end) ??
-    (other && evaluateQuantity(other)) ??
+    (other && checkOwnership(other, courseSpan.end, estimate)) ??
     findMention(0) ?? {value: null, warnings: []}
   );
 }

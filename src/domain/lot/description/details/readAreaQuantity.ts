@@ -1,6 +1,6 @@
 import {type Figure, readFigure} from '../phrases/readFigure';
+import {readNumberWords} from '../phrases/readNumberWords';
 import type {Token, TokenRange} from '../tokenize/token';
-import {readNumberWords} from './readNumberWords';
 
 /** An area as titles state it, in words, in figures or in both. Values are square metres. */
 export interface AreaQuantity extends TokenRange {
@@ -48,7 +48,8 @@ export function readAreaUnit(first: Token): AreaUnit | null {
         ? {squareMetres: 1, last: next}
         : null;
     case 'square':
-      if (/^d(?:ec|c?m)/.test(next.lowerText)) {
+      // Titles also call the hundredths of a square metre "square centimeters".
+      if (/^(?:d(?:ec|c?m)|centim)/.test(next.lowerText)) {
         return {squareMetres: 0.01, last: next};
       }
       if (next.lowerText.startsWith('k')) {
@@ -75,7 +76,7 @@ function readTerm(first: Token): AreaTerm | null {
   const leadingWords = readNumberWords(first);
   const figure = readFigure(leadingWords?.last.next ?? first);
   const trailingWords =
-    figure && !leadingWords && figure.last.next.separator.includes('(')
+    figure && !leadingWords && /[()]/.test(figure.last.next.separator)
       ? readNumberWords(figure.last.next)
       : null;
   const last = (trailingWords ?? figure ?? leadingWords)?.last;

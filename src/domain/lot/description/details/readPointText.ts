@@ -12,12 +12,12 @@ const TIE_POINT_ROW =
   /\b(?:tie ?point|reference (?:point|monument)|point of reference)[ \t]{0,30}[:,;=\t]\s{0,30}("?(?!not set|none|[ns]\W{0,3}\d)[a-z][^\n]{0,300})/i;
 /** Words that follow the name of a monument. */
 const NAME_END =
-  /;|\b(?:thence|to (?:corner|cor|point|pt)\b|and from said|more or less|tie ?line|lot (?:corners|descriptions?)|lines? bearing|bounded|containing|area\s?:)|[\n\t]\W{0,9}(?:lines?|bearings?|corners?|sta(?:tions?)?|from|course)\s{0,30}(?:[,:\t\n]|bearing|dist|to\b)/i;
+  /;|\b(?:thence|to (?:corner|cor|point|pt)\b|(?:with|on|at) a (?:bearing|distance)|and from said|more or less|tie ?line|lot (?:corners|descriptions?)|lines? bearing|bounded|containing|area\s?:)|[\n\t]\W{0,9}(?:lines?|bearings?|corners?|sta(?:tions?)?|from|course)\s{0,30}(?:[,:\t\n]|bearing|dist|to\b)/i;
 const BEARS_SUBJECT = /\b(?:which|whence)\b([^;]*)(?=bears)/i;
 const ORIGIN = /\bfrom\b([^;]*)$/i;
-/** In a table without line breaks, the first row starts after the rule `---`. */
+const OPENING_ORIGIN = /\. (?:From|Tied to)\b([^;\t\n]*)$/;
 const LAST_ROW =
-  /(?:^|\n)(?:[^\n]*(?:tie ?line|follows:|---(?= ?\t)))?(?:\W*from)?([^\n]*)$/i;
+  /(?:^|\n)(?:[^\n]*(?:tie ?line|follows:))?(?:\W*from)?([^\n]*)$/i;
 const ROW_LABEL =
   /\b(?:tp\b|tie)|(?<=\d\D{0,40})(?:[-,\t]|\bto)\s*1\W*$|\bcorner 1\b/i;
 
@@ -73,7 +73,10 @@ function readLeadingName(
   text: DescriptionText,
 ): string | null {
   const {beginning, tie, thence, label, bearing, destination, first} = clause;
-  if (beginning && (thence || destination) && !tie) {
+  if (
+    beginning &&
+    (tie ? destination && tie.first.kind === 'being' : thence || destination)
+  ) {
     return readName({start: beginning.last.end, end: first.start}, text);
   }
   const end = (bearing ?? clause).first.start;
@@ -82,8 +85,9 @@ function readLeadingName(
     const subject = findMatch(BEARS_SUBJECT, lookback, text);
     return subject && readName(subject.valueSpan, text);
   }
-  const origin =
-    thence && findMatch(ORIGIN, {...lookback, end: first.start}, text);
+  const origin = thence
+    ? findMatch(ORIGIN, {...lookback, end: first.start}, text)
+    : findMatch(OPENING_ORIGIN, lookback, text);
   if (origin) {
     return readName(origin.valueSpan, text);
   }

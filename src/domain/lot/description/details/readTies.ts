@@ -1,13 +1,6 @@
-import {reverseBearing} from '../../traverse';
-import type {Clause} from '../assemble/clause';
-import {createCourse} from '../assemble/createCourse';
 import type {LotSection} from '../assemble/locateSections';
-import type {
-  DescriptionWarning,
-  ParsedCourse,
-  ParsedTie,
-  TextSpan,
-} from '../types';
+import type {DescriptionWarning, ParsedTie, TextSpan} from '../types';
+import {createTieLine} from './createTieLine';
 import {type DescriptionText, findMatch, findMatchInSpans} from './excerpts';
 import {readLabelledPointText, readPointText} from './readPointText';
 import {readTieCoordinates} from './readTieCoordinates';
@@ -18,28 +11,6 @@ const TIE_LINE_MENTION =
   /(?<!\bno )\btie[ -]?line\b(?!\W{0,30}no(?:t|ne)\b)[^\n;]{0,120}/i;
 const MONUMENT_MENTION =
   /\b(?:being|is|m|meters)\b[^;]{0,80}?\bfrom\s([^;]{1,120}?)(?=;|\bthence\b|$)/i;
-
-function createTieLine(
-  clause: Clause,
-  {source}: DescriptionText,
-): ParsedCourse {
-  const line = createCourse(clause, source);
-  // "from which BLLM 1 bears N 45° E" runs from corner 1 to the monument.
-  if (
-    clause.tie?.first.kind === 'bears' &&
-    !clause.from &&
-    line.bearingDeg !== null
-  ) {
-    line.bearingDeg = reverseBearing(line.bearingDeg);
-    line.warnings.push({
-      kind: 'doubtfulTieLine',
-      message:
-        'This line is written from corner 1 to the tie point, so it was reversed',
-      span: line.span,
-    });
-  }
-  return line;
-}
 
 /** Handles a lot without a tie clause, whose text may still mention a tie line or a monument. */
 function readTieMention(
@@ -92,7 +63,7 @@ export function readTies(
       start: clause.from?.last.end ?? clause.last.end,
       end: nextStart > clause.last.end ? nextStart : section.span.end,
     };
-    const line = createTieLine(clause, text);
+    const line = createTieLine(clause, section, text.source);
     const coordinates = readTieCoordinates(
       section,
       {clause, followingSpan},

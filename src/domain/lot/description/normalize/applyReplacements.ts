@@ -1,14 +1,30 @@
-/** A global pattern, and a text that is no longer than any of its matches. */
-export type Replacement = readonly [RegExp, string];
+/**
+ * `pattern` is global, and `substitute` yields a text no longer than the match.
+ * `marker` is a lower-case text that every match contains. It spares most texts
+ * the pattern, which takes Hermes twenty times as long to search for.
+ */
+export type Replacement = readonly [
+  pattern: RegExp,
+  substitute: string | ((...groups: string[]) => string),
+  marker?: string,
+];
 
 /** Applies `replacements` in order, padded with spaces to preserve offsets. */
 export function applyReplacements(
   text: string,
   replacements: readonly Replacement[],
 ): string {
+  const lowerText = text.toLowerCase();
   return replacements.reduce(
-    (result, [pattern, replacement]) =>
-      result.replace(pattern, match => replacement.padEnd(match.length)),
+    (result, [pattern, substitute, marker = '']) =>
+      lowerText.includes(marker)
+        ? result.replace(pattern, (match, ...groups: string[]) =>
+            (typeof substitute === 'string'
+              ? substitute
+              : substitute(...groups)
+            ).padEnd(match.length),
+          )
+        : result,
     text,
   );
 }

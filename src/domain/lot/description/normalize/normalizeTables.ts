@@ -5,6 +5,7 @@ const DISTANCE_HEADING = /\b(?:dist|length)/i;
 /** Columns whose numbers could be mistaken for a distance. */
 const UNUSED_HEADING =
   /^\W*(?:lat|dep|lon|northing|easting|elev|[xyz]\b|dmd|double)/i;
+const TWO_DIGITS = /\d\d/;
 const DELIMITERS = ['\t', ';', ','];
 
 interface TableHeader {
@@ -29,7 +30,7 @@ function splitCells(line: string, delimiter: string): string[] {
 
 function readHeader(line: string): TableHeader | null {
   const isHeader =
-    !/\d\d/.test(line) &&
+    !TWO_DIGITS.test(line) &&
     DISTANCE_HEADING.test(line) &&
     BEARING_HEADING.test(line);
   const delimiter =
@@ -49,6 +50,9 @@ function readHeader(line: string): TableHeader | null {
 }
 
 function normalizeRow(line: string, {delimiter, isUnused}: TableHeader) {
+  if (delimiter === '\t' && !isUnused.includes(true)) {
+    return line;
+  }
   const cells = splitCells(line, delimiter);
   const isProse = delimiter !== '\t' && /\b(?:thence|being|area)\b/i.test(line);
   if (cells.length !== isUnused.length || isProse) {

@@ -1,6 +1,7 @@
 import {normalizeSymbols} from '@/domain/geodesy';
 
-import {type Replacement, applyReplacements} from './applyReplacements';
+import {decodeMarkup} from './decodeMarkup';
+import {removeInsertions} from './removeInsertions';
 
 /** Substitutes that scans and wrong encodings produce, beyond those of `normalizeSymbols`. */
 const SYMBOL_REPLACEMENTS: readonly [RegExp, string][] = [
@@ -9,10 +10,14 @@ const SYMBOL_REPLACEMENTS: readonly [RegExp, string][] = [
   [/[\u0091\u0092‛‵ʻ¹²]/, "'"],
   [/[\u0093\u0094„‟˝³]/, '"'],
   [/[\u0096\u0097]/, '-'],
-  [/[\u0085\u2028\u2029]/, '\n'],
+  [/[\r\f\v\u0085\u2028\u2029]/, '\n'],
   [/[│¦]/, '\t'],
   [/·/, '.'],
   [/⁄/, '/'],
+  // Markdown escapes and footnote numbers.
+  [/[\\⁴-⁹]/, ' '],
+  // OCR reads E as £. F is its other misreading, which is flagged where it ends a bearing.
+  [/£/, 'F'],
   // Greek and Cyrillic letters with the shape of a compass letter.
   [/\u039D/, 'N'],
   [/\u0405/, 'S'],
@@ -21,23 +26,7 @@ const SYMBOL_REPLACEMENTS: readonly [RegExp, string][] = [
   [/(?![ñáéíóú])[\u0080-\u009F¡¢¬¸À-ž€™˜‚\uE000-\uF8FF]/i, ' '],
 ];
 
-const LAYOUT_REPLACEMENTS: readonly Replacement[] = [
-  [/\r\n?|[\f\v]/g, '\n'],
-  [/m²/gi, 'm2'],
-  [/\*\*|\\|[[(]sic[\])]|page \d{1,3}(?: of \d{1,3})?\b/gi, ' '],
-];
-
-/** HTML, and UTF-8 that was decoded as Windows-1252. Most texts have neither and skip these passes. */
-const ENCODING_MARKER = /[<&Ââï]/;
-const ENCODING_REPLACEMENTS: readonly Replacement[] = [
-  [/<(?:br ?\/?|\/tr|\/p)>/gi, '\n'],
-  [/<\/t[dh]>/gi, '\t'],
-  [/Â[°º]|&(?:deg|ordm|#176|#186);|<sup>[o0]<\/sup>/gi, '°'],
-  [/â€[™˜²]|&(?:apos|[lr]squo|prime|#0?39|#821[67]|#8242);/g, "'"],
-  [/â€[œ\u009D³]|&(?:quot|[lr]dquo|Prime|#34|#822[01]|#8243);/g, '"'],
-  [/ï¿½/g, '\uFFFD'],
-  [/&nbsp;|<\/?[a-z]{1,6}(?: [^<>]{0,200})?>/gi, ' '],
-];
+const FLATTENED_RULE = '--- | |';
 
 function normalizeCharacter(character: string): string {
   const replacement =
@@ -49,18 +38,41 @@ function normalizeCharacter(character: string): string {
     : replacement || ' ';
 }
 
+/** A text with one or two bars has no table: beside a digit, a bar is a misread 1. */
+function normalizeBars(text: string): string {
+  const parts = text.split('|');
+  return parts.length === 2 || parts.length === 3
+    ? text.replace(/\|(?=\d)|(?<=\d)\|/g, 'l').replaceAll('|', '\t')
+    : parts.join('\t');
+}
+
+/** In a Markdown table that has lost its line breaks, each row starts at the border that follows the last row's. */
+function restoreTableRows(text: string): string {
+  return text.includes(FLATTENED_RULE)
+    ? text
+        .split('\n')
+        .map(line =>
+          line.includes(FLATTENED_RULE)
+            ? line.replace(/\| \|(?! \|)/g, '|\n|')
+            : line,
+        )
+        .join('\n')
+    : text;
+}
+
 /**
- * Reduces symbols to `°`, `'`, `"` and `-`, removes accents and markup, and
- * turns table borders into tabs. The result has the length of `source`, so an
- * offset into one is valid in the other.
+ * Reduces symbols to `°`, `'`, `"` and `-`, removes accents, markup and
+ * insertions, and turns table borders into tabs. The result has the length of
+ * `source`, so an offset into one is valid in the other.
  */
 export function normalizeText(source: string): string {
   const cache: Record<string, string> = {};
-  const replacements = ENCODING_MARKER.test(source)
-    ? [...ENCODING_REPLACEMENTS, ...LAYOUT_REPLACEMENTS]
-    : LAYOUT_REPLACEMENTS;
-  return applyReplacements(source.replaceAll('|', '\t'), replacements).replace(
-    /[^\t\n -_a-~°]/g,
+  const text = decodeMarkup(source)
+    .replaceAll('\r\n', '\n ')
+    .replaceAll('m²', 'm2')
+    .replaceAll('M²', 'm2');
+  return normalizeBars(restoreTableRows(removeInsertions(text))).replace(
+    /[^\t\n -[\]-_a-~°]/g,
     character => (cache[character] ??= normalizeCharacter(character)),
   );
 }

@@ -1,38 +1,30 @@
 import {formatBearing} from '../../traverse';
 import {type TokenRange, getSpan} from '../tokenize/token';
-import type {DescriptionWarning} from '../types';
 import type {BearingPhrase} from './phrase';
 import type {AngleFields} from './splitAngle';
 
-function sumAngleFields(fields: readonly string[]): number {
-  return fields.reduce(
-    (sum, field, index) => sum + Number(field) / 60 ** index,
-    0,
-  );
-}
-
 /** Returns the message for the user if a field or the whole angle is out of range. */
 function findRangeError(
-  fields: readonly string[],
+  minutes: number,
+  seconds: number,
+  angleDeg: number,
   maxDeg: number,
 ): string | null {
-  if (Number(fields[1]) >= 60) {
+  if (minutes >= 60) {
     return 'The minutes are 60 or more';
   }
-  if (Number(fields[2]) >= 60) {
+  if (seconds >= 60) {
     return 'The seconds are 60 or more';
   }
-  return sumAngleFields(fields) > maxDeg
-    ? `The angle is over ${maxDeg}°`
-    : null;
+  return angleDeg > maxDeg ? `The angle is over ${maxDeg}°` : null;
 }
 
 export function createBearingPhrase(
   {first, last}: TokenRange,
   value: number | null,
-  warnings: DescriptionWarning[] = [],
+  fields: readonly string[] = [],
 ): BearingPhrase {
-  return {kind: 'bearing', first, last, value, warnings};
+  return {kind: 'bearing', first, last, value, fields, warnings: []};
 }
 
 /** Converts `angle` to a bearing, with a warning if it is doubtful or above `maxDeg`. */
@@ -45,9 +37,13 @@ export function createAnglePhrase(
   if (!angle) {
     return createBearingPhrase(range, null);
   }
-  const value = convertToAzimuth(sumAngleFields(angle.fields));
-  const phrase = createBearingPhrase(range, value);
-  const rangeError = findRangeError(angle.fields, maxDeg);
+  const {fields} = angle;
+  const minutes = Number(fields[1] ?? 0);
+  const seconds = Number(fields[2] ?? 0);
+  const angleDeg = Number(fields[0]) + minutes / 60 + seconds / 3600;
+  const value = convertToAzimuth(angleDeg);
+  const phrase = createBearingPhrase(range, value, fields);
+  const rangeError = findRangeError(minutes, seconds, angleDeg, maxDeg);
   if (rangeError || angle.isDoubtful) {
     phrase.warnings.push({
       kind: rangeError ? 'angleOutOfRange' : 'doubtfulBearing',

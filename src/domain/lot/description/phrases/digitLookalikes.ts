@@ -13,8 +13,11 @@ export function isDigitLookalike(word: string): boolean {
 }
 
 export function restoreDigits(text: string): string {
-  return text.replace(
-    /[a-z]/gi,
-    letter => DIGITS_BY_LETTER[letter.toLowerCase()] ?? letter,
-  );
+  // OCR merges a 1 and the decimal point after it.
+  return text
+    .replace(/(?<=^\d+)L(?=\d{2,3}$)/, '1.')
+    .replace(
+      /[a-z]/gi,
+      letter => DIGITS_BY_LETTER[letter.toLowerCase()] ?? letter,
+    );
 }

@@ -4,14 +4,16 @@ import type {Reading} from '../types';
 /** `N. 45 deg. 30' E.`; the value is an azimuth from north, in degrees. */
 export interface BearingPhrase extends TokenRange, Reading {
   kind: 'bearing';
+  /** The digits of the degrees, minutes and seconds, as far as they are written. */
+  fields: readonly string[];
 }
 
 /** `25.00 m.`; the value is in metres. */
 export interface DistancePhrase extends TokenRange, Reading {
   kind: 'distance';
   hasUnit: boolean;
-  /** True for `25,500`, which is read as thousands but may have a decimal comma. */
-  hasAmbiguousComma: boolean;
+  /** The number as written, without its unit. */
+  figureText: string;
 }
 
 /** `3-4` before a table row. A plain row number has no `toCorner`. */

@@ -1,12 +1,14 @@
 import {
   type Token,
   type TokenKind,
+  isAngleUnit,
   isDirection,
   isNumber,
   joinTokens,
   skipOptional,
 } from '../tokenize/token';
-import {createBearingPhrase} from './createBearingPhrase';
+import {getSide} from './compassLetters';
+import {createAnglePhrase, createBearingPhrase} from './createBearingPhrase';
 import {findAngleEnd} from './findAngleEnd';
 import type {BearingPhrase} from './phrase';
 import {readDistance, skipDistanceIntroduction} from './readDistance';
@@ -27,8 +29,16 @@ function canStartCardinal({
   startsLine,
 }: Token): boolean {
   const followsCorner = previous.previous.kind === 'point';
-  const followsAngle = /^\s?[°'][^;]*$/.test(separator) && !followsCorner;
-  if (previous.kind === 'article' || isDirection(previous) || followsAngle) {
+  const followsAngle =
+    (isAngleUnit(previous) || /^\s?[°']/.test(separator)) &&
+    !separator.includes(';') &&
+    !followsCorner;
+  if (
+    previous.kind === 'article' ||
+    previous.kind === 'quadrant' ||
+    isDirection(previous) ||
+    followsAngle
+  ) {
     return false;
   }
   return (
@@ -78,7 +88,8 @@ export function readBearing(first: Token): BearingPhrase | null {
 
 /**
  * Recognises a bearing with a missing or impossible letter, so that its digits
- * are not taken for the distance. The value of the phrase is null.
+ * are not taken for the distance. The value is null, except at 90°, where the
+ * first letter makes no difference.
  */
 export function readDamagedBearing(first: Token): BearingPhrase | null {
   const angleStart = isDirection(first) ? first.next : first;
@@ -97,7 +108,14 @@ export function readDamagedBearing(first: Token): BearingPhrase | null {
     /°|deg/i.test(angleText),
     /\d[^\d.]+\d/.test(angleText),
   ];
-  return evidence.filter(Boolean).length >= 2
-    ? createBearingPhrase({first, last: hasLastLetter ? next : angleEnd}, null)
-    : null;
+  if (evidence.filter(Boolean).length < 2) {
+    return null;
+  }
+  const range = {first, last: hasLastLetter ? next : angleEnd};
+  const side = getSide(range.last);
+  return side && /^90[^1-9]*$/.test(angleText)
+    ? createAnglePhrase(range, {fields: ['90'], isDoubtful: true}, 90, () =>
+        side === 'east' ? 90 : 270,
+      )
+    : createBearingPhrase(range, null);
 }

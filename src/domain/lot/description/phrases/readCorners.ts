@@ -14,6 +14,9 @@ const MAX_CORNER_LENGTH = 5;
 const COMPARISON =
   /^(?:ident(?:ical)?|equivalent|equal|corresponding|adjacent)$/;
 
+const CORNER_SUFFIX = /^(?:-[a-z\d]|[a-d])$/i;
+const ANGLE_MARK = /[°']/;
+
 function isCornerPart({kind, text}: Token): boolean {
   return kind === 'integer' || (kind === 'word' && /^[lIO]{1,2}$/.test(text));
 }
@@ -56,7 +59,10 @@ export function findBeginningEnd(first: Token): Token | null {
 
 /** Reads "to point 4", "to corner F", "to 4" or "to the point of beginning". "To" may be missing after a unit. */
 export function readDestination(first: Token): DestinationPhrase | null {
-  if (COMPARISON.test(first.previous.lowerText)) {
+  if (
+    first.previous.kind === 'word' &&
+    COMPARISON.test(first.previous.lowerText)
+  ) {
     return null;
   }
   const noun = skipOptional(skipOptional(first, 'to'), 'article');
@@ -83,8 +89,8 @@ export function readDestination(first: Token): DestinationPhrase | null {
   // `4-A` or `4-1` is an extra corner, outside the sequence.
   const suffix = number?.last.next;
   const hasSuffix =
-    suffix?.kind !== 'boundary' &&
-    /^(?:-[a-z\d]|[a-d])$/i.test(`${suffix?.separator}${suffix?.text}`);
+    suffix?.text.length === 1 &&
+    CORNER_SUFFIX.test(suffix.separator + suffix.text);
   return {
     kind: 'destination',
     first,
@@ -104,7 +110,7 @@ function readCornerPair(first: Token): LabelPhrase | null {
     readCornerNumber(skipOptional(skipOptional(from.last.next, 'to'), 'point'));
   return to &&
     !isLengthUnit(to.last.next) &&
-    !/[°']/.test(from.last.next.separator)
+    !ANGLE_MARK.test(from.last.next.separator)
     ? {
         kind: 'label',
         first,

@@ -9,11 +9,12 @@ import {
 } from '../tokenize/token';
 import type {DistancePhrase} from './phrase';
 import {type Figure, readFigure} from './readFigure';
+import {readNumberWords} from './readNumberWords';
 
 const METRES_PER_FOOT = 0.3048;
-/** Symbols that stand for an illegible digit. */
-const LOST_DIGIT_BEFORE = /[?#%&$!_*~^\uFFFD][.,]?$/;
-const LOST_DIGIT_AFTER = /^[.,]?[?#%&$!_*~^\uFFFD]/;
+/** Symbols that stand for an illegible digit, or for a fraction. */
+const LOST_DIGIT_BEFORE = /[?#%&$!_*~^\uFFFD][.,]?$|\/\.$/;
+const LOST_DIGIT_AFTER = /^[.,]?[?#%&$!_*~^\uFFFD]|^ ?[¼½¾]|^\/ /;
 
 /** Joins two groups of digits without being a delimiter of cells. */
 const STRAY_SEPARATOR = /^[^\s,;]+$/;
@@ -36,15 +37,30 @@ export function skipDistanceIntroduction(token: Token): Token {
   return keyword.kind === 'distance' ? skipOptional(keyword.next, 'of') : token;
 }
 
-/** Recognises one or two letters without a meaning. OCR reads the unit "m" as "rn" or "in". */
-function isStrayText({kind, text}: Token): boolean {
-  return (kind === 'word' || kind === 'article') && /^(?!rn|in)..?$/.test(text);
+/** OCR reads the unit "m" as "rn" or "in". */
+function isMisreadUnit({kind, text, next}: Token): boolean {
+  return (
+    kind === 'word' &&
+    (text === 'rn' || (text === 'in' && next.separator.startsWith('.')))
+  );
+}
+
+/** Recognises one or two letters without a meaning. */
+function isStrayText(token: Token): boolean {
+  return (
+    (token.kind === 'word' || token.kind === 'article') &&
+    token.text.length <= 2 &&
+    !isMisreadUnit(token)
+  );
 }
 
 /** Returns whether an unreadable character touches the digits, as in `2?.50` or `2x.50`. */
 function hasLostDigit({first, last}: Figure): boolean {
   const {previous} = first;
   const {next} = last;
+  if (next.separator === ' ' && first.separator.endsWith(' ')) {
+    return false;
+  }
   const isBetweenDigits =
     last.kind === 'integer' &&
     next.text.length === 1 &&
@@ -60,21 +76,47 @@ function hasLostDigit({first, last}: Figure): boolean {
 }
 
 function hasAngleMark({last: {next}}: Figure): boolean {
-  return next.kind === 'degrees' || /^[°']/.test(next.separator);
+  return (
+    next.kind === 'degrees' ||
+    next.separator[0] === '°' ||
+    next.separator[0] === "'"
+  );
 }
 
-/** Rules out an angle, an area and the width of a road. */
+/** Rules out an angle, an area and the width of a road. "Sq. m. to point 3" is a misprinted length. */
 function isOtherQuantity(figure: Figure): boolean {
   const {kind, next} = figure.last;
   if (!isLengthUnit(next)) {
     return (
-      next.kind === 'square' ||
+      (next.kind === 'square' && next.next.next.kind !== 'to') ||
       next.kind === 'hectares' ||
       (kind === 'integer' && hasAngleMark(figure))
     );
   }
   const {text, lowerText, separator} = next.next;
   return lowerText === 'wide' || (text === '2' && separator === '');
+}
+
+/** Reads a length in words, which must have a unit. */
+function readSpelledFigure(first: Token): Figure | null {
+  const words = readNumberWords(first);
+  return words && isLengthUnit(words.last.next)
+    ? {...words, first, isDoubtful: false}
+    : null;
+}
+
+/** Reads the "and fifty centimeters" after `unit`. */
+function readCentimetres({
+  kind,
+  next,
+}: Token): Pick<Figure, 'value' | 'last'> | null {
+  const count =
+    kind === 'metres' &&
+    next.lowerText === 'and' &&
+    (readFigure(next.next) ?? readNumberWords(next.next));
+  return count && /^(?:cms?$|centim)/.test(count.last.next.lowerText)
+    ? {value: count.value, last: count.last.next}
+    : null;
 }
 
 /**
@@ -85,11 +127,12 @@ export function readDistance(
   first: Token,
   columnUnit?: Token,
 ): DistancePhrase | null {
-  const figure = readFigure(first);
+  const figure = readFigure(first) ?? readSpelledFigure(first);
   if (!figure || isOtherQuantity(figure)) {
     return null;
   }
-  const hasUnit = isLengthUnit(figure.last.next);
+  const hasUnit =
+    isLengthUnit(figure.last.next) || isMisreadUnit(figure.last.next);
   const unit = hasUnit ? figure.last.next : columnUnit;
   const phrase: DistancePhrase = {
     kind: 'distance',
@@ -98,16 +141,16 @@ export function readDistance(
     value: null,
     warnings: [],
     hasUnit,
-    hasAmbiguousComma:
-      first !== figure.last &&
-      /^\d+,\d{3}$/.test(joinTokens(first, figure.last)),
+    figureText: joinTokens(first, figure.last),
   };
   const unitLength = getUnitLength(unit);
   if (unitLength === null || hasLostDigit(figure)) {
     return phrase;
   }
 
-  phrase.value = figure.value * unitLength;
+  const centimetres = readCentimetres(phrase.last);
+  phrase.last = centimetres?.last ?? phrase.last;
+  phrase.value = figure.value * unitLength + (centimetres?.value ?? 0) / 100;
   const rangeError = validateDistance(phrase.value);
   const hasOtherUnit = hasUnit && unit?.kind === 'otherUnit';
   if (rangeError || hasOtherUnit || figure.isDoubtful || hasAngleMark(figure)) {

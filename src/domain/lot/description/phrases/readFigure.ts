@@ -35,8 +35,12 @@ const FIGURE_TERMINATORS: readonly TokenKind[] = [
 /** `1,03050` has a thousands comma and has lost its decimal point. */
 const LOST_DECIMAL_POINT = /^(\d{1,2},\d{3})(\d{2,3})$/;
 
+const MIXED_FRACTION = /^(\d+)[ -]([13])\/([24])$/;
+
 function isFigurePart(token: Token): boolean {
-  return isNumber(token) || isDigitLookalike(token.text);
+  return (
+    isNumber(token) || (!isLengthUnit(token) && isDigitLookalike(token.text))
+  );
 }
 
 /** Returns whether a figure can start at `token`: a number, or a misread digit attached to one. */
@@ -51,18 +55,29 @@ function startsFigure(token: Token): boolean {
   );
 }
 
+/** After a comma and a space, only thousands or decimals continue a figure: not `Lot 8, 30.50` or `point 1, 1,250`. */
+function startsNextNumber({separator, text, previous, next}: Token): boolean {
+  if (separator !== ', ') {
+    return false;
+  }
+  const isGroupedItself = next.separator === ',' && /^\d{3}/.test(next.text);
+  return (
+    previous.previous.kind === 'point' ||
+    !(/^\d{3}(?:\.|$)/.test(text) || (text.length <= 2 && !isGroupedItself))
+  );
+}
+
 function continuesFigure(token: Token, hasDecimals: boolean): boolean {
+  if (!isFigurePart(token)) {
+    return false;
+  }
   const isSlipBeforeUnit =
     /^[;/]$/.test(token.separator) && isLengthUnit(token.next);
-  if (
-    !isFigurePart(token) ||
-    !(INNER_SEPARATOR.test(token.separator) || isSlipBeforeUnit)
-  ) {
+  if (!INNER_SEPARATOR.test(token.separator) && !isSlipBeforeUnit) {
     return false;
   }
   return isNumber(token)
-    ? !(hasDecimals && token.kind === 'decimal') &&
-        !/^, \d{4}/.test(token.separator + token.text)
+    ? !(hasDecimals && token.kind === 'decimal') && !startsNextNumber(token)
     : /^[.,]?$/.test(token.separator);
 }
 
@@ -115,6 +130,15 @@ export function readFigure(first: Token): Figure | null {
     if (text.length > MAX_LENGTH) {
       continue;
     }
+    const [, whole, numerator, denominator] = MIXED_FRACTION.exec(text) ?? [];
+    if (whole) {
+      return {
+        first,
+        last,
+        value: Number(whole) + Number(numerator) / Number(denominator),
+        isDoubtful: false,
+      };
+    }
     if (LOST_DECIMAL_POINT.test(text)) {
       const value = repairFigure(text.replace(LOST_DECIMAL_POINT, '$1.$2'));
       return {first, last, value, isDoubtful: true};
@@ -125,7 +149,13 @@ export function readFigure(first: Token): Figure | null {
       (/^\d{3}/.test(last.text) || /[,\]]$/.test(last.separator));
     const value = hasValidGroups ? parseFigure(text) : null;
     if (value !== null) {
-      return {first, last, value, isDoubtful: false};
+      // In `E.,12 516.38` the first group may be a footnote number.
+      return {
+        first,
+        last,
+        value,
+        isDoubtful: text.includes(' ') && /[.,]$/.test(first.separator),
+      };
     }
     const isWholeCell =
       (startsCell(last.next) || last.next.separator.includes(';')) &&

@@ -47,7 +47,10 @@ function readNumericPhrase(token: Token, state: ScanState): Phrase | null {
     (previousPhrase?.kind === 'label' || previousPhrase?.kind === 'tie') &&
     previousPhrase.last.next === token &&
     !token.startsLine;
-  const label = followsLabel ? null : readLabel(token, startsBearing);
+  const label =
+    followsLabel || token.kind === 'decimal'
+      ? null
+      : readLabel(token, startsBearing);
   if (followsBearing) {
     // A row without a distance must not take the next row's label for one.
     const isNextRow =
@@ -76,8 +79,13 @@ function readPhrase(token: Token, state: ScanState): Phrase | null {
     case 'integer':
     case 'decimal':
       return readNumericPhrase(token, state);
+    case 'numberWord':
+      return readDistance(token);
     case 'word':
-      return isNumber(token.next) ? readNumericPhrase(token, state) : null;
+      // A letter before a digit may be a misread digit, but at the start of a row it is a label: `L1`.
+      return isNumber(token.next) && !(token.startsLine && token.text === 'L')
+        ? readNumericPhrase(token, state)
+        : null;
     case 'to':
       return readDestination(token);
     case 'point':

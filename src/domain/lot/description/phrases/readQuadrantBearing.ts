@@ -8,26 +8,17 @@ import {
   joinTokens,
   startsCell,
 } from '../tokenize/token';
+import {getMeridian, getSide} from './compassLetters';
 import {createAnglePhrase} from './createBearingPhrase';
 import {findAngleEnd} from './findAngleEnd';
 import type {BearingPhrase} from './phrase';
+import {readNumberWords} from './readNumberWords';
 import {splitAngle} from './splitAngle';
 
 const MAX_ANGLE_TOKEN_COUNT = 8;
 const MAX_ANGLE_LENGTH = 200;
 /** Longest unknown word inside an angle, such as a misspelt "deg". */
 const MAX_STRAY_WORD_LENGTH = 4;
-
-/** Characters that OCR puts in place of compass letters. */
-const MERIDIAN_LOOKALIKES = new Map([
-  ['5', 'south'],
-  ['8', 'south'],
-  ['H', 'north'],
-]);
-const SIDE_LOOKALIKES = new Map([
-  ['F', 'east'],
-  ['VV', 'west'],
-]);
 
 function createQuadrantPhrase(
   range: TokenRange,
@@ -47,24 +38,6 @@ function createQuadrantPhrase(
 
 function getQuadrant(isNorth: boolean, isEast: boolean): Quadrant {
   return `${isNorth ? 'N' : 'S'}${isEast ? 'E' : 'W'}`;
-}
-
-function getMeridian({kind, text, previous, next}: Token): string | undefined {
-  if (kind === 'north' || kind === 'south') {
-    return kind;
-  }
-  const isInLetterPosition =
-    (previous.kind === 'thence' || previous.kind === 'being') &&
-    next.separator.startsWith('.') &&
-    isNumber(next);
-  return isInLetterPosition ? MERIDIAN_LOOKALIKES.get(text) : undefined;
-}
-
-function getSide({kind, text}: Token): string | undefined {
-  if (kind === 'east' || kind === 'west') {
-    return kind;
-  }
-  return kind === 'word' ? SIDE_LOOKALIKES.get(text) : undefined;
 }
 
 function isAnglePart(token: Token): boolean {
@@ -118,12 +91,18 @@ function readEnclosedAngle(first: Token): BearingPhrase | null {
         meridian !== first.kind || side !== last.kind,
       );
     }
-    if (!isAnglePart(last)) {
+    const words = readNumberWords(last);
+    if (words) {
+      // Figures in brackets repeat the words.
+      const isRepeated = isNumber(words.last.next);
+      angleText += isRepeated ? '' : ` ${String(words.value).padStart(2, '0')}`;
+    } else if (isAnglePart(last)) {
+      angleText += last.separator + last.text;
+    } else {
       break;
     }
-    hasNumber ||= isNumber(last);
-    angleText += last.separator + last.text;
-    last = last.next;
+    hasNumber ||= isNumber(last) || words !== null;
+    last = (words?.last ?? last).next;
   }
   return null;
 }
@@ -151,7 +130,7 @@ function readQuadrantName(
     : null;
 }
 
-/** Reads `NE 45°30'` and `45°30' NE`. A distance must follow, since adjoining lots are listed as `1-2 NE`. */
+/** Reads `NE 45°30'` and `45°30' NE`. Without a degree mark a distance must follow, since adjoining lots are listed as `1-2 NE`. */
 function readNamedQuadrant(first: Token): BearingPhrase | null {
   if (
     first.previous.kind === 'article' ||
@@ -170,12 +149,9 @@ function readNamedQuadrant(first: Token): BearingPhrase | null {
   const isDistanceNext =
     isNumber(last.next) &&
     (!last.next.startsLine || isLengthUnit(last.next.next));
-  return isDistanceNext
-    ? createQuadrantPhrase(
-        {first, last},
-        name.quadrant,
-        joinTokens(angleStart, angleEnd) + angleEnd.next.separator,
-      )
+  const angleText = joinTokens(angleStart, angleEnd) + angleEnd.next.separator;
+  return isDistanceNext || /°|deg/i.test(angleText)
+    ? createQuadrantPhrase({first, last}, name.quadrant, angleText)
     : null;
 }
 

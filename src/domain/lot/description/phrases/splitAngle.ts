@@ -18,10 +18,11 @@ const UNKNOWN_CHARACTER = /[^\d\s°'".,:;()[\]>-]/;
 /** Reduces unit words and their substitutes to `°`, `'` and `"`. */
 function replaceUnits(text: string): string {
   return text
+    .replace(/ ?½| 1\/2/, '.5')
     .replace(/(m\s?[\d.]+)s/i, '$1"')
     .replace(/sec[a-z]*\.?|''/i, '"')
     .replace(/min[a-z]*\.?|(?<=\d ?)m\.?/i, "'")
-    .replace(/d(?:eg[a-z]*|gs|(?![a-z]))\.?/i, '°')
+    .replace(/d(?:eg[a-z]*|gs?|(?![a-z]))\.?/i, '°')
     .replace(
       /^([\s.,-]*(?:\d\d[oO*^]|\d[o*^]|\d\d? o(?= )))(?!-|[^°]*°)/,
       degrees => degrees.replace(/.$/, '°'),
@@ -50,9 +51,10 @@ function splitSingleNumber(digits: string, text: string): AngleFields | null {
 
 /** Returns whether a lone digit may be the remains of a field: `3 0′`, `2-°` or `(3′`. */
 function hasSplitField(text: string): boolean {
-  const hasTwoLoneDigits = /(?<!\d)\d\D+\d(?!\d)/.test(text);
+  const hasLoneDigit =
+    /(?<!\d)\d\D+\d(?!\d)|\d\D+\d\D+\d|\d\D+\d+[^\d.]+\d(?!\d)/.test(text);
   const hasStrayCharacter = /(?<!\d)\d[-,;:()] ?[°']|[();]\d(?!\d)/.test(text);
-  return hasStrayCharacter || (hasTwoLoneDigits && !REGULAR_ANGLE.test(text));
+  return hasStrayCharacter || (hasLoneDigit && !REGULAR_ANGLE.test(text));
 }
 
 function splitNumbers(text: string): AngleFields | null {
@@ -92,6 +94,7 @@ const REPAIRS: readonly [RegExp, string][] = [
   [/(\d \d\d?)[?\uFFFD]( [\d.]+)[?\uFFFD]/, `$1'$2"`], // 45 3? 15?
   [/^(\D*\d)[?\uFFFD](?= ?\d\d[^°]*$)/, '$1°'], // 4? 30'
   [/^(\D*\d) (\d\s*°)/, '$1$2'], // 4 5° 30'
+  [/^\D*\d+[^\d°'".]+(\d\d?\s*°\D*\d)/, '$1'], // 12 45° 30', with a footnote number
   [/(°\D*\d) (\d\s*')/, '$1$2'], // 45° 3 0'
   [/^(\D*\d\d) ?0 ?(\d\d\s*'\D*)$/, '$1°$2'], // 45030'
   [/(°\D*[0-5]\d)1([\s.,]*)$/, "$1'$2"], // 45° 301

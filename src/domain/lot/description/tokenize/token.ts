@@ -64,8 +64,12 @@ export function joinTokens(first: Token, last: Token): string {
   return text;
 }
 
-/** Lists the tokens inside `span`, walking from `anchor`, which lies in it. */
-export function listTokens(anchor: Token, span: TextSpan): Token[] {
+/** Lists the tokens inside `span` that satisfy `isMatch`, walking from `anchor`, which lies in it. */
+export function listTokens(
+  anchor: Token,
+  span: TextSpan,
+  isMatch: (token: Token) => boolean,
+): Token[] {
   let token = anchor;
   while (
     token.previous.kind !== 'boundary' &&
@@ -79,7 +83,9 @@ export function listTokens(anchor: Token, span: TextSpan): Token[] {
     token.kind !== 'boundary' && token.end <= span.end;
     token = token.next
   ) {
-    tokens.push(token);
+    if (isMatch(token)) {
+      tokens.push(token);
+    }
   }
   return tokens;
 }

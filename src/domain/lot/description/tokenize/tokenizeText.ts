@@ -1,5 +1,5 @@
 import {type Token, type TokenKind, isNumber} from './token';
-import {KEYWORDS, findMisspeltKeyword} from './vocabulary';
+import {KEYWORDS, NUMBER_WORDS, findMisspeltKeyword} from './vocabulary';
 
 /** The capture group makes `split` alternate between separators and tokens. */
 const TOKEN = /(\d+(?:\.\d+)?|[A-Za-z]+)/;
@@ -7,6 +7,13 @@ const TOKEN = /(\d+(?:\.\d+)?|[A-Za-z]+)/;
 /** Matches the first of two words that have lost the space between them. */
 const JOINED_WORD =
   /^(?:(?:thence|being|due|deg|min|sec)(?=(?:[nsew]|north|south|east|west|due)$)|(?:m|meters)(?=to|from)|(?:to|the)(?=point|corner|the)|point(?=of)|of(?=beg)|from(?=b))/i;
+
+const NUMBER_WORD = `(?:${NUMBER_WORDS.replaceAll(' ', '|')})`;
+/** Matches the first word of `fortyfour` or `sixhundred`. */
+const JOINED_NUMBER_WORD = new RegExp(
+  `^${NUMBER_WORD}(?=${NUMBER_WORD}+$)`,
+  'i',
+);
 
 const MAX_JOINED_LENGTH = 30;
 
@@ -35,8 +42,8 @@ function createBoundary(offset: number, separator: string): Token {
 
 /** Appends `text` as one token, or as several if it joins keywords. Returns the last. */
 function appendTokens(previous: Token, separator: string, text: string): Token {
-  const lowerText = text.toLowerCase();
   const startsWithDigit = text < 'A';
+  const lowerText = startsWithDigit ? text : text.toLowerCase();
   let kind: TokenKind | undefined;
   if (startsWithDigit) {
     kind = text.includes('.') ? 'decimal' : 'integer';
@@ -47,6 +54,7 @@ function appendTokens(previous: Token, separator: string, text: string): Token {
 
   if (!kind) {
     const prefix = (JOINED_WORD.exec(text) ??
+      JOINED_NUMBER_WORD.exec(text) ??
       (isNumber(previous) ? NUMBER_SUFFIX.exec(text) : null))?.[0];
     if (prefix && text.length <= MAX_JOINED_LENGTH) {
       const head = appendTokens(previous, separator, prefix);
@@ -60,7 +68,9 @@ function appendTokens(previous: Token, separator: string, text: string): Token {
     text,
     lowerText,
     separator,
-    startsLine: previous.kind === 'boundary' || separator.includes('\n'),
+    startsLine:
+      previous.kind === 'boundary' ||
+      (separator !== ' ' && separator.includes('\n')),
     start,
     end: start + text.length,
     previous,

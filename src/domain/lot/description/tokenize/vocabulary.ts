@@ -1,3 +1,9 @@
+export const UNIT_WORDS =
+  'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen';
+export const TENS_WORDS =
+  'twenty thirty forty fifty sixty seventy eighty ninety';
+export const NUMBER_WORDS = `${UNIT_WORDS} ${TENS_WORDS} fourty ninty hundred hundreds thousand thousands million millions half tenth tenths hundredth hundredths thousandth thousandths`;
+
 /** Spellings of each keyword, separated by spaces. */
 const SPELLINGS = {
   north: 'n north',
@@ -7,7 +13,7 @@ const SPELLINGS = {
   quadrant: 'ne se sw nw northeast southeast southwest northwest',
   due: 'due',
   azimuth: 'az azimuth azimuths',
-  degrees: 'deg degs degree degrees dgs',
+  degrees: 'deg degs degree degrees dg dgs',
   minutes: 'min mins minute minutes',
   seconds: 'sec secs second seconds',
   distance: 'dist distance distances length',
@@ -16,7 +22,7 @@ const SPELLINGS = {
     'cm cms mm km kms kilometer kilometers kilometres ft feet foot yards chains links varas brazas',
   thence: 'thence',
   to: 'to',
-  from: 'from frm fr form',
+  from: 'from frm fr form fom fro trom frorn',
   of: 'of',
   article: 'the a an said',
   being: 'being',
@@ -30,6 +36,7 @@ const SPELLINGS = {
   area: 'area',
   square: 'square sq sqr',
   hectares: 'hectare hectares ha has',
+  numberWord: NUMBER_WORDS,
 } as const;
 
 export type Keyword = keyof typeof SPELLINGS;

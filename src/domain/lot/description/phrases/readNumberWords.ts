@@ -1,12 +1,14 @@
 import type {Token} from '../tokenize/token';
+import {TENS_WORDS, UNIT_WORDS} from '../tokenize/vocabulary';
 
-const UNITS =
-  'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen';
-const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety';
+/** Keeps the time linear in a text that has nothing but number words. */
+const MAX_WORD_COUNT = 32;
 
 const SMALL_NUMBERS = new Map<string, number>([
-  ...UNITS.split(' ').map((word, index) => [word, index] as const),
-  ...TENS.split(' ').map((word, index) => [word, 20 + 10 * index] as const),
+  ...UNIT_WORDS.split(' ').map((word, index) => [word, index] as const),
+  ...TENS_WORDS.split(' ').map(
+    (word, index) => [word, 20 + 10 * index] as const,
+  ),
   ['fourty', 40],
   ['ninty', 90],
 ]);
@@ -26,16 +28,11 @@ function getSingular({lowerText}: Token): string {
   return lowerText.replace(/s$/, '');
 }
 
-export function isNumberWord(token: Token): boolean {
-  const word = getSingular(token);
-  return SMALL_NUMBERS.has(word) || SCALES.has(word) || DENOMINATORS.has(word);
-}
-
 /** Returns whether `token` is an "and" or a decimal "point" between number words. */
 function isConnector(token: Token): boolean {
   return (
     (token.lowerText === 'and' || token.lowerText === 'point') &&
-    isNumberWord(token.next)
+    token.next.kind === 'numberWord'
   );
 }
 
@@ -63,7 +60,7 @@ function sumWords(words: readonly string[]): number {
     const digits = decimalWords.map(word => sumWholeNumber([word]));
     const decimals = digits.every(digit => digit < 10)
       ? digits.join('')
-      : sumWholeNumber(decimalWords);
+      : '0'.repeat(digits.findIndex(Boolean)) + sumWholeNumber(decimalWords);
     return sumWholeNumber(words.slice(0, pointIndex)) + Number(`0.${decimals}`);
   }
   const denominator = DENOMINATORS.get(words[words.length - 1] ?? '');
@@ -81,12 +78,15 @@ function sumWords(words: readonly string[]): number {
 export function readNumberWords(
   first: Token,
 ): {value: number; last: Token} | null {
-  if (!isNumberWord(first)) {
+  if (first.kind !== 'numberWord') {
     return null;
   }
   const words = [getSingular(first)];
   let last = first;
-  while (isNumberWord(last.next) || isConnector(last.next)) {
+  while (
+    words.length < MAX_WORD_COUNT &&
+    (last.next.kind === 'numberWord' || isConnector(last.next))
+  ) {
     last = last.next;
     words.push(getSingular(last));
   }
