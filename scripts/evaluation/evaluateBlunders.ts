@@ -28,6 +28,13 @@ function isOpen({courses}: {courses: Course[]}): boolean {
   return classifyClosure(courses, computeClosure(courses)) === 'doesNotClose';
 }
 
+function hasLikelyChange({courses, declaredArea}: LotCase): boolean {
+  return (
+    classifyCandidates(findBlunderCandidates(courses, declaredArea)) ===
+    'likely'
+  );
+}
+
 function findRankFailure(
   {courses, declaredArea, courseIndex}: ErrorCase,
   maxRank: number,
@@ -80,6 +87,7 @@ export function evaluateBlunders(entries: readonly CorpusEntry[]): Score[] {
   const soundLots = entries
     .filter(entry => entry.tags.includes('verified'))
     .map(({id, expected}) => ({id, ...expected}));
+  const plantedErrors = plantErrors(soundLots);
   const realErrors = entries.flatMap(({id, expected, blunder}) =>
     blunder?.edit
       ? {id, ...expected, courseIndex: blunder.edit.courseIndex}
@@ -98,18 +106,24 @@ export function evaluateBlunders(entries: readonly CorpusEntry[]): Score[] {
     ),
     computeScore(
       'Planted errors: right course first',
-      plantErrors(soundLots),
+      plantedErrors,
       errorCase => findRankFailure(errorCase, 1),
       0.9,
     ),
     computeScore(
+      'Planted errors without the declared area: right course first',
+      plantedErrors.map(errorCase => ({...errorCase, declaredArea: null})),
+      errorCase => findRankFailure(errorCase, 1),
+    ),
+    computeScore(
+      'Planted errors that are called likely: right course first',
+      plantedErrors.filter(hasLikelyChange),
+      errorCase => findRankFailure(errorCase, 1),
+    ),
+    computeScore(
       'Two planted errors: no single change is called likely',
       plantErrorPairs(soundLots),
-      ({courses, declaredArea}) =>
-        classifyCandidates(findBlunderCandidates(courses, declaredArea)) ===
-        'likely'
-          ? 'one change is called likely'
-          : null,
+      lot => (hasLikelyChange(lot) ? 'one change is called likely' : null),
     ),
     computeScore(
       'Sound lots: nothing proposed',

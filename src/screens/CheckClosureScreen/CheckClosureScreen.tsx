@@ -9,6 +9,7 @@ import {SplitView} from '@/components/SplitView';
 import {formatLotName} from '@/domain/lot/traverse';
 import {useIsTablet} from '@/hooks/useIsTablet';
 
+import {explainClosedLot} from './closureText';
 import {AppliedCorrections} from './components/AppliedCorrections';
 import {ClosureAdvice} from './components/ClosureAdvice';
 import {ClosureSummary} from './components/ClosureSummary';
@@ -75,7 +76,7 @@ export function CheckClosureScreen() {
                 {computation.verdict === 'doesNotClose' ? (
                   searchResult
                 ) : (
-                  <ClosureAdvice computation={computation} />
+                  <ClosureAdvice {...explainClosedLot(computation)} />
                 )}
               </ScrollBody>
             </>

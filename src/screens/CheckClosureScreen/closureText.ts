@@ -87,11 +87,11 @@ export function explainCandidates(
     }))
     .with('unverifiable', () => ({
       title: 'A course may be missing',
-      message: `Only the title’s area supports this, and two mistakes can look the same.${candidates.length > 1 ? ' More than one change fits.' : ''} Count the corners on the title first.`,
+      message: `${lot.declaredArea === null ? 'Only the lot’s shape' : 'Only the title’s area'} supports this, and two mistakes can look the same.${candidates.length > 1 ? ' More than one change fits.' : ''} Count the corners on the title first.`,
     }))
     .with('unexplained', () => ({
       title: 'No single change explains it',
-      message: `There may be several mistakes, or courses left out. Compare each course with the approved plan.${describeGap(lot)}${areaHint}${candidates.length > 0 ? ' What follows comes close, but may be chance.' : ''}`,
+      message: `There may be several mistakes, or courses left out. Compare each course with the approved plan.${describeGap(lot)}${areaHint}${candidates.length > 0 ? ' What follows would close the lot, but may be chance.' : ''}`,
     }))
     .exhaustive();
 }

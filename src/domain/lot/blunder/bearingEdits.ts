@@ -30,7 +30,7 @@ const ANGLE_CONVENTIONS = [
 const ANGLE_TOLERANCE_DEG = 1e-5;
 
 /** Returns `leftDeg` − `rightDeg` in [−180, 180). */
-function subtractAngles(leftDeg: number, rightDeg: number): number {
+export function subtractAngles(leftDeg: number, rightDeg: number): number {
   return normalizeAzimuth(leftDeg - rightDeg + 180) - 180;
 }
 

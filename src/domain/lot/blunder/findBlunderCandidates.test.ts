@@ -127,10 +127,30 @@ test('locates a missing course by the declared area, as unverifiable', () => {
   expect(classifyCandidates(candidates)).toBe('unverifiable');
 });
 
-test('proposes no missing course without a declared area', () => {
-  expect(findBlunderCandidates(SOUND_COURSES.toSpliced(2, 1), null)).toEqual(
-    [],
-  );
+test('locates a missing side by its corner angles without a declared area', () => {
+  expect(
+    findBlunderCandidates(SOUND_COURSES.toSpliced(3, 1), null)[0],
+  ).toMatchObject({kind: 'missingCourse', courseIndex: 3});
+});
+
+test('does not call a missing course likely without a declared area', () => {
+  const candidates = findBlunderCandidates(SOUND_COURSES.toSpliced(2, 1), null);
+
+  expect(classifyCandidates(candidates)).toBe('unexplained');
+});
+
+test('of two opposite sides that close equally well, corrects the one that restores the right angles', () => {
+  const courses = [
+    'N 12 30 E, 20',
+    'S 77 30 E, 30',
+    'S 12 30 E, 20',
+    'N 77 30 W, 30',
+  ].map(createTestCourse);
+
+  expect(findBlunderCandidates(courses, null)[0]).toMatchObject({
+    kind: 'eastWest',
+    courseIndex: 2,
+  });
 });
 
 test('finds an error although the declared area is also wrong', () => {

@@ -1,5 +1,6 @@
 import {classifyClosure, computeClosure} from '../traverse';
 import type {Course} from '../types';
+import {computeCornerAngleOdds} from './cornerAngles';
 import {
   type Hypothesis,
   createWrittenBoundary,
@@ -11,6 +12,7 @@ import type {BlunderCandidate} from './types';
 
 const MAX_CANDIDATE_COUNT = 3;
 const MIN_PROBABILITY = 0.005;
+const NEGLIGIBLE_SHARE = 1e-4;
 
 /** Bounds the number of linear-time verifications. */
 const SHORTLIST_LENGTH = 12;
@@ -38,6 +40,24 @@ function compareScores(left: Hypothesis, right: Hypothesis): number {
   return right.score - left.score;
 }
 
+function sumScores(hypotheses: readonly Hypothesis[]): number {
+  return hypotheses.reduce((sum, {score}) => sum + score, 0);
+}
+
+/** Drops the hypotheses that are too improbable for their corner angles to matter, and rescores the rest. */
+function weighCornerAngles(
+  courses: readonly Course[],
+  hypotheses: readonly Hypothesis[],
+): Hypothesis[] {
+  const minScore = NEGLIGIBLE_SHARE * sumScores(hypotheses);
+  return hypotheses
+    .filter(({score}) => score >= minScore)
+    .map(hypothesis => ({
+      ...hypothesis,
+      score: hypothesis.score * computeCornerAngleOdds(courses, hypothesis),
+    }));
+}
+
 function isOpenBoundary(courses: readonly Course[]): boolean {
   return classifyClosure(courses, computeClosure(courses)) === 'doesNotClose';
 }
@@ -56,8 +76,8 @@ function applyHypothesis(
 /**
  * Returns up to three single corrections that make the boundary close, most
  * probable first, by Bayes' rule over the kind of error, the remaining
- * misclosure and the declared area. A boundary that closes, even loosely, has
- * none.
+ * misclosure, the declared area and the corner angles. A boundary that closes,
+ * even loosely, has none.
  */
 export function findBlunderCandidates(
   boundaryCourses: readonly Course[],
@@ -72,14 +92,11 @@ export function findBlunderCandidates(
     computeClosure(boundaryCourses),
     declaredArea,
   );
-  const hypotheses = [
+  const hypotheses = weighCornerAngles(boundaryCourses, [
     ...listEditHypotheses(boundary),
     ...listMissingCourseHypotheses(boundary),
-  ];
-  const totalScore = hypotheses.reduce(
-    (sum, {score}) => sum + score,
-    scoreOtherCauses(boundary),
-  );
+  ]);
+  const totalScore = sumScores(hypotheses) + scoreOtherCauses(boundary);
   const shortlist = hypotheses
     .filter(({score}) => score >= MIN_PROBABILITY * totalScore)
     .sort(compareScores)

@@ -181,7 +181,7 @@ export function listEditHypotheses(boundary: WrittenBoundary): Hypothesis[] {
 
 /**
  * A course along the misclosure closes any lot at any index, so only the
- * declared area is evidence for one.
+ * declared area and the corner angles are evidence for one.
  */
 export function listMissingCourseHypotheses(
   boundary: WrittenBoundary,
@@ -192,7 +192,7 @@ export function listMissingCourseHypotheses(
     bearingDeg: roundBearing(gap.bearingDeg, resolution),
     distance: Number(gap.distance.toFixed(2)),
   };
-  if (!declaredArea || validateDistance(course.distance) !== null) {
+  if (validateDistance(course.distance) !== null) {
     return [];
   }
 
@@ -206,7 +206,7 @@ export function listMissingCourseHypotheses(
   for (let courseIndex = courses.length; courseIndex >= 0; courseIndex--) {
     const cornerIndex = courseIndex || courses.length;
     const area = computeShiftedArea(boundary, cornerIndex, cornerIndex, shift);
-    if (compareArea(area, declaredArea).isInAgreement) {
+    if (!declaredArea || compareArea(area, declaredArea).isInAgreement) {
       const score = prior * computeAreaDensity(area, declaredArea);
       hypotheses.push({kind: 'missingCourse', courseIndex, course, score});
     }

@@ -10,6 +10,7 @@ import type {Lot} from '@/domain/lot/types';
 
 import {explainCandidates} from '../closureText';
 import type {Proposal} from '../useClosureCheck';
+import {ClosureAdvice} from './ClosureAdvice';
 import {Explanation} from './Explanation';
 import {ProposalCard} from './ProposalCard';
 
@@ -29,6 +30,11 @@ export function ProposalList({
   onApply,
 }: ProposalListProps) {
   const [isExpanded, setIsExpanded] = useState(false);
+  const explanation = explainCandidates(lot, proposals);
+  if (proposals.length === 0) {
+    return <ClosureAdvice {...explanation} />;
+  }
+
   const hasLikelyProposal = classifyCandidates(proposals) === 'likely';
   const [firstCard, ...otherCards] = proposals.map((proposal, index) => (
     <ProposalCard
@@ -50,7 +56,7 @@ export function ProposalList({
 
   return (
     <View>
-      <Explanation {...explainCandidates(lot, proposals)} />
+      <Explanation {...explanation} />
       <View className="gap-2">
         {firstCard}
         {hasLikelyProposal && otherCards.length > 0 && (
