@@ -145,6 +145,20 @@ test('a missing course is added in the review', async ({page}) => {
   ).toBeVisible();
 });
 
+test('a closing course that the title omits is computed, and closure is not claimed', async ({
+  page,
+}) => {
+  await reviewTitle(
+    page,
+    createTitleText({tie: '', last: 'thence to the point of beginning;'}),
+  );
+  await getButton(page, 'Check 1 flagged row').click();
+  await getButton(page, 'Use as a computed course').click();
+  await getButton(page, 'Use this lot').click();
+  await expect(getLotResult(page, 'Area')).toHaveText('610.00 m²');
+  await expect(getButton(page, /^Closure not checked/)).toBeVisible();
+});
+
 test('a text with two lots asks which one, and Back returns to the question', async ({
   page,
 }) => {

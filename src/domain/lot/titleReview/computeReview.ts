@@ -1,19 +1,19 @@
 import {RADIANS_PER_DEGREE} from '@/domain/geodesy';
 
-import type {ParsedLot} from '../description';
+import {type ParsedLot, isReadableCourse} from '../description';
 import {
   computeLot,
   createLot,
   createLotCourse,
   formatBearing,
 } from '../traverse';
-import type {Lot, LotCourse} from '../types';
+import type {CourseCorrection, Lot, LotCourse} from '../types';
 import {
   type ReviewRow,
   createReviewRows,
   listBoundaryCourses,
 } from './reviewRows';
-import type {ReviewState} from './reviewState';
+import {type ReviewState, isSameCourse} from './reviewState';
 
 /** The convergence 1° from the central meridian at 15° N: the edge of a zone in central Luzon. */
 const ZONE_EDGE_CONVERGENCE_DEG = 0.26;
@@ -33,21 +33,47 @@ function formatLiteralBearing(sourceText: string): string | undefined {
 }
 
 /** An out-of-range angle that is confirmed as read keeps its digits, which the blunder search edits. */
-function createReviewedCourse({course, parsed}: ReviewRow): LotCourse | null {
+function getLiteralBearingText({
+  course,
+  parsed,
+}: ReviewRow): string | undefined {
   const isOutOfRange =
     course &&
     parsed &&
     parsed.bearingDeg !== null &&
     parsed.warnings.some(({kind}) => kind === 'angleOutOfRange') &&
     formatBearing(parsed.bearingDeg) === formatBearing(course.bearingDeg);
+  return isOutOfRange ? formatLiteralBearing(parsed.bearingText) : undefined;
+}
+
+/** What a pasted report says about a course holds until the user enters another value. */
+function isAsParsed({course, parsed}: ReviewRow): boolean {
   return (
-    course &&
-    createLotCourse({
-      ...course,
-      bearingText: isOutOfRange
-        ? formatLiteralBearing(parsed.bearingText)
-        : undefined,
-    })
+    !!course &&
+    !!parsed &&
+    isReadableCourse(parsed) &&
+    isSameCourse(parsed, course)
+  );
+}
+
+function getCorrection(row: ReviewRow): CourseCorrection | null {
+  if (row.course?.isComputed) {
+    return {kind: 'inserted'};
+  }
+  return row.parsed?.correction && isAsParsed(row)
+    ? row.parsed.correction
+    : null;
+}
+
+function createReviewedCourse(row: ReviewRow): LotCourse | null {
+  return (
+    row.course && {
+      ...createLotCourse({
+        ...row.course,
+        bearingText: getLiteralBearingText(row),
+      }),
+      correction: getCorrection(row),
+    }
   );
 }
 
@@ -61,7 +87,7 @@ function applyReview(
   const tieRow = rows.find(({rowIndex}) => rowIndex === null);
   // As an ordinary course, a computed one would make the lot read "Closes".
   const hasComputedClosingCourse =
-    parsedLot.isLastCourseComputed && rows.at(-1)?.status === 'clean';
+    parsedLot.isLastCourseComputed && rows.slice(-1).some(isAsParsed);
   const enteredRows = hasComputedClosingCourse ? rows.slice(0, -1) : rows;
   const courses = [];
   for (const row of enteredRows.filter(

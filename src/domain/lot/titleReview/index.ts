@@ -3,3 +3,4 @@ export * from './createStatedTiePoint';
 export * from './reviewRows';
 export * from './reviewState';
 export * from './tiePointSuggestions';
+export * from './correctionSchemas';

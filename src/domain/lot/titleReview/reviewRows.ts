@@ -6,11 +6,18 @@ import {
 import {
   TIE_LINE_LABEL,
   computeClosingCourse,
+  formatBearing,
   formatCourseLabel,
+  roundBearing,
   validateDistance,
 } from '../traverse';
 import type {Course} from '../types';
-import {type ReviewState, getInsertionKey} from './reviewState';
+import type {CourseText} from './correctionSchemas';
+import {
+  type ReviewState,
+  type ReviewedCourse,
+  getInsertionKey,
+} from './reviewState';
 
 /** A `flagged` row must be confirmed, corrected or left out before the lot is accepted. */
 type RowStatus = 'clean' | 'flagged' | 'confirmed' | 'leftOut';
@@ -23,7 +30,7 @@ export interface ReviewRow {
   /** Null for a course that the user added. */
   parsed: ParsedCourse | null;
   /** Null while a value is unreadable, and for a row that is left out. */
-  course: Course | null;
+  course: ReviewedCourse | null;
   /** Index among the boundary rows; null for the tie line. */
   rowIndex: number | null;
   /** Index in the resulting lot; null for the tie line and for a row that is left out. */
@@ -113,11 +120,19 @@ export function createReviewRows(
 }
 
 /** Returns the values to show for `row`: its course, or as much of it as was read. */
-export function getRowValues({
-  course,
-  parsed,
-}: ReviewRow): Pick<ParsedCourse, 'bearingDeg' | 'distance'> {
-  return course ?? parsed ?? {bearingDeg: null, distance: null};
+export function getRowValues(
+  row: ReviewRow | null,
+): Pick<ParsedCourse, 'bearingDeg' | 'distance'> {
+  return row?.course ?? row?.parsed ?? {bearingDeg: null, distance: null};
+}
+
+/** Returns the text with which the correction form opens for `row`. */
+export function formatRowText(row: ReviewRow | null): CourseText {
+  const {bearingDeg, distance} = getRowValues(row);
+  return {
+    bearing: bearingDeg === null ? '' : formatBearing(bearingDeg),
+    distance: distance === null ? '' : distance.toFixed(4).replace(/0?0$/, ''),
+  };
 }
 
 /** Lists the boundary, with null for each course that is still unreadable. */
@@ -133,11 +148,16 @@ export function listBoundaryCourses(
 export function computeRemainingCourse(
   rows: readonly ReviewRow[],
   rowKey: string,
-): Course | null {
+): ReviewedCourse | null {
   const others = listBoundaryCourses(rows.filter(({key}) => key !== rowKey));
-  return others.every(course => course !== null)
-    ? computeClosingCourse(others)
-    : null;
+  const gap =
+    others.every(course => course !== null) && computeClosingCourse(others);
+  const course = gap && {
+    bearingDeg: roundBearing(gap.bearingDeg, 'second'),
+    distance: Number(gap.distance.toFixed(3)),
+    isComputed: true,
+  };
+  return course && !validateDistance(course.distance) ? course : null;
 }
 
 /** Confirms every flagged boundary row as it was read. Closure cannot vouch for the tie line, so that stays flagged. */

@@ -59,14 +59,18 @@ export function ReviewSummary({review, onOpenArea}: ReviewSummaryProps) {
     <View className="px-5 pt-3">
       <View className="gap-2">
         {!isTablet && <ReviewVerdict review={review} />}
-        {warnings.slice(0, MAX_NOTICE_COUNT).map(({kind, message, span}) => (
-          <Notice
-            key={`${kind}:${span.start}`}
-            tone={kind === 'tooManyCourses' ? 'danger' : 'warning'}
-            title={message}>
-            {kind === 'unusedCourse' && <SourceExcerpt span={span} />}
-          </Notice>
-        ))}
+        {warnings.slice(0, MAX_NOTICE_COUNT).map(({kind, message, span}) => {
+          const [title = '', detail] = message.split(/\. (.*)/);
+          return (
+            <Notice
+              key={`${kind}:${span.start}`}
+              tone={kind === 'tooManyCourses' ? 'danger' : 'warning'}
+              title={title}
+              message={detail && `${detail}.`}>
+              {kind === 'unusedCourse' && <SourceExcerpt span={span} />}
+            </Notice>
+          );
+        })}
         {warnings.length > MAX_NOTICE_COUNT && (
           <Text variant="caption">
             Lines also left out: {warnings.length - MAX_NOTICE_COUNT}

@@ -14,11 +14,10 @@ export function ReviewVerdict({
   return (
     <Notice
       tone="neutral"
-      title="Closure cannot be checked yet"
-      message={
+      title={
         isReadable
-          ? 'A lot needs at least three courses.'
-          : 'The plot stops at the first unreadable course.'
+          ? 'A lot needs at least three courses'
+          : 'The plot stops at an unreadable course'
       }
     />
   );

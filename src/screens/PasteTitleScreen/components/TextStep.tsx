@@ -11,6 +11,7 @@ import {Notice} from '@/components/Notice';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {SplitView} from '@/components/SplitView';
 import {Text} from '@/components/Text';
+import {useIsKeyboardCompact} from '@/hooks/useIsKeyboardCompact';
 import {useToast} from '@/hooks/useToast';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
 import {useServices} from '@/services/ServicesContext';
@@ -37,6 +38,7 @@ export function TextStep({
 }: TextStepProps) {
   const {clipboard} = useServices();
   const toast = useToast();
+  const isKeyboardCompact = useIsKeyboardCompact();
   const [change, setChange] = useState({verb: '', nextText: ''});
   const [isConfirming, setIsConfirming] = useState(false);
   const isEmpty = text.trim() === '';
@@ -64,15 +66,17 @@ export function TextStep({
 
   return (
     <KeyboardAvoidingView behavior="padding" style={{flex: 1}}>
-      <ScreenHeader title="Paste title">
-        {!isEmpty && (
-          <Button
-            variant="text"
-            label="Clear"
-            onPress={() => requestChange('Clear', '')}
-          />
-        )}
-      </ScreenHeader>
+      {!isKeyboardCompact && (
+        <ScreenHeader title="Paste title">
+          {!isEmpty && (
+            <Button
+              variant="text"
+              label="Clear"
+              onPress={() => requestChange('Clear', '')}
+            />
+          )}
+        </ScreenHeader>
+      )}
       <SplitView
         secondary={<TextPreview text={text} />}
         primary={
@@ -87,9 +91,11 @@ export function TextStep({
                   className="mb-1.5"
                 />
               )}
-              <Text variant="caption" aria-hidden>
-                Technical description
-              </Text>
+              {!isKeyboardCompact && (
+                <Text variant="caption" aria-hidden>
+                  Technical description
+                </Text>
+              )}
               <Input
                 label="Technical description"
                 placeholder={PLACEHOLDER}
@@ -100,9 +106,8 @@ export function TextStep({
                 isInvalid={error !== undefined}
                 className="flex-1"
               />
-              {error ? (
-                <FieldError message={error} />
-              ) : (
+              {error ? <FieldError message={error} /> : null}
+              {!error && !isKeyboardCompact && (
                 <Text variant="caption">
                   Prose, a table or spreadsheet rows. You check what was read
                   before the lot changes.

@@ -1,10 +1,13 @@
+import {zodResolver} from '@hookform/resolvers/zod';
 import {useAtom} from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {useController, useForm} from 'react-hook-form';
 
 import {Button} from '@/components/Button';
 import {Card} from '@/components/Card';
 import {TextField} from '@/components/TextField';
 import {formatArea, parseDeclaredArea} from '@/domain/lot';
+import {areaFormSchema} from '@/domain/lot/titleReview';
 import {BottomSheet} from '@/modals/BottomSheet';
 
 import {areaDraftAtom} from '../atoms';
@@ -24,15 +27,20 @@ export function AreaSheet({
   onClose,
 }: AreaSheetProps) {
   const [draft, setDraft] = useAtom(areaDraftAtom);
-  const text = draft ?? String(lot.declaredArea ?? '');
-  const result = parseDeclaredArea(text);
+  const {control, handleSubmit} = useForm({
+    resolver: zodResolver(areaFormSchema),
+    mode: 'onChange',
+    defaultValues: {area: draft ?? String(lot.declaredArea ?? '')},
+  });
+  const {field, fieldState} = useController({control, name: 'area'});
+  const result = parseDeclaredArea(field.value);
 
   function submitArea() {
-    if ('declaredArea' in result) {
-      setState({...state, ...result});
+    void handleSubmit(({area}) => {
+      setState({...state, ...area});
       setDraft(null);
       onClose();
-    }
+    })();
   }
 
   return (
@@ -43,7 +51,7 @@ export function AreaSheet({
       footer={
         <Button
           label="Confirm"
-          isDisabled={'error' in result}
+          isDisabled={fieldState.invalid}
           onPress={submitArea}
           className="flex-1"
         />
@@ -69,10 +77,13 @@ export function AreaSheet({
         inputMode="decimal"
         enterKeyHint="done"
         maxLength={30}
-        value={text}
-        onChangeText={setDraft}
+        value={field.value}
+        onChangeText={text => {
+          field.onChange(text);
+          setDraft(text);
+        }}
         onSubmitEditing={submitArea}
-        error={'error' in result ? result.error : undefined}
+        error={fieldState.error?.message}
         hint={
           'declaredArea' in result && result.declaredArea
             ? `Read as ${formatArea(result.declaredArea)}`
