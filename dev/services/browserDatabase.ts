@@ -9,7 +9,7 @@ import {executeLikeAndroid} from './sqlJsDatabase';
 type Statement = [sql: string, parameters: SqlValue[]];
 
 const SNAPSHOT_KEY = 'snapshot';
-const READ_STATEMENT = /^(SELECT|WITH|EXPLAIN|PRAGMA \w+$)/i;
+const READ_STATEMENT = /^(SELECT|WITH|EXPLAIN|PRAGMA (\w+$|cache_size))/i;
 const MAX_JOURNAL_STATEMENT_COUNT = 500;
 
 const store = indexedDb.createStore('sukat', 'database');
@@ -25,7 +25,10 @@ export function createBrowserDatabase(): SqlDatabase {
   let transaction: Statement[] | null = null;
 
   async function storeSnapshot() {
+    const [settings] = executeLikeAndroid(database, 'PRAGMA cache_size', []);
     const snapshot = database.export();
+    // `export` reopens the file, which resets the connection's settings.
+    database.run(`PRAGMA cache_size = ${settings?.cache_size}`);
     // One IndexedDB transaction, so that a reload sees both changes or neither.
     await store('readwrite', objectStore => {
       objectStore.clear();

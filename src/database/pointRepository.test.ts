@@ -60,6 +60,11 @@ describe('searchPoints', () => {
     'bllm 1 592',
     'bllm 1, Cad. 592-D',
     'laspinas 1',
+    'BLLM No. 1 of the City of Las Piñas',
+    'BLLM 1, Mun. of Las Piñas, Prov. of Metro Manila, Island of Luzon',
+    'BLLM No. 1, Mcadm. 592-D, Case 3, Las Piñas Cad. Mapping',
+    'BLLM 1, Cad. Survey No. 592',
+    'Bureau of Lands Location Monument No. 1, Las Piñas',
   ])('puts BLLM 1 of Las Piñas first for "%s"', async text => {
     expect((await searchLabels({text}))[0]).toBe('BLLM 1, Las Piñas');
   });
@@ -76,6 +81,10 @@ describe('searchPoints', () => {
     ['P1 1', ['P1 1, Floridablanca']],
     ['P 11', ['P 11, Bay']],
     ['mbm no', ['MBM 3, Lal-lo']],
+    ['MBM 3, Lal-lo Cad.', ['MBM 3, Lal-lo']],
+    ['Municipal Boundary Monument No. 3', ['MBM 3, Lal-lo']],
+    ['BBM 7, Bo. of Sto. Domingo', ['BBM 7, Sto. Domingo']],
+    ['bbm 7 bo', []],
     ['cebu', []],
   ])('finds only the matches of "%s"', async (text, expectedLabels) => {
     expect(await searchLabels({text})).toEqual(expectedLabels);
@@ -145,6 +154,16 @@ describe('searchPoints', () => {
       expect(points[0]).toMatchObject(expected);
     },
   );
+
+  test('finds an ID whose type is spelt out', async () => {
+    const monumentId = 'City Boundary Monument 12';
+    const {points} = await searchPoints(
+      await openConnectionWithPoints([createPointRecord({monumentId})]),
+      {...EMPTY_POINT_FILTER, text: monumentId},
+      {offset: 0, limit: 50},
+    );
+    expect(points).toMatchObject([{monumentId}]);
+  });
 
   test('filters by every spelling of a town, in natural order', async () => {
     expect(

@@ -3,20 +3,12 @@ import {
   type PlaceLists,
   type PlaceSpelling,
   type PointFilter,
-  createNaturalSortKey,
   createPlaceLists,
-  isNumberToken,
-  parseSearchQuery,
 } from '@/domain/search';
 
 import type {SqlExecutor} from './connection';
-import {
-  type SqlCondition,
-  buildFilterCondition,
-  buildTextCondition,
-  createPlaceholders,
-  joinConditions,
-} from './pointConditions';
+import {buildFilterCondition, createPlaceholders} from './pointConditions';
+import {buildRankConditions} from './pointRanks';
 import {selectPoints, selectRankedPoints} from './pointRows';
 
 export interface PageRange {
@@ -95,49 +87,14 @@ export async function countPoints(
 }
 
 /**
- * Partitions the matches of `filter`, best first: IDs that start with the typed
- * text, exact matches in a town that the text names, other exact matches, then
- * the rest. Old surveys are named after barrios, which share names with towns.
+ * Returns one page of the matches of `filter`: by rank, and in natural order
+ * within a rank. Pass the `totalCount` of an earlier page to skip the count.
  */
-function buildRankConditions(filter: PointFilter): SqlCondition[] {
-  const preferences: SqlCondition[] = [];
-  const query = parseSearchQuery(filter.text);
-  const idPrefix = createNaturalSortKey(
-    filter.monumentId || (query?.tokens.join(' ') ?? ''),
-  );
-  if (idPrefix !== '') {
-    preferences.push({
-      sql: 'sort_key >= ? AND sort_key < ?',
-      parameters: [idPrefix, `${idPrefix}~`],
-    });
-  }
-  if (query) {
-    const exactMatch = buildTextCondition(query.exactMatcher);
-    const townMatch = {
-      sql: `municipality_key IN (${createPlaceholders(query.placeKeys)})`,
-      parameters: query.placeKeys,
-    };
-    preferences.push(joinConditions([townMatch, exactMatch]));
-    // This rank costs a scan, and matters only to put `1` before `10`.
-    if (query.tokens.some(isNumberToken)) {
-      preferences.push(exactMatch);
-    }
-  }
-
-  const ranks: SqlCondition[] = [];
-  const remainder = [buildFilterCondition(filter)];
-  for (const preference of preferences) {
-    ranks.push(joinConditions([preference, ...remainder]));
-    remainder.push({...preference, sql: `NOT (${preference.sql})`});
-  }
-  return [...ranks, joinConditions(remainder)];
-}
-
-/** Returns one page of the matches of `filter`: by rank, and in natural order within a rank. */
 export async function searchPoints(
   executor: SqlExecutor,
   filter: PointFilter,
   {offset, limit}: PageRange,
+  totalCount?: number,
 ): Promise<{points: ControlPoint[]; totalCount: number}> {
   // Each rank reads the index in order, and the union stops at a full page.
   // ORDER BY over a rank expression would evaluate and sort every match.
@@ -162,7 +119,7 @@ export async function searchPoints(
     points,
     totalCount: isOnlyPage
       ? points.length
-      : await countPoints(executor, filter),
+      : (totalCount ?? (await countPoints(executor, filter))),
   };
 }
 

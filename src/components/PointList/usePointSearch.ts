@@ -15,19 +15,27 @@ const PAGE_SIZE = 50;
 /** Each keystroke caches a result, so unused ones are released early. */
 const CACHE_TIME_MS = 30_000;
 
+interface PageCursor {
+  offset: number;
+  /** From the first page, so that the matches are counted once. */
+  knownCount?: number;
+}
+
+const FIRST_CURSOR: PageCursor = {offset: 0};
+
 async function loadPage(
   connection: Connection,
   filter: PointFilter,
   fix: LocationFix | null,
-  offset: number,
+  {offset, knownCount}: PageCursor,
 ) {
   const range = {offset, limit: PAGE_SIZE};
   const {points, totalCount} = fix
     ? {
         points: await findNearestPoints(connection, filter, fix, range),
-        totalCount: await countPoints(connection, filter),
+        totalCount: knownCount ?? (await countPoints(connection, filter)),
       }
-    : await searchPoints(connection, filter, range);
+    : await searchPoints(connection, filter, range, knownCount);
   return {items: await flagConflicts(connection, points), totalCount};
 }
 
@@ -37,9 +45,11 @@ export function usePointSearch(filter: PointFilter, fix: LocationFix | null) {
   return useInfiniteQuery({
     queryKey: ['points', 'search', filter, fix],
     queryFn: ({pageParam}) => loadPage(connection, filter, fix, pageParam),
-    initialPageParam: 0,
-    getNextPageParam: ({totalCount}, _pages, offset) =>
-      offset + PAGE_SIZE < totalCount ? offset + PAGE_SIZE : undefined,
+    initialPageParam: FIRST_CURSOR,
+    getNextPageParam: ({totalCount}, _pages, {offset}) =>
+      offset + PAGE_SIZE < totalCount
+        ? {offset: offset + PAGE_SIZE, knownCount: totalCount}
+        : undefined,
     select: ({pages}) => ({
       items: pages.flatMap(page => page.items),
       totalCount: pages[0]?.totalCount ?? 0,

@@ -26,6 +26,7 @@ export const CREATE_POINT_TABLES = [
     search_text TEXT NOT NULL,
     sort_key TEXT NOT NULL,
     monument_key TEXT NOT NULL,
+    survey_key TEXT NOT NULL,
     province_key TEXT NOT NULL,
     municipality_key TEXT NOT NULL,
     monument_id TEXT NOT NULL,
@@ -45,13 +46,14 @@ export const CREATE_POINT_TABLES = [
   )`,
   // The trailing columns make these two indexes cover the text and distance scans.
   `CREATE INDEX points_by_sort_key ON points (
-    sort_key, signature, search_text, monument_key, municipality_key
+    sort_key, signature, search_text, monument_key, municipality_key, survey_key
   )`,
   `CREATE INDEX points_by_position ON points (
     wgs84_latitude, wgs84_longitude, signature, geocentric_x, geocentric_y, geocentric_z
   )`,
   'CREATE INDEX points_by_place ON points (province_key, municipality_key)',
   'CREATE INDEX points_by_municipality ON points (municipality_key)',
+  'CREATE INDEX points_by_survey ON points (survey_key)',
 
   // Holds the sample points while an imported file is present, so that no query
   // on points needs a visibility condition. It must keep the columns of points.

@@ -1,3 +1,4 @@
+import {abbreviateMonumentType, removeStopWords} from './citation';
 import {abbreviatePlaceWord} from './keys';
 import {
   MONUMENT_DELIMITER,
@@ -14,12 +15,6 @@ export const MAX_QUERY_LENGTH = 120;
 const MAX_TOKEN_COUNT = 24;
 /** San Jose del Monte has four. */
 const MAX_PLACE_WORD_COUNT = 4;
-
-/** Words that a title puts around a town's name and that tables omit. */
-const STOP_WORD_PATTERN =
-  /^(?:of|city|municipality|mp|province|barangay|brgy|barrio|cadas\w*)$/;
-/** `No.` or `City`, while it is being typed. */
-const PARTIAL_STOP_WORD_PATTERN = /^(?:no|cit?)$/;
 
 /** GLOB patterns for a point's search text, of which one must match. */
 type SearchTerm = string[];
@@ -40,23 +35,9 @@ interface SearchQuery {
   placeKeys: string[];
 }
 
-function isStopWord(token: string, index: number, tokens: string[]): boolean {
-  // Quezon City is neither in Quezon nor one of the towns of that name.
-  if (token === 'city' && tokens[index - 1] === 'quezon') {
-    return false;
-  }
-  return (
-    STOP_WORD_PATTERN.test(token) ||
-    (index === tokens.length - 1 && PARTIAL_STOP_WORD_PATTERN.test(token))
-  );
-}
-
 function tokenizeQuery(text: string): string[] {
   const tokens = tokenizeText(text.slice(0, MAX_QUERY_LENGTH));
-  const significantTokens = tokens.filter(
-    (token, index) => !isStopWord(token, index, tokens),
-  );
-  return (significantTokens.length > 0 ? significantTokens : tokens).slice(
+  return removeStopWords(abbreviateMonumentType(tokens)).slice(
     0,
     MAX_TOKEN_COUNT,
   );

@@ -1,6 +1,7 @@
 import type {PointRecord} from '@/domain/dataset';
 import {memoizeByText} from '@/domain/memoizeByText';
 
+import {abbreviateMonumentType} from './citation';
 import {
   abbreviatePlaceWord,
   createMonumentKey,
@@ -23,6 +24,8 @@ interface SearchKeys {
   provinceKey: string;
   municipalityKey: string;
   monumentKey: string;
+  /** The number alone: `592` for MCadm 592-D. Empty if the survey has none. */
+  surveyKey: string;
   /**
    * Orders by monument ID, municipality, province and survey number. It is
    * equal for all records of one monument, however they are spelt.
@@ -77,10 +80,14 @@ function indexPlace(name: string) {
 
 function indexMonument(monumentId: string) {
   const tokens = tokenizeText(monumentId);
+  // A query abbreviates a type that is spelt out, so the record must too.
+  const abbreviations = abbreviateMonumentType(tokens).filter(
+    token => !tokens.includes(token),
+  );
   return {
     key: createMonumentKey(monumentId),
     sortKey: createNaturalSortKey(monumentId),
-    ...indexTokens([...getJoinedAliases(tokens), ...tokens]),
+    ...indexTokens([...abbreviations, ...getJoinedAliases(tokens), ...tokens]),
   };
 }
 
@@ -90,6 +97,7 @@ function indexSurvey(surveyNumber: string) {
   const survey = findSurveyNumber(surveyNumber);
   const seriesTokens = survey ? [survey.series, survey.number] : tokens;
   return {
+    key: seriesTokens.find(isNumberToken) ?? '',
     sortKey: createNaturalSortKey(seriesTokens.join(' ')),
     ...indexTokens(
       seriesTokens[0] === tokens[0] ? tokens : [...seriesTokens, ...tokens],
@@ -116,6 +124,7 @@ export function createSearchKeyBuilder(): (record: PointRecord) => SearchKeys {
       provinceKey: province.key,
       municipalityKey: municipality.key,
       monumentKey: monument.key,
+      surveyKey: survey.key,
       sortKey: `${monument.sortKey} ${municipality.key} ${province.key} ${survey.sortKey}`,
       searchText: [
         province.text,
