@@ -24,11 +24,12 @@ interface CellRow extends Bounds {
   description: string;
 }
 
+/** The north and east limits are exclusive, so that adjacent areas share no point. */
 function buildAreaCondition(filter: PointFilter, bounds: Bounds): SqlCondition {
   return joinConditions([
     {
-      sql: `wgs84_latitude BETWEEN CAST(? AS REAL) AND CAST(? AS REAL)
-        AND wgs84_longitude BETWEEN CAST(? AS REAL) AND CAST(? AS REAL)`,
+      sql: `wgs84_latitude >= CAST(? AS REAL) AND wgs84_latitude < CAST(? AS REAL)
+        AND wgs84_longitude >= CAST(? AS REAL) AND wgs84_longitude < CAST(? AS REAL)`,
       parameters: [bounds.south, bounds.north, bounds.west, bounds.east],
     },
     buildFilterCondition(filter),

@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useRef, useState} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {View} from 'react-native';
 
 import {
@@ -10,7 +10,6 @@ import {
   type MapInsets,
   type MapSelection,
   type PageMessage,
-  type ViewportCells,
   allowTileRequests,
   parsePageMessage,
 } from '@/domain/map';
@@ -21,13 +20,14 @@ import type {MapWebViewHandle} from '@/services/MapWebView';
 import {useServices} from '@/services/ServicesContext';
 
 import {PageCover} from './PageCover';
+import {type ViewportCellLoader, useCellReplies} from './useCellReplies';
 
 interface MapViewProps {
   accessibilityLabel: string;
   /** Applied once for each new object. */
   cameraMove: CameraMove;
   insets: MapInsets;
-  viewportCells?: ViewportCells;
+  loadCells?: ViewportCellLoader;
   selection?: MapSelection | null;
   fix?: MapFix | null;
   lotScene?: LotScene;
@@ -57,7 +57,7 @@ export function MapView({
   accessibilityLabel,
   cameraMove,
   insets,
-  viewportCells,
+  loadCells,
   selection = null,
   fix = null,
   lotScene,
@@ -83,6 +83,12 @@ export function MapView({
     [urlTemplate],
   );
 
+  const sendMessage = useCallback(
+    (message: AppMessage) =>
+      webViewRef.current?.postMessage(JSON.stringify(message)),
+    [],
+  );
+
   usePageState(session, {type: 'setTheme', theme});
   usePageState(session, {type: 'setInsets', insets});
   useEffect(() => {
@@ -94,12 +100,11 @@ export function MapView({
       cameraRef.current = null;
     }
     const camera = cameraRef.current;
-    const message: AppMessage = {
+    sendMessage({
       type: 'moveCamera',
       move: camera ? {kind: 'restore', camera} : cameraMove,
-    };
-    session.postMessage(JSON.stringify(message));
-  }, [session, cameraMove]);
+    });
+  }, [session, cameraMove, sendMessage]);
   usePageState(session, {
     type: 'setTileLayer',
     tileLayer: isOnline ? tileLayer : null,
@@ -107,7 +112,7 @@ export function MapView({
   usePageState(session, {type: 'setSelection', selection});
   usePageState(session, {type: 'setFix', fix});
   usePageState(session, lotScene && {type: 'setLotScene', lotScene});
-  usePageState(session, viewportCells && {type: 'setCells', ...viewportCells});
+  const answerViewport = useCellReplies(loadCells, sendMessage);
 
   function handleMessage(text: string): void {
     const message = parsePageMessage(text);
@@ -118,6 +123,7 @@ export function MapView({
       setSession({postMessage: json => webViewRef.current?.postMessage(json)});
     } else if (message.type === 'viewportChanged') {
       cameraRef.current = message.viewport.camera;
+      void answerViewport(message.viewport);
     }
     onMessage?.(message);
   }

@@ -57,6 +57,32 @@ export function selectCellRange(bounds: Bounds, zoom: number): CellRange {
   return range;
 }
 
+/** Returns disjoint ranges of the cells of `range` outside `excluded`, which has the same level. */
+export function subtractCellRange(
+  range: CellRange,
+  excluded: CellRange,
+): CellRange[] {
+  const sharedRows = {
+    ...range,
+    minRow: Math.max(range.minRow, excluded.minRow),
+    maxRow: Math.min(range.maxRow, excluded.maxRow),
+  };
+  return [
+    {...range, maxRow: Math.min(range.maxRow, excluded.minRow - 1)},
+    {...range, minRow: Math.max(range.minRow, excluded.maxRow + 1)},
+    {
+      ...sharedRows,
+      maxColumn: Math.min(range.maxColumn, excluded.minColumn - 1),
+    },
+    {
+      ...sharedRows,
+      minColumn: Math.max(range.minColumn, excluded.maxColumn + 1),
+    },
+  ].filter(
+    part => part.minRow <= part.maxRow && part.minColumn <= part.maxColumn,
+  );
+}
+
 /** The north and east limits are exclusive. */
 export function getCellRangeBounds(range: CellRange): Bounds {
   const cellsPerDegree = 2 ** range.level;

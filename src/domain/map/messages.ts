@@ -33,11 +33,6 @@ const cellSchema = z.extend(boundsSchema, {
   ),
 });
 
-const viewportCellsSchema = z.object({
-  viewportId: z.int(),
-  cells: z.array(cellSchema),
-});
-
 /** CSS pixels at each edge that the app covers with its own controls. */
 const insetsSchema = z.object({
   top: z.number(),
@@ -90,7 +85,11 @@ const appMessageSchema = z.discriminatedUnion('type', [
     ),
   }),
   z.object({type: z.literal('moveCamera'), move: cameraMoveSchema}),
-  z.extend(viewportCellsSchema, {type: z.literal('setCells')}),
+  z.object({
+    type: z.literal('setCells'),
+    viewportId: z.int(),
+    cells: z.array(cellSchema),
+  }),
   z.object({
     type: z.literal('setSelection'),
     selection: z.nullable(selectionSchema),
@@ -116,7 +115,6 @@ export type Camera = z.infer<typeof cameraSchema>;
 export type CameraMove = z.infer<typeof cameraMoveSchema>;
 export type Viewport = z.infer<typeof viewportSchema>;
 export type PointCell = z.infer<typeof cellSchema>;
-export type ViewportCells = z.infer<typeof viewportCellsSchema>;
 export type MapInsets = z.infer<typeof insetsSchema>;
 export type MapSelection = z.infer<typeof selectionSchema>;
 export type MapFix = z.infer<typeof fixSchema>;

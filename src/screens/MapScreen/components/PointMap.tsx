@@ -1,20 +1,13 @@
 import {useSetAtom} from 'jotai';
-import {useState} from 'react';
 import {View} from 'react-native';
 
 import {mapCameraAtom} from '@/atoms/mapCameraAtom';
 import {MapView} from '@/components/MapView';
-import type {
-  CameraMove,
-  MapFix,
-  MapInsets,
-  PageMessage,
-  Viewport,
-} from '@/domain/map';
+import type {CameraMove, MapFix, MapInsets, PageMessage} from '@/domain/map';
 import type {PointFilter} from '@/domain/search';
 import {usePoint} from '@/hooks/usePoint';
 
-import {useViewportCells} from '../useViewportCells';
+import {useCellLoader} from '../useCellLoader';
 import {ReadErrorNotice} from './ReadErrorNotice';
 
 interface PointMapProps {
@@ -26,7 +19,7 @@ interface PointMapProps {
   onMessage: (message: PageMessage) => void;
 }
 
-/** Answers each viewport with its cells. It holds the viewport, so that a pan renders nothing else. */
+/** Shows the matches of `filter`, and stores each view for the next launch. */
 export function PointMap({
   filter,
   selectedPointId,
@@ -35,12 +28,10 @@ export function PointMap({
 }: PointMapProps) {
   const storeCamera = useSetAtom(mapCameraAtom);
   const {data: point} = usePoint(selectedPointId);
-  const [viewport, setViewport] = useState<Viewport>();
-  const {viewportCells, isError, refetch} = useViewportCells(filter, viewport);
+  const {loadCells, isError, retryLoad} = useCellLoader(filter);
 
   function handleMessage(message: PageMessage): void {
     if (message.type === 'viewportChanged') {
-      setViewport(message.viewport);
       storeCamera(message.viewport.camera);
     }
     onMessage(message);
@@ -51,7 +42,7 @@ export function PointMap({
       <MapView
         {...mapProps}
         accessibilityLabel="Control point map"
-        viewportCells={viewportCells}
+        loadCells={loadCells}
         selection={
           point && {
             pointId: point.id,
@@ -65,7 +56,7 @@ export function PointMap({
         <View
           className="absolute right-0 w-full max-w-[440px] px-5 pt-6"
           style={{top: mapProps.insets.top}}>
-          <ReadErrorNotice onRetry={() => void refetch()} />
+          <ReadErrorNotice onRetry={retryLoad} />
         </View>
       )}
     </View>
