@@ -66,7 +66,6 @@ export class MapPage {
     // Leaflet takes its final view right after this event, so the app can query during the animation.
     map.on('zoomanim', () => queueMicrotask(() => this.reportViewport()));
     map.on('move', () => this.edgeLabels.drawLabels(camera.insets));
-    map.on('click', () => sendMessage({type: 'backgroundPressed'}));
     map
       .addLayer(this.tileLayers)
       .addLayer(this.fixLayers)
@@ -79,7 +78,9 @@ export class MapPage {
       );
     });
     this.edgeLabels = new EdgeLabels(map);
-    this.markerSet = new MarkerSet(map);
+    this.markerSet = new MarkerSet(map, () =>
+      sendMessage({type: 'backgroundPressed'}),
+    );
   }
 
   handleMessage(message: AppMessage): void {

@@ -25,6 +25,18 @@ export function projectBounds(bounds: Bounds): L.Bounds {
   );
 }
 
+/** Returns what `map.getPixelOrigin()` will be once the view has `center` and `zoom`. */
+export function computeLayerOrigin(
+  map: L.Map,
+  center: L.LatLng,
+  zoom: number,
+): L.Point {
+  return map
+    .project(center, zoom)
+    .subtract(map.containerPointToLayerPoint(map.getSize().divideBy(2)))
+    .round();
+}
+
 /** Returns the visible area plus `VIEWPORT_MARGIN_PX`. */
 export function getViewportBounds(map: L.Map): Bounds {
   const margin = L.point(VIEWPORT_MARGIN_PX, VIEWPORT_MARGIN_PX);

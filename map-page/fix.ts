@@ -8,7 +8,7 @@ import type {MarkerLayout} from './markers/MarkerLayout';
 
 /** As in styles.css. */
 const FIX_SIZE_PX = 18;
-const FIX_Z_INDEX_OFFSET = 5000;
+const FIX_Z_INDEX = 1;
 
 export function createAccuracyCircle(fix: MapFix): L.Circle {
   return L.circle(toLatLng(fix), {
@@ -24,7 +24,7 @@ export function addFixMarker(layout: MarkerLayout, fix: MapFix): void {
       contentKey: 'fix',
       position: fix,
       createContent: () => createImage('Your position', 'fix'),
-      zIndexOffset: FIX_Z_INDEX_OFFSET,
+      zIndex: FIX_Z_INDEX,
     },
     FIX_SIZE_PX,
   );

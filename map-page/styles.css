@@ -15,6 +15,8 @@ body,
     12px/15px MapLabel,
     sans-serif;
   outline: none;
+  /* Leaflet changes the cursor with each drag, which would restyle every marker. */
+  cursor: default;
   user-select: none;
   -webkit-text-size-adjust: 100%;
   -webkit-touch-callout: none;
@@ -111,6 +113,11 @@ body,
 
 /* Markers */
 
+.marker {
+  position: absolute;
+  pointer-events: none;
+}
+
 .marker > * {
   position: absolute;
   transform: translate(-50%, -50%);
@@ -138,6 +145,7 @@ body,
   background: none;
   font: inherit;
   cursor: pointer;
+  pointer-events: auto;
 }
 
 .touch-target:active > * {

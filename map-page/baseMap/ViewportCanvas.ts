@@ -1,6 +1,6 @@
 import * as L from 'leaflet';
 
-import {VIEWPORT_MARGIN_PX} from '../coordinates';
+import {VIEWPORT_MARGIN_PX, computeLayerOrigin} from '../coordinates';
 
 /** A higher ratio costs memory and shows no more detail in hairlines. */
 const MAX_PIXEL_RATIO = 2;
@@ -91,8 +91,7 @@ export class ViewportCanvas {
     const offset = frame.pixelBounds
       .getTopLeft()
       .multiplyBy(scale)
-      .subtract(map.project(center, zoom))
-      .add(map.containerPointToLayerPoint(map.getSize().divideBy(2)));
+      .subtract(computeLayerOrigin(map, center, zoom));
     L.DomUtil.setTransform(this.canvas, offset, scale);
   }
 }

@@ -2,7 +2,8 @@ import type {Colors} from '@/constants/tokens';
 
 import {projectGridLines} from '../grid/projectGridLines';
 import type {CanvasFrame} from './ViewportCanvas';
-import {type LayerName, traceLayer} from './shapes';
+import type {LayerName} from './layers';
+import {traceLayer} from './shapes';
 
 /** The coast is off by up to a kilometre, so it fades out before that would mislead. */
 const COAST_FADE_START_ZOOM = 11.75;

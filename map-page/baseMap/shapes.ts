@@ -1,18 +1,15 @@
-import type {
-  FeatureCollection,
-  MultiLineString,
-  MultiPolygon,
-  Position,
-} from 'geojson';
+import {decode} from '@googlemaps/polyline-codec';
 import * as L from 'leaflet';
 
-import background from '../data/background.json';
-import provinces from '../data/provinces.json';
 import type {CanvasFrame} from './ViewportCanvas';
+import {
+  COORDINATE_DECIMALS,
+  type EncodedLayers,
+  type LayerName,
+} from './layers';
 
-export type LayerName = 'provinces' | 'neighbors' | 'lakes' | 'roads';
-
-type LayerData = FeatureCollection<MultiPolygon | MultiLineString>;
+/** The GeoJSON in data/, which scripts/assets/writeMapPage.ts encodes and defines. */
+declare const ENCODED_LAYERS: EncodedLayers;
 
 /** A ring or a line in Web Mercator pixels at zoom 0. */
 interface Shape {
@@ -25,32 +22,17 @@ const MIN_SEGMENT_LENGTH_PX = 1.5;
 
 const shapesByLayer = new Map<LayerName, Shape[]>();
 
-function projectShape(positions: Position[]): Shape {
-  const points = positions.map(([longitude = 0, latitude = 0]) =>
-    L.CRS.EPSG3857.latLngToPoint(L.latLng(latitude, longitude), 0),
+function projectShape(polyline: string): Shape {
+  const points = decode(polyline, COORDINATE_DECIMALS).map(([lat, lng]) =>
+    L.CRS.EPSG3857.latLngToPoint({lat, lng}, 0),
   );
   return {points, bounds: L.bounds(points)};
 }
 
-function projectLayer(layerName: LayerName): Shape[] {
-  const features =
-    layerName === 'provinces'
-      ? (provinces as LayerData).features
-      : (background as LayerData).features.filter(
-          ({properties}) => properties?.layer === layerName,
-        );
-  return features
-    .flatMap(({geometry}) =>
-      geometry.type === 'MultiPolygon'
-        ? geometry.coordinates.flat()
-        : geometry.coordinates,
-    )
-    .map(projectShape);
-}
-
 /** Projects a layer at its first use, so that the first view does not pay for the roads. */
 function getShapes(layerName: LayerName): Shape[] {
-  const shapes = shapesByLayer.get(layerName) ?? projectLayer(layerName);
+  const shapes =
+    shapesByLayer.get(layerName) ?? ENCODED_LAYERS[layerName].map(projectShape);
   shapesByLayer.set(layerName, shapes);
   return shapes;
 }

@@ -45,8 +45,12 @@ export function clusterCells(
   radiusPx: number,
 ): Cluster[] {
   const clusters: Cluster[] = [];
+  // The position breaks ties, so that the order of `cells` does not change the result.
   const sortedCells = [...cells].sort(
-    (first, second) => second.pointCount - first.pointCount,
+    (first, second) =>
+      second.pointCount - first.pointCount ||
+      first.south - second.south ||
+      first.west - second.west,
   );
   for (const {pointCount, point, south, west, north, east} of sortedCells) {
     const bounds = {south, west, north, east};

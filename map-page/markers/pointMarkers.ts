@@ -14,7 +14,7 @@ const OVERVIEW_ZOOM_RANGE = {min: 6.5, max: 13};
 /** As in styles.css. */
 export const PIN_SIZE_PX = 30;
 const SELECTED_PIN_SIZE_PX = 56;
-const SELECTED_Z_INDEX_OFFSET = 10_000;
+const SELECTED_Z_INDEX = 2;
 
 interface PointHandlers {
   onPressPoint: (pointId: string) => void;
@@ -86,7 +86,7 @@ function addSelectedPin(
       position,
       createContent: () =>
         createImage(`${monumentId}, selected`, 'selected', createPinSymbol()),
-      zIndexOffset: SELECTED_Z_INDEX_OFFSET,
+      zIndex: SELECTED_Z_INDEX,
     },
     SELECTED_PIN_SIZE_PX,
   );

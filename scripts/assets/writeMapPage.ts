@@ -7,6 +7,8 @@ import subsetFont from 'subset-font';
 import {FONT_FAMILIES} from '@/constants/tokens';
 import {NO_IMAGES_DIRECTIVE} from '@/domain/map';
 
+import {encodeMapLayers} from './encodeMapLayers';
+
 const ROOT_DIRECTORY = path.join(__dirname, '../..');
 const OUTPUT_PATH = path.join(ROOT_DIRECTORY, 'src/generated/mapPage.ts');
 
@@ -31,6 +33,7 @@ async function bundleFile(fileName: string): Promise<string> {
     bundle: true,
     minify: true,
     write: false,
+    define: {ENCODED_LAYERS: JSON.stringify(encodeMapLayers())},
     plugins: [JSON_PARSE_PLUGIN],
     // The web views of iOS 15.1 and of an Android phone last updated in 2020.
     target: ['safari15', 'chrome80'],

@@ -3,8 +3,7 @@ import type {Feature, FeatureCollection, Position} from 'geojson';
 import path from 'node:path';
 import {read} from 'shapefile';
 
-/** 0.001° is 110 m, well below the error of a 1:10m map. */
-export const COORDINATE_DECIMALS = 3;
+import {COORDINATE_DECIMALS} from '../../map-page/baseMap/layers';
 
 /** `layerPath` is relative to `inputDirectory`, without the extension. */
 export async function readLayer(

@@ -5,8 +5,8 @@ import polylabel from 'polylabel';
 import {PROVINCE_NAMES, formatPlaceName} from '@/domain/dataset';
 import {createPlaceKey} from '@/domain/search';
 
+import {COORDINATE_DECIMALS} from '../../map-page/baseMap/layers';
 import {type Town, listTowns} from '../dataset/gazetteer';
-import {COORDINATE_DECIMALS} from './naturalEarth';
 import {METRO_MANILA, type ProvinceOutline} from './provinceOutlines';
 
 type Rank = 'cities' | 'towns' | 'villages';
