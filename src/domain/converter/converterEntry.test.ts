@@ -67,6 +67,10 @@ describe('describePasteAssumptions', () => {
     expect(describePaste({geographic})).toContain('read as PRS92');
   });
 
+  test('warns that unlabelled grid values may be UTM', () => {
+    expect(describePaste({grid})).toContain('are UTM');
+  });
+
   test.each([{grid}, {geographic}])(
     'names an assumed zone for %j',
     position => {

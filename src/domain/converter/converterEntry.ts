@@ -96,7 +96,11 @@ export function describePasteAssumptions(
     !pasted.datum &&
       !pasted.grid &&
       datum !== 'WGS84' &&
-      'Positions from a phone or a web map are WGS84, about 200 m away.',
+      'A position from a GPS, a phone or a web map is WGS84, about 200 m away: paste it under WGS84 → PRS92.',
+    !pasted.datum &&
+      !pasted.zone &&
+      pasted.grid &&
+      'Grid values from a GPS or Google Earth are UTM, which Sukat does not convert.',
     entry.mode !== 'datum' &&
       !pasted.zone &&
       entry.zone &&

@@ -39,7 +39,11 @@ describe('parseZone', () => {
     },
   );
 
-  test.each(['', '0', '6', '-3', '3.5', 'VI', '51N'])('refuses %j', text => {
+  test.each(['51', '51N', '50 P'])('names %j as UTM', text => {
+    expect(parseZone(text)).toEqual({error: expect.stringContaining('UTM')});
+  });
+
+  test.each(['', '0', '6', '-3', '3.5', 'VI'])('refuses %j', text => {
     expect(parseZone(text)).toEqual({
       error: 'Zone must be I, II, III, IV or V',
     });

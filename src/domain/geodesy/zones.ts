@@ -44,6 +44,9 @@ export function parseZone(text: string): ParseResult<Zone> {
         'Zone I-A (Palawan, central meridian 118°30′ E) is not supported. Its values are not Zone I or II values',
     };
   }
+  if (/^5[0-2] ?[NPQ]?$/.test(name)) {
+    return {error: 'UTM coordinates are not supported'};
+  }
   const value = ZONES.find(
     zone => name === NUMERALS[zone] || name === String(zone),
   );

@@ -8,7 +8,7 @@ const FRACTION = String.raw`(?:[.,]\d+)?`;
 const LENGTH = String.raw`(?:\d{1,3}(?:[ ,]\d{3}){1,2}|\d{4,7})${FRACTION}(?: ?m)?`;
 /** Both angles of a pair have one notation, which keeps a corner number out of them. */
 const ANGLE_NOTATIONS = [
-  String.raw`-?\d{1,3}${FRACTION} ?°(?: ?\d\d?${FRACTION} ?'(?: ?\d\d?${FRACTION}(?: ?")?)?)?`,
+  String.raw`-?\d{1,3}${FRACTION} ?°(?: ?\d\d?${FRACTION}(?: ?'(?: ?\d\d?${FRACTION}(?: ?")?)?)?)?`,
   String.raw`\d{1,3}[ :-]\d\d?[ :-]\d\d?${FRACTION}`,
   String.raw`\d{1,3}[ :-]\d\d?${FRACTION}`,
   String.raw`-?\d{1,3}${FRACTION}`,

@@ -23,7 +23,7 @@ const LABEL = new RegExp(
 
 /** A delimiter, or a word that is neither a unit nor a direction. */
 const VALUE_END =
-  /[\n;|&/(){}[\]]|, |[ ,](?!(?:deg(?:ree)?|min(?:ute)?|sec(?:ond)?|met(?:er|re)|north|south|east|west|f(?:ee)?t|[ck]m)s?\b)[a-z]{2}| [a-z] ?[:=]/i;
+  /[\n;|&/(){}[\]]|,[ "]|[ ,](?!(?:deg(?:ree)?|min(?:ute)?|sec(?:ond)?|met(?:er|re)|north|south|east|west|f(?:ee)?t|[ck]m)s?\b)[a-z]{2}| [a-z] ?[:=]/i;
 
 /** Finds values that follow a word such as `Latitude` or `Easting`. */
 export function findLabelledValues(originalText: string): AxisTexts | null {

@@ -100,6 +100,6 @@ export function removeReferenceSystem(text: string): string {
     LABELLED_DATUM,
     DATUM,
     ZONE,
-    /\b(?:PTM|UTM(?: \d\d ?[A-Z])?|EPSG[ :]{0,2}\d+)\b/gi,
+    /\b(?:PTM|UTM(?: \d\d ?[A-Z])?|EPSG[ :]{0,2}\d+)\b|^5[0-2] ?[NPQ]\b/gi,
   ].reduce((remainder, pattern) => remainder.replace(pattern, ';'), text);
 }

@@ -39,6 +39,12 @@ describe('text from a Copy button', () => {
     },
   );
 
+  test('is refused if the selection starts below its first datum', () => {
+    expect(
+      parseCoordinateText(pointText.slice(pointText.indexOf('Latitude'))),
+    ).toEqual({error: expect.stringContaining('has no datum')});
+  });
+
   test('keeps any position to 0.6 mm', () => {
     fc.assert(
       fc.property(
@@ -67,6 +73,55 @@ describe('text from a Copy button', () => {
   });
 });
 
+describe('a NAMRIA certificate', () => {
+  const lines = [
+    'Station Name: TEST-1 Barangay: ZONE 2',
+    'PRS92 Coordinates',
+    `Latitude: 14° 30' 0.00000"\tLongitude: 121° 15' 0.00000"\tEllipsoidal Hgt: 20.50000 m.`,
+    'WGS84 Coordinates',
+    `Latitude: 14° 29' 54.60000"\tLongitude: 121° 15' 4.90000"\tEllipsoidal Hgt: 64.70000 m.`,
+    'PTM / PRS92 Coordinates',
+    'Northing: 1597685.402 m.\tEasting: 497495.895 m.\tZone: 3',
+    'UTM / PRS92 Coordinates',
+    'Northing: 1,598,154.52\tEasting: 281,900.36\tZone: 51',
+  ];
+
+  test.each(['\n', ' '])(
+    'with %j for line breaks gives its PRS92 values and zone',
+    separator => {
+      expect(parseCoordinateText(lines.join(separator))).toEqual({
+        value: {
+          datum: 'PRS92',
+          zone: 3,
+          grid,
+          geographic,
+          height: 20.5,
+          hasMorePositions,
+        },
+      });
+    },
+  );
+
+  test('copied from the WGS84 heading gives that section alone', () => {
+    expect(parseCoordinateText(lines.slice(3).join('\n'))).toMatchObject({
+      value: {datum: 'WGS84', height: 64.7, grid: undefined},
+    });
+  });
+
+  test.each([
+    [2, 4],
+    [2, 5],
+    [4, 7],
+  ])(
+    'lines %i to %i do not take the datum of the heading below',
+    (start, end) => {
+      expect(parseCoordinateText(lines.slice(start, end).join('\n'))).toEqual({
+        error: expect.stringContaining('has no datum'),
+      });
+    },
+  );
+});
+
 test.each([
   '14.5, 121.25',
   '14.5,121.25',
@@ -77,7 +132,15 @@ test.each([
   `14°30'00.0"N 121°15'00.0"E`,
   `121°15’E 14°30’N`,
   `N 14° 30.000' E 121° 15.000'`,
+  'N 14° 30.000 E 121° 15.000',
+  'N14 30.000 E121 15.000',
   '14 30 00 121 15 00',
+  '14\t30\t0\t121\t15\t0',
+  '12\t14.5000\t121.2500\t12.345',
+  'Point\tLat\tLong\r\n12\t14.5\t121.25\r\n',
+  'Dropped pin\n14.50000, 121.25000',
+  '121.25000,14.50000,0',
+  '{"lat":14.5,"lng":121.25}',
   '14-30-00, 121-15-00',
   'Corner 5 14.5 N 121.25 E',
   'Lat:14.5,Lon:121.25',
@@ -104,6 +167,10 @@ test.each([
   '497495.895,1597685.402',
   'Brgy. Zone 4: E 497495.895 N 1597685.402',
   '1 597 685.402 497 495.895',
+  'BLLM 1\t1,597,685.402\t497,495.895',
+  '1,1597685.402,497495.895,12.345,BLLM',
+  'Pt\tN\tE\n1\t1597685.402\t497495.895',
+  'X = 497495.8950     Y = 1597685.4020     Z = 0.0000',
 ])('reads the grid position in %j, and no zone', text => {
   expect(parseCoordinateText(text)).toEqual({value: {grid, hasMorePositions}});
 });
@@ -115,6 +182,18 @@ test.each([
   [
     'https://maps.example.com/place/@14.6,121.3,17z/data=!3d14.5!4d121.25',
     {datum: 'WGS84', geographic},
+  ],
+  [
+    'https://maps.example.com/place/14.5,121.25/@14.6,121.3,17z',
+    {datum: 'WGS84', geographic},
+  ],
+  [
+    'https://maps.example.com/?mlat=14.5&mlon=121.25',
+    {datum: 'WGS84', geographic},
+  ],
+  [
+    'Datum\tZone\tNorthing\tEasting\nPRS92\t5\t790000.2\t560000.1',
+    {datum: 'PRS92', zone: 5, grid: {easting: 560_000.1, northing: 790_000.2}},
   ],
   [
     "PRS'92 PTM Zone 1 497 495.895 E 1 597 685.402 N",
@@ -150,6 +229,8 @@ test.each([
 test.each([
   'Lat 14.5 Lon 121.25\nLat 15 Lon 122 Height 3',
   '1: 14.5 N 121.25 E\n2: 15.5 N 122.5 E',
+  '14.5000\t121.2500\n15.5000\t122.5000',
+  'Lat 14.5\tLon 121.25\nLat 15.5\tLon 122.5',
 ])('reads only the first position of %j, and says so', text => {
   expect(parseCoordinateText(text)).toEqual({
     value: {geographic, hasMorePositions: true},
@@ -158,6 +239,12 @@ test.each([
 
 test.each([
   ['560000.1 790000.2', 'which value is the easting'],
+  ['1\t790 000.2\t560 000.1', 'which value is the easting'],
+  ['497495.895\t1597685.402\t14.4475\t120.9767', 'more than one pair'],
+  ['https://maps.example.com/@14.6,121.3,17z', 'position of a pin'],
+  ['51 P 282054 1597977', 'UTM'],
+  ['Northing: 1597977.1 Easting: 282054.2 Zone: 51', 'UTM'],
+  ['UTM E 282054 N 1597977; Zone 3 E 497495 N 1597685', 'UTM values too'],
   ['Zone I-A E 497495.895 N 1097685.402', 'Palawan'],
   ['Zone 1 - A E 497495.895 N 1097685.402', 'Palawan'],
   ['E 282054.2 N 1597977.1 51N', 'UTM'],
@@ -208,6 +295,7 @@ test.each([
   '14.5,121,25',
   '1 612 706.933',
   'N 45 E',
+  'Lat\tMin\tSec\tLon\tMin\tSec\n14\t30\t0\t121\t15\t0',
 ])('finds no pair in %j', text => {
   expect(parseCoordinateText(text)).toBeNull();
 });

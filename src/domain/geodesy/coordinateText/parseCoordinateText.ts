@@ -9,6 +9,13 @@ import {
   findReferenceSystem,
   removeReferenceSystem,
 } from './findReferenceSystem';
+import {hasLink, replaceMapLink} from './mapLink';
+import {selectFirstSystem} from './selectFirstSystem';
+import {
+  SPREADSHEET_SEPARATOR,
+  findCellPair,
+  labelTableCells,
+} from './tableRows';
 import type {AxisTexts} from './types';
 
 export interface PastedCoordinates extends CoordinateSet {
@@ -32,21 +39,6 @@ const AXES: CoordinateAxis[] = [
   'longitude',
   'height',
 ];
-
-/** In order of preference: `@` gives only the centre of the view, not the pin. */
-const MAP_LINK_POSITIONS = [
-  /!3d(-?[\d.]+)!4d(-?[\d.]+)/,
-  /[?&](?:q|query|ll|coordinate)=(-?[\d.]+)(?:,|%2C)\+?(-?[\d.]+)/i,
-  /(?:\bgeo:|\/@)(-?[\d.]+),(-?[\d.]+)/,
-];
-
-/** Rewrites a map link, whose position is always WGS84, as labelled text. */
-function replaceMapLink(text: string): string {
-  const match = MAP_LINK_POSITIONS.map(pattern => pattern.exec(text)).find(
-    Boolean,
-  );
-  return match ? `WGS84 Latitude ${match[1]} Longitude ${match[2]}` : text;
-}
 
 function parseAxisTexts({
   texts,
@@ -78,13 +70,21 @@ function parseAxisTexts({
   };
 }
 
-function parseBlock(text: string): ParseResult<PastedCoordinates> | null {
+/** `cellText` is the text with its tabs, which separate the cells of an unlabelled row. */
+function parsePosition(
+  text: string,
+  cellText: string,
+): ParseResult<PastedCoordinates> | null {
   const system = findReferenceSystem(text);
+  const zone = 'value' in system ? system.value.zone : undefined;
   const valueText = removeReferenceSystem(text);
   const axisTexts =
     findLabelledValues(valueText) ??
     findLetteredPair(valueText) ??
-    findBarePair(valueText, 'value' in system ? system.value.zone : undefined);
+    findCellPair(cellText, SPREADSHEET_SEPARATOR, zone) ??
+    findBarePair(valueText, zone) ??
+    // Last, because a comma can be part of a number.
+    findCellPair(cellText, /,/, zone);
   if (!axisTexts) {
     return null;
   }
@@ -100,6 +100,13 @@ function parseBlock(text: string): ParseResult<PastedCoordinates> | null {
       error:
         'The text gives grid values on WGS84. The PTM grid is on PRS92 or Luzon 1911',
     };
+  }
+  if (
+    position.value.grid &&
+    position.value.hasMorePositions &&
+    /\bUTM/.test(text)
+  ) {
+    return {error: 'The text has UTM values too. Copy only the PTM values'};
   }
   const isApproximate =
     text.includes('Datum: WGS84 (approximate)') || undefined;
@@ -127,13 +134,19 @@ export function parseCoordinateText(
   ) {
     return null;
   }
-  const normalized = replaceMapLink(
-    normalizeSymbols(text).replace(PREVIOUS_FIELD_VALUE, ''),
+  const systemText = selectFirstSystem(
+    replaceMapLink(
+      normalizeSymbols(labelTableCells(text)).replace(PREVIOUS_FIELD_VALUE, ''),
+    ),
   );
-  // A second `Datum:` starts the same position on another datum.
-  const secondBlockIndex = [...normalized.matchAll(/\bdatum ?:/gi)][1]?.index;
-  const firstBlock = secondBlockIndex
-    ? parseBlock(normalized.slice(0, secondBlockIndex))
-    : null;
-  return firstBlock ?? parseBlock(normalized);
+  if ('error' in systemText) {
+    return systemText;
+  }
+  const position = parsePosition(systemText.value, text);
+  return !position && hasLink(text)
+    ? {
+        error:
+          'The link does not give the position of a pin. Open it, press and hold the spot, and copy the coordinates',
+      }
+    : position;
 }
