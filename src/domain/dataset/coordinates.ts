@@ -10,9 +10,6 @@ export interface PointCoordinates extends GridPosition, GeographicPosition {
   zone: Zone;
 }
 
-/** Largest distance, in metres, between the two coordinate pairs of a stored record. */
-export const MAX_PAIR_DISCREPANCY = 0.005;
-
 /** 1e-12° is fine enough not to alter seconds that are shown to 5 decimals. */
 export function roundDegrees(degrees: number): number {
   return Math.round(degrees * 1e12) / 1e12;

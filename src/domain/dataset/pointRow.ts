@@ -1,6 +1,6 @@
 import {type Zone, validateCoordinate} from '@/domain/geodesy';
 
-import {MAX_PAIR_DISCREPANCY, computePairDiscrepancy} from './coordinates';
+import {computePairDiscrepancy} from './coordinates';
 import {MAX_TEXT_LENGTH, normalizeToNfc} from './text';
 import type {PointRecord} from './types';
 
@@ -8,6 +8,8 @@ import type {PointRecord} from './types';
 // rows in an interpreter.
 
 const FIELD_COUNT = 14;
+/** Largest distance, in metres, between the two coordinate pairs of a row. */
+const MAX_PAIR_DISCREPANCY = 0.005;
 
 function throwInvalidField(name: keyof PointRecord, value: unknown): never {
   throw new TypeError(`Invalid ${name}: ${JSON.stringify(value).slice(0, 60)}`);

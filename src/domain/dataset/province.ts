@@ -1,9 +1,11 @@
+import type {GeographicPosition} from '@/domain/geodesy';
+import {isInBounds, padBounds} from '@/domain/map/bounds';
 import {createPlaceKey} from '@/domain/search';
 
-import {PROVINCE_LONGITUDES, PROVINCE_NAMES} from './provinceTable';
+import {PROVINCE_BOUNDS, PROVINCE_NAMES} from './provinceTable';
 
 /** About 55 km, for islets and for control in the next province. A wrong zone moves a point by 2°. */
-const LONGITUDE_MARGIN_DEG = 0.5;
+const MARGIN_DEG = 0.5;
 
 const ALIASES: [alias: string, name: string][] = [
   ['Compostela Valley', 'Davao de Oro'],
@@ -31,13 +33,11 @@ export function findProvinceName(text: string): string | undefined {
 
 /** False also when `province` is not an official name. */
 export function isFarFromProvince(
-  longitude: number,
+  position: GeographicPosition,
   province: string,
 ): boolean {
-  const range = PROVINCE_LONGITUDES[province];
+  const bounds = PROVINCE_BOUNDS[province];
   return (
-    range !== undefined &&
-    (longitude < range.min - LONGITUDE_MARGIN_DEG ||
-      longitude > range.max + LONGITUDE_MARGIN_DEG)
+    bounds !== undefined && !isInBounds(position, padBounds(bounds, MARGIN_DEG))
   );
 }

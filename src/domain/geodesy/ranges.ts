@@ -98,6 +98,14 @@ export function validateGridPosition(
   }
   const {easting, northing} = position;
   if (
+    isInPhilippines({
+      latitude: Math.min(easting, northing),
+      longitude: Math.max(easting, northing),
+    })
+  ) {
+    return `${error}. These look like a latitude and a longitude, not an easting and a northing`;
+  }
+  if (
     isInRange(easting, LOCAL_PLANE_RANGE) &&
     isInRange(northing, LOCAL_PLANE_RANGE)
   ) {

@@ -24,17 +24,24 @@ interface Annotations {
   sectionRows: CsvRow[];
 }
 
-function readHeaderDatum(table: CsvTable): ParseResult<LocalDatum | undefined> {
+/** What a title, a footer or a header such as `Easting (PRS92)` states for all points. */
+export interface FileReferenceSystem {
+  fileDatum: LocalDatum | undefined;
+  fileZone: Zone | undefined;
+}
+
+function readHeaderSystem(table: CsvTable): ParseResult<FileReferenceSystem> {
   const text = COORDINATE_FIELDS.map(field => getHeader(table, field)).join();
   const [match, otherMatch] = HEADER_DATUMS.filter(([, pattern]) =>
     pattern.test(text),
   );
-  return otherMatch
+  const system = findReferenceSystem(text);
+  return otherMatch || 'error' in system
     ? {
         error:
-          'The coordinate columns name different datums. Keep those of one datum.',
+          'The coordinate columns name different datums or zones. Keep those of one.',
       }
-    : {value: match?.[0]};
+    : {value: {fileDatum: match?.[0], fileZone: system.value.zone}};
 }
 
 function createLineError({lineNumber}: CsvRow, reason: string) {
@@ -44,23 +51,22 @@ function createLineError({lineNumber}: CsvRow, reason: string) {
 }
 
 /**
- * Returns the datum that the headers or the annotations state for all points.
+ * Returns the datum and zone that the headers or the annotations state.
  * Refuses a file whose annotations name an unsupported system or several
  * systems, unless its columns settle the datum and the zone.
  */
-export function readFileDatum(
+export function readFileReferenceSystem(
   table: CsvTable,
   annotations: Annotations,
-): ParseResult<LocalDatum | undefined> {
-  const headerDatum = readHeaderDatum(table);
+): ParseResult<FileReferenceSystem> {
+  const headerSystem = readHeaderSystem(table);
   const hasRowDatums = hasValues(table, 'datum');
   const needsZone = hasValues(table, 'easting') && !hasValues(table, 'zone');
-  if ('error' in headerDatum || (hasRowDatums && !needsZone)) {
-    return headerDatum;
+  if ('error' in headerSystem || (hasRowDatums && !needsZone)) {
+    return headerSystem;
   }
 
-  let fileDatum = headerDatum.value;
-  let fileZone: Zone | undefined;
+  let {fileDatum, fileZone} = headerSystem.value;
   // A title such as "PRS92 and WGS84" also covers the columns that are ignored.
   const fileRows = fileDatum && !needsZone ? [] : annotations.fileRows;
   for (const [index, row] of [
@@ -90,5 +96,5 @@ export function readFileDatum(
       };
     }
   }
-  return {value: fileDatum};
+  return {value: {fileDatum, fileZone}};
 }

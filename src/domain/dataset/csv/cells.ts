@@ -1,7 +1,7 @@
 import type {AngleField, ColumnLayout, PointField} from './columns';
 
-/** What people and exporters write in a cell that has no value. */
-const EMPTY_MARKER = /^(?:--?|[–—]|#?n\/a|na|null)$/i;
+/** What people and exporters write in a cell that has no value of its own. */
+const EMPTY_MARKER = /^(?:--?|[–—?]|-do-|#?n\/a|na|null)$/i;
 const MAX_MARKER_LENGTH = 4;
 
 export interface CsvRow {

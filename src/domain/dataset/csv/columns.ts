@@ -7,7 +7,7 @@ export type AngleField = 'latitude' | 'longitude';
 const HEADER_NAMES: [PointField, string][] = [
   [
     'monumentId',
-    'monumentid monument monumentname monumentno tiepoint tiepointname controlpoint stationname station stationid stationno pointname ptname pointid ptid name point pointno ptno stano sta stn pt id p',
+    'monumentid monument monumentname monumentno tiepoint tiepointname controlpoint stationname station stationid stationno pointname ptname pointid ptid name point pointno ptno stano sta stn pt id p nopoint no',
   ],
   [
     'surveyNumber',
@@ -40,11 +40,14 @@ const HEADER_NAMES: [PointField, string][] = [
     'longitude longitudee longituded long longe longd lon lone lond lng',
   ],
   // "Height" is absent on purpose: it is often ellipsoidal, which is no elevation.
-  ['elevation', 'elevation orthometricheight orthoheight elev elevationz z'],
+  [
+    'elevation',
+    'elevation orthometricheight orthoheight orthohgt elev elevationz z',
+  ],
   ['order', 'order orderclass orderofaccuracy accuracyclass class'],
   [
     'remarks',
-    'remarks remark notes note comments comment description desc code d',
+    'remarks remark notes note comments comment description desc featurecode code d',
   ],
 ];
 

@@ -43,6 +43,8 @@ describe('readPoints', () => {
     `ID,E,N,PTM Zone,Datum,Prov,City/Municipality\nBLLM 1,${GRID},iii,luzon,NCR,LAS PIÑAS`,
     'Pt No.,Northing (X),Easting (Y)\nBLLM 1,1597685.402,497495.895',
     `P,E,N,Z,D\nBLLM 1,${GRID},,`,
+    'P,N,E,Z,D\nBLLM 1,1597685.402,497495.895',
+    `#Point,Easting,Northing,Elevation\nBLLM 1,${GRID},?`,
     `Station,Easting,Northing,Elev\n,(m),(m),(ft)\nBLLM 1,${GRID},41`,
     `Station,UTM,,,PTM,,\n,E,N,Zone,E,N,Zone\nBLLM 1,282054,1597977,51,${GRID},3`,
     `Luzon 1911 and UTM\nID,E (Luzon 1911),N (Luzon 1911),Zone\nBLLM 1,${GRID},3`,
@@ -96,6 +98,7 @@ describe('readPoints', () => {
     '14-26-51.19,120-58-36.39',
     '14-26-51,120-58-36',
     '14.4476,120.9768',
+    '14.4475532,120.9767746',
   ])(
     'replaces the rounded angles %s with those of the grid pair',
     async angles => {
@@ -152,6 +155,10 @@ describe('readPoints', () => {
     ['A,497.495,1597685', 'thousands separator'],
     [`A,${GRID},,WGS 84 / UTM zone 51N`, 'UTM coordinates'],
     ['A,282054.2,1597977.1', 'far outside Metro Manila'],
+    ['A,282054.2,1597977.1,3', 'far outside Metro Manila'],
+    ['A,497495.895,1957685.402', 'far outside Metro Manila'],
+    ['A,,,3,PRS92,10.3,120.9', 'far outside Metro Manila'],
+    ['A,120.976,14.447', 'a latitude and a longitude'],
     ['A,20000,20000', 'local plane'],
     ['A,1597685.402,497495.895', 'swapped'],
     [`A,${GRID},I-A`, 'Zone I-A'],
@@ -199,13 +206,35 @@ describe('readPoints', () => {
 
   it('prefers the zone in a coordinate system column to the default', async () => {
     const {points} = await readCsv(
-      `ID,E,N,CS name\nA,${GRID},PRS92 / Philippines zone 4`,
+      `ID,E,N,CS name\nA,${GRID},PRS92 / Philippines zone 3`,
+      {...DEFAULTS, zone: 4},
     );
-    expect(points).toMatchObject([{datum: 'PRS92', zone: 4}]);
+    expect(points).toMatchObject([{datum: 'PRS92', zone: 3}]);
+  });
+
+  it.each([
+    ['the coordinate headers', `ID,E (Zone 3),N (Zone 3)\nA,${GRID}`],
+    ['a title', `PRS92 Zone III\nID,E,N\nA,${GRID}`],
+  ])('prefers the zone in %s to the default', async (_source, text) => {
+    const {points} = await readCsv(text, {...DEFAULTS, zone: 4});
+    expect(points).toMatchObject([{zone: 3}]);
+  });
+
+  it('does not read a ditto mark as a name', async () => {
+    const {refusedRows} = await readCsv(`ID,E,N,Town\nA,${GRID},-do-`, {
+      ...DEFAULTS,
+      municipality: undefined,
+    });
+    expect(refusedRows).toMatchObject([{reason: 'Municipality is empty'}]);
   });
 });
 
 it('lists absent and wholly empty columns as missing', () => {
   const table = parseTable(`ID,E,N,Zone,Town\nA,${GRID},,Capas`);
   expect(listMissingFields(table)).toEqual(['datum', 'zone', 'province']);
+});
+
+it('does not list the datum and zone of a title as missing', () => {
+  const table = parseTable(`PRS92 Zone III\nID,E,N\nA,${GRID}`);
+  expect(listMissingFields(table)).toEqual(['province', 'municipality']);
 });

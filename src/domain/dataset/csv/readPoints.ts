@@ -22,9 +22,12 @@ export interface PointReadResult {
 
 /** Returns what the file states nowhere, so that the user must be asked for it. */
 export function listMissingFields(table: PointTable): (keyof PointDefaults)[] {
+  const fileValues: PointDefaults = {
+    datum: table.fileDatum,
+    zone: table.fileZone,
+  };
   return DEFAULT_FIELDS.filter(
-    field =>
-      !hasValues(table, field) && !(field === 'datum' && table.fileDatum),
+    field => !fileValues[field] && !hasValues(table, field),
   );
 }
 

@@ -12,7 +12,6 @@ import {
 } from '@/domain/geodesy';
 
 import {
-  MAX_PAIR_DISCREPANCY,
   type PointCoordinates,
   computePairDiscrepancy,
   deriveFromGeographic,
@@ -31,6 +30,8 @@ const LABELS: CoordinateCells = {
   longitude: 'Longitude',
 };
 
+/** Metres. Rounding to millimetres and to 0.00001″ gives less. */
+const ROUNDING_DISCREPANCY = 0.001;
 /** Metres. Allows for hand computation and for seconds rounded to 0.01″. */
 const MIN_TOLERANCE = 1;
 /** Metres; one second of arc. A WGS84 pair is about 200 m off, so it never passes. */
@@ -77,7 +78,7 @@ function reconcilePairs(
   const {latitude, longitude} = readGeographicPair(cells);
   const stated = {zone, easting, northing, latitude, longitude};
   const discrepancy = computePairDiscrepancy(stated);
-  if (discrepancy <= MAX_PAIR_DISCREPANCY) {
+  if (discrepancy <= ROUNDING_DISCREPANCY) {
     return stated;
   }
   // The finer of the two counts, because spreadsheets drop trailing zeros.

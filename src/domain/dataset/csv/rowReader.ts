@@ -103,18 +103,18 @@ export function createRowReader(table: PointTable, defaults: PointDefaults) {
     );
     const {datum, zone: datumCellZone} = readDatum(getText('datum'));
     const zoneText = getText('zone');
-    const statedZone = zoneText ? readZone(zoneText) : datumCellZone;
-    const {zone, easting, northing, latitude, longitude} = readCoordinates(
+    const coordinates = readCoordinates(
       coordinateCells,
-      statedZone ?? defaults.zone,
+      zoneText
+        ? readZone(zoneText)
+        : (datumCellZone ?? table.fileZone ?? defaults.zone),
     );
-    if (
-      !statedZone &&
-      coordinateCells.easting &&
-      isFarFromProvince(longitude, province)
-    ) {
+    const {zone, easting, northing, latitude, longitude} = coordinates;
+    if (isFarFromProvince(coordinates, province)) {
       throw new RowError(
-        `In ${formatZone(zone)}, the point lies far outside ${province}. Check the zone, and that the values are PTM, not UTM`,
+        coordinateCells.easting
+          ? `In ${formatZone(zone)}, the point lies far outside ${province}. Check the zone, which value is the easting, and that the values are PTM, not UTM`
+          : `The point lies far outside ${province}. Check the values and the province`,
       );
     }
     const elevationText = getText('elevation');

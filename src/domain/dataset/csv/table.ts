@@ -6,10 +6,11 @@ import {
   formatNumber,
 } from '@/domain/geodesy';
 
-import {readFileDatum} from './annotations';
+import {type FileReferenceSystem, readFileReferenceSystem} from './annotations';
 import {type CsvRow, type CsvTable, hasCoordinates} from './cells';
 import {matchColumns} from './columns';
 import {splitAtHeader} from './header';
+import {describeMissingHeader} from './missingHeader';
 import {
   validateLayout,
   validateNotation,
@@ -28,10 +29,7 @@ const NOTATION_SAMPLE_ROW_COUNT = 1000;
 /** A row with more values and no coordinates is an incomplete point, not a heading or a footer. */
 const MAX_ANNOTATION_CELL_COUNT = 3;
 
-export interface PointTable extends CsvTable {
-  /** Stated for all points, by a title, a footer or a header such as `Easting (PRS92)`. */
-  fileDatum: LocalDatum | undefined;
-}
+export type PointTable = CsvTable & FileReferenceSystem;
 
 /** Returns the row and delimiter that give the most known column names. */
 function findHeader(text: string) {
@@ -43,7 +41,10 @@ function findHeader(text: string) {
       const layout = matchColumns(
         cells.slice(0, MAX_COLUMN_COUNT).map(cell => cell.trim()),
       );
-      const fieldCount = Object.keys(layout.indexByField).length;
+      // A point's name and code can be column names too, as in `P,…,D`.
+      const fieldCount = cells.some(cell => /^\s*\d{5}/.test(cell))
+        ? 0
+        : Object.keys(layout.indexByField).length;
       return {delimiter, rowIndex, fieldCount};
     }),
   );
@@ -108,11 +109,11 @@ function createTable(
   const isBetweenPoints = ({lineNumber}: CsvRow) =>
     lineNumber > firstLineNumber && lineNumber < lastLineNumber;
   const annotationRows = [...titleRows, ...textRows.filter(isAnnotation)];
-  const datum = readFileDatum(table, {
+  const system = readFileReferenceSystem(table, {
     fileRows: annotationRows.filter(row => !isBetweenPoints(row)),
     sectionRows: annotationRows.filter(isBetweenPoints),
   });
-  return 'error' in datum ? datum : {value: {...table, fileDatum: datum.value}};
+  return 'error' in system ? system : {value: {...table, ...system.value}};
 }
 
 /**
@@ -129,10 +130,7 @@ export function parsePointTable(fileText: string): ParseResult<PointTable> {
   const text = fileText.replace(/\r\n?/g, '\n');
   const header = findHeader(text);
   if (!header) {
-    return {
-      error:
-        'No row names the columns. Add one above the points, in their order, such as “Point, Northing, Easting, Elevation” or “Point, Latitude, Longitude”. Separate columns with commas, semicolons or tabs.',
-    };
+    return {error: describeMissingHeader(text)};
   }
   const rows = splitRows(text, header.delimiter);
   return 'error' in rows ? rows : createTable(rows.value, header.rowIndex);

@@ -10,6 +10,9 @@ import {
   normalizeHeader,
 } from './columns';
 
+export const MISSING_COORDINATE_COLUMNS =
+  'The file needs the columns “Easting” and “Northing” in metres, or “Latitude” and “Longitude”, on PRS92 or Luzon 1911. WGS84, UTM and local plane columns are not read.';
+
 /** Returns the error for headers that lack a required column or name one twice, or null. */
 export function validateLayout(layout: ColumnLayout): string | null {
   const hasField = (field: PointField) => field in layout.indexByField;
@@ -23,7 +26,7 @@ export function validateLayout(layout: ColumnLayout): string | null {
   return (hasField('easting') && hasField('northing')) ||
     (hasField('latitude') && hasField('longitude'))
     ? null
-    : 'The file needs the columns “Easting” and “Northing”, or “Latitude” and “Longitude”, on PRS92 or Luzon 1911. WGS84, UTM and local plane columns are not read.';
+    : MISSING_COORDINATE_COLUMNS;
 }
 
 /** Returns the error for a second table whose coordinate columns differ from those of the first, or null. */
