@@ -54,6 +54,7 @@ it('writes the valid rows and reports each refused row', () => {
 it.each([
   ['--version=1.2.3', 'pass --zone'],
   ['--version=1.2', '--version: Expected X.Y.Z'],
+  ['--help', 'Usage: npm run dataset:build'],
 ])('writes nothing for %s and says "%s"', (option, expectedMessage) => {
   expect(runBuild(option)).toEqual({
     status: 1,

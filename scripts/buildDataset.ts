@@ -4,6 +4,7 @@ import {z} from 'zod';
 
 import {
   MAX_DATASET_BYTE_COUNT,
+  datasetSourceSchema,
   datasetVersionSchema,
   serializeDataset,
 } from '@/domain/dataset';
@@ -33,7 +34,7 @@ function createTextSchema(parse: (text: string) => ParseResult<unknown>) {
 const optionsSchema = z.object({
   input: z.string(),
   version: datasetVersionSchema,
-  source: z.string().trim().min(1),
+  source: datasetSourceSchema,
   output: z.string(),
   datum: createTextSchema(parseDatum)
     .pipe(z.enum(['PRS92', 'Luzon 1911']))

@@ -154,7 +154,7 @@ components:
     PointRow:
       description: >-
         One control point, in metres and degrees. Both coordinate pairs are on
-        its datum and agree within 4 mm. No two rows have the same monument ID,
+        its datum and agree within 5 mm. No two rows have the same monument ID,
         survey number, province, municipality, datum, zone and grid position,
         ignoring letter case.
       type: array

@@ -18,8 +18,8 @@ export type PointRow = [
 /** UTF-16 code units, as the app counts. The schema's maxLength counts code points. */
 const MAX_TEXT_LENGTH = 500;
 
-/** Metres. The app's limit is 0.005; the margin covers its different formula. */
-const MAX_PAIR_DISCREPANCY = 0.004;
+/** Metres. The app's limit is 0.005; the 0.01 mm margin covers its different formula. */
+const MAX_PAIR_DISCREPANCY = 0.00499;
 
 function createPtmProjection(centralMeridian: number) {
   return proj4(

@@ -56,6 +56,15 @@ describe('dataset:publish', () => {
   });
 });
 
+test('migrate creates a missing database', async () => {
+  const database = defineTemporaryDatabase();
+  onTestFinished(database.drop);
+
+  const {stdout} = await runScript(['migrate'], {databaseUrl: database.url});
+
+  expect(stdout).toContain('Applied');
+});
+
 test('migrate is idempotent', async () => {
   const databaseUrl = await createEmptyDatabase();
 

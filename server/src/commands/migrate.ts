@@ -1,9 +1,11 @@
 import {readDatabaseUrl} from '../config';
-import {migrateDatabase} from '../database';
+import {createDatabaseIfMissing, migrateDatabase} from '../database';
 import {runCommand} from './runCommand';
 
 await runCommand(async () => {
-  const names = await migrateDatabase(readDatabaseUrl());
+  const databaseUrl = readDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl);
+  const names = await migrateDatabase(databaseUrl);
   console.log(
     names.length > 0 ? `Applied ${names.join(', ')}` : 'No pending migrations',
   );

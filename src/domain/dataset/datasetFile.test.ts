@@ -4,6 +4,15 @@ import {
   generatePoints,
 } from '../../../dev/testing/generatePoints';
 import {
+  INVALID_FIELD_CASES,
+  INVALID_ROW_CASES,
+  VALID_ROW_CASES,
+} from '../../../server/test/support/datasetFileCases';
+import {
+  VALID_ROW,
+  createDatasetFile,
+} from '../../../server/test/support/datasetFiles';
+import {
   DatasetFileError,
   MAX_DATASET_BYTE_COUNT,
   UnsupportedFormatError,
@@ -15,7 +24,7 @@ const point = createPointRecord();
 const fileText = serializeDataset(createDataset([point]));
 
 function createFileText(overrides: Record<string, unknown>): string {
-  return JSON.stringify({...(JSON.parse(fileText) as object), ...overrides});
+  return createDatasetFile(overrides).toString();
 }
 
 describe('parseDatasetFile', () => {
@@ -38,13 +47,6 @@ describe('parseDatasetFile', () => {
   it.each([
     ['a truncated file', fileText.slice(0, -20), 'Invalid JSON'],
     ['JSON null', 'null', 'expected object'],
-    ['an empty dataset', createFileText({points: []}), 'points: '],
-    ['a two-part version', createFileText({version: '1.0'}), 'version: '],
-    [
-      'an invalid date',
-      createFileText({publishedAt: 'today'}),
-      'publishedAt: ',
-    ],
     ['a short row', createFileText({points: [['BLLM 1']]}), '14 fields'],
     [
       'a duplicate',
@@ -82,6 +84,24 @@ describe('parseDatasetFile', () => {
   it('reports an unknown format version before any other field', () => {
     expect(() => parseDatasetFile('{"formatVersion":2}')).toThrow(
       UnsupportedFormatError,
+    );
+  });
+});
+
+describe('the rules shared with the server', () => {
+  it.each(VALID_ROW_CASES)('accept a row with %s', (_description, row) => {
+    const text = createFileText({points: [VALID_ROW, row]});
+    expect(parseDatasetFile(text).points).toHaveLength(2);
+  });
+
+  it.each(INVALID_ROW_CASES)('refuse %s', (_description, row) => {
+    const text = createFileText({points: [VALID_ROW, row]});
+    expect(() => parseDatasetFile(text)).toThrow('points[1]');
+  });
+
+  it.each(INVALID_FIELD_CASES)('refuse %s case %#', (field, value) => {
+    expect(() => parseDatasetFile(createFileText({[field]: value}))).toThrow(
+      field,
     );
   });
 });

@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import {createIdentityKey} from './pointId';
 import {decodePointRow, encodePointRow} from './pointRow';
+import {MAX_TEXT_LENGTH} from './text';
 import type {Dataset, PointRecord} from './types';
 import {datasetVersionSchema} from './version';
 
@@ -10,12 +11,19 @@ const FORMAT_VERSION = 1;
 /** A typical row takes 150 bytes, so this admits over 200,000 points. */
 export const MAX_DATASET_BYTE_COUNT = 32 * 1024 * 1024;
 
+/** The credit line of a dataset. */
+export const datasetSourceSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .max(MAX_TEXT_LENGTH);
+
 const formatSchema = z.object({formatVersion: z.number()});
 
 const fileSchema = z.object({
   version: datasetVersionSchema,
-  publishedAt: z.iso.datetime({offset: true}),
-  source: z.string().trim().min(1),
+  publishedAt: z.iso.datetime(),
+  source: datasetSourceSchema,
   isSample: z.boolean(),
   points: z.custom<unknown[]>(
     value => Array.isArray(value) && value.length > 0,

@@ -2,6 +2,7 @@ export {deriveFromGrid} from './coordinates';
 export {
   MAX_DATASET_BYTE_COUNT,
   UnsupportedFormatError,
+  datasetSourceSchema,
   parseDatasetFile,
   serializeDataset,
 } from './datasetFile';
