@@ -1,9 +1,9 @@
 import type {Locator, Page} from '@playwright/test';
-import {createHash} from 'node:crypto';
 
 import type {TabRoutes} from '@/navigation/routes';
 
 import type {DatabaseFault} from '../../dev/services/databaseFault';
+import {createDatasetAssets} from '../../scripts/assets/writeDatasetAssets';
 
 /** Inactive tabs and covered screens stay in the document, under `aria-hidden`. */
 const ON_ACTIVE_SCREEN = ':not([aria-hidden="true"] *):visible';
@@ -51,19 +51,9 @@ export async function bundleDataset(
   page: Page,
   fileText: string,
 ): Promise<void> {
-  const {version, publishedAt, points} = JSON.parse(fileText) as {
-    version: string;
-    publishedAt: string;
-    points: unknown[];
-  };
-  const checksum = createHash('sha256').update(fileText).digest('hex');
-
-  await page.route('**/assets/dataset.json', route =>
-    route.fulfill({body: fileText}),
-  );
-  await page.route('**/assets/dataset-manifest.json', route =>
-    route.fulfill({
-      json: {version, publishedAt, pointCount: points.length, checksum},
-    }),
-  );
+  for (const [fileName, body] of Object.entries(
+    createDatasetAssets(fileText),
+  )) {
+    await page.route(`**/assets/${fileName}`, route => route.fulfill({body}));
+  }
 }

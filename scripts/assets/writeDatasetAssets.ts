@@ -2,17 +2,29 @@ import {createHash} from 'node:crypto';
 import {mkdirSync, readFileSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 
-import {type Dataset, parseDatasetFile} from '@/domain/dataset';
+import {parseDatasetFile} from '@/domain/dataset';
 
 export const SAMPLE_DATASET_PATH = path.resolve(
   __dirname,
   '../../data/sample-dataset.json',
 );
 
-function readDatasetFile(filePath: string): {bytes: Buffer; dataset: Dataset} {
+/** Validates a dataset file, and returns the text of each asset that bundles it, by file name. */
+export function createDatasetAssets(fileText: string): Record<string, string> {
+  const {version, points} = parseDatasetFile(fileText);
+  return {
+    'dataset.json': fileText,
+    'dataset-manifest.json': JSON.stringify({
+      version,
+      pointCount: points.length,
+      checksum: createHash('sha256').update(fileText).digest('hex'),
+    }),
+  };
+}
+
+function readDatasetAssets(filePath: string): Record<string, string> {
   try {
-    const bytes = readFileSync(filePath);
-    return {bytes, dataset: parseDatasetFile(bytes.toString())};
+    return createDatasetAssets(readFileSync(filePath, 'utf8'));
   } catch (error) {
     throw new Error(
       `Cannot bundle ${filePath}. DATASET_FILE must name a file written by "npm run dataset:build". ${String(error)}`,
@@ -20,22 +32,13 @@ function readDatasetFile(filePath: string): {bytes: Buffer; dataset: Dataset} {
   }
 }
 
-/** Validates DATASET_FILE (default: the sample) and writes it with its manifest. */
+/** Writes the assets of DATASET_FILE (default: the sample). */
 export function writeDatasetAssets(outputDirectory: string): void {
-  const {bytes, dataset} = readDatasetFile(
+  const assets = readDatasetAssets(
     process.env.DATASET_FILE || SAMPLE_DATASET_PATH,
   );
-  const manifest = {
-    version: dataset.version,
-    publishedAt: dataset.publishedAt,
-    pointCount: dataset.points.length,
-    checksum: createHash('sha256').update(bytes).digest('hex'),
-  };
-
   mkdirSync(outputDirectory, {recursive: true});
-  writeFileSync(path.join(outputDirectory, 'dataset.json'), bytes);
-  writeFileSync(
-    path.join(outputDirectory, 'dataset-manifest.json'),
-    JSON.stringify(manifest),
-  );
+  for (const [fileName, text] of Object.entries(assets)) {
+    writeFileSync(path.join(outputDirectory, fileName), text);
+  }
 }
