@@ -1,6 +1,8 @@
 import {
   convertGeocentricToGeodetic,
+  convertGeocentricToGeographic,
   convertGeodeticToGeocentric,
+  convertGeographicToGeocentric,
 } from './geocentric';
 import {applyHelmert, applyInverseHelmert} from './helmert';
 import {WGS84_TO_PRS92} from './parameters';
@@ -40,12 +42,12 @@ export function transformPrs92ToWgs84(
 export function convertLocalToWgs84(
   position: GeographicPosition,
 ): GeographicPosition {
-  const {latitude, longitude} = transformPrs92ToWgs84({
-    latitude: position.latitude,
-    longitude: position.longitude,
-    height: 0,
-  });
-  return {latitude, longitude};
+  return convertGeocentricToGeographic(
+    applyInverseHelmert(
+      convertGeographicToGeocentric(position, 0, prs92Ellipsoid),
+    ),
+    wgs84Ellipsoid,
+  );
 }
 
 /** The inverse of `convertLocalToWgs84`. */

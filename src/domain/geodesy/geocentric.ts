@@ -1,6 +1,6 @@
 import {RADIANS_PER_DEGREE} from './angles';
 import type {Ellipsoid} from './parameters';
-import type {GeodeticPosition} from './types';
+import type {GeodeticPosition, GeographicPosition} from './types';
 
 // Local names: Hermes looks up a global or an import again at each use.
 const {atan, atan2, cos, sin, sqrt} = Math;
@@ -13,8 +13,9 @@ export interface GeocentricPosition {
   z: number;
 }
 
-export function convertGeodeticToGeocentric(
-  position: GeodeticPosition,
+export function convertGeographicToGeocentric(
+  position: GeographicPosition,
+  height: number,
   {semiMajorAxis, eccentricitySquared}: Ellipsoid,
 ): GeocentricPosition {
   const latitude = position.latitude / DEGREES_PER_RADIAN;
@@ -22,24 +23,29 @@ export function convertGeodeticToGeocentric(
   const sinLatitude = sin(latitude);
   const normalRadius =
     semiMajorAxis / sqrt(1 - eccentricitySquared * sinLatitude * sinLatitude);
-  const axisDistance = (normalRadius + position.height) * cos(latitude);
+  const axisDistance = (normalRadius + height) * cos(latitude);
   return {
     x: axisDistance * cos(longitude),
     y: axisDistance * sin(longitude),
-    z:
-      (normalRadius * (1 - eccentricitySquared) + position.height) *
-      sinLatitude,
+    z: (normalRadius * (1 - eccentricitySquared) + height) * sinLatitude,
   };
+}
+
+export function convertGeodeticToGeocentric(
+  position: GeodeticPosition,
+  ellipsoid: Ellipsoid,
+): GeocentricPosition {
+  return convertGeographicToGeocentric(position, position.height, ellipsoid);
 }
 
 /**
  * Bowring's formula (1976), good to a micrometre within 10 km of the
  * ellipsoid. It is undefined at the poles.
  */
-export function convertGeocentricToGeodetic(
+export function convertGeocentricToGeographic(
   {x, y, z}: GeocentricPosition,
   {semiMajorAxis, flattening, eccentricitySquared}: Ellipsoid,
-): GeodeticPosition {
+): GeographicPosition {
   const axisRatio = 1 - flattening;
   const axisDistance = sqrt(x * x + y * y);
   const tanReduced = z / (axisDistance * axisRatio);
@@ -51,16 +57,33 @@ export function convertGeocentricToGeodetic(
     (secReducedSquared * sqrt(secReducedSquared));
   const centreDepth =
     (centreAxisDistance * tanReducedSquared * tanReduced) / axisRatio;
-  const tanLatitude = (z + centreDepth) / (axisDistance - centreAxisDistance);
-  const tanSquared = tanLatitude * tanLatitude;
-  const secSquared = 1 + tanSquared;
   return {
-    latitude: atan(tanLatitude) * DEGREES_PER_RADIAN,
+    latitude:
+      atan((z + centreDepth) / (axisDistance - centreAxisDistance)) *
+      DEGREES_PER_RADIAN,
     longitude: atan2(y, x) * DEGREES_PER_RADIAN,
+  };
+}
+
+/** `convertGeocentricToGeographic` with the height. */
+export function convertGeocentricToGeodetic(
+  position: GeocentricPosition,
+  ellipsoid: Ellipsoid,
+): GeodeticPosition {
+  const {x, y, z} = position;
+  const {latitude, longitude} = convertGeocentricToGeographic(
+    position,
+    ellipsoid,
+  );
+  const sinLatitude = sin(latitude / DEGREES_PER_RADIAN);
+  const sinSquared = sinLatitude * sinLatitude;
+  return {
+    latitude,
+    longitude,
     height:
-      (axisDistance +
-        z * tanLatitude -
-        semiMajorAxis * sqrt(secSquared - eccentricitySquared * tanSquared)) /
-      sqrt(secSquared),
+      sqrt((x * x + y * y) * (1 - sinSquared)) +
+      z * sinLatitude -
+      ellipsoid.semiMajorAxis *
+        sqrt(1 - ellipsoid.eccentricitySquared * sinSquared),
   };
 }

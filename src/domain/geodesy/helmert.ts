@@ -8,7 +8,6 @@ const RX = rotationArcSeconds.x * RADIANS_PER_SECOND;
 const RY = rotationArcSeconds.y * RADIANS_PER_SECOND;
 const RZ = rotationArcSeconds.z * RADIANS_PER_SECOND;
 const SCALE = 1 + scalePpm * 1e-6;
-const INVERSE_SCALE = 1 / (SCALE * (1 + RX * RX + RY * RY + RZ * RZ));
 
 /** WGS84 to PRS92: the coordinate-frame rotation, EPSG method 9607. */
 export function applyHelmert({
@@ -23,10 +22,22 @@ export function applyHelmert({
   };
 }
 
+// The inverse matrix, by row and column. For the skew matrix K of the rotation
+// vector r, (I − K)⁻¹ = (I + K + r rᵀ) / (1 + |r|²).
+const INVERSE_SCALE = 1 / (SCALE * (1 + RX * RX + RY * RY + RZ * RZ));
+const XX = INVERSE_SCALE * (RX * RX + 1);
+const XY = INVERSE_SCALE * (RX * RY - RZ);
+const XZ = INVERSE_SCALE * (RX * RZ + RY);
+const YX = INVERSE_SCALE * (RY * RX + RZ);
+const YY = INVERSE_SCALE * (RY * RY + 1);
+const YZ = INVERSE_SCALE * (RY * RZ - RX);
+const ZX = INVERSE_SCALE * (RZ * RX - RY);
+const ZY = INVERSE_SCALE * (RZ * RY + RX);
+const ZZ = INVERSE_SCALE * (RZ * RZ + 1);
+
 /**
- * PRS92 to WGS84: the exact inverse of `applyHelmert`. For the skew matrix K of
- * the rotation vector r, (I − K)⁻¹ = (I + K + r rᵀ) / (1 + |r|²). Negating the
- * seven parameters instead would leave up to 5.6 mm in a round trip.
+ * PRS92 to WGS84: the exact inverse of `applyHelmert`. Negating the seven
+ * parameters instead would leave up to 5.6 mm in a round trip.
  */
 export function applyInverseHelmert(
   position: GeocentricPosition,
@@ -34,10 +45,9 @@ export function applyInverseHelmert(
   const x = position.x - translation.x;
   const y = position.y - translation.y;
   const z = position.z - translation.z;
-  const dotProduct = RX * x + RY * y + RZ * z;
   return {
-    x: INVERSE_SCALE * (x - RZ * y + RY * z + RX * dotProduct),
-    y: INVERSE_SCALE * (y - RX * z + RZ * x + RY * dotProduct),
-    z: INVERSE_SCALE * (z - RY * x + RX * y + RZ * dotProduct),
+    x: XX * x + XY * y + XZ * z,
+    y: YX * x + YY * y + YZ * z,
+    z: ZX * x + ZY * y + ZZ * z,
   };
 }
