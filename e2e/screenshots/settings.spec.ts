@@ -12,7 +12,7 @@ import {test} from '../support/fixtures';
 import {startUpdate} from '../support/settings';
 import {captureScreen} from './captureScreen';
 
-async function captureUpdateState(page: Page, text: string, name: string) {
+async function captureState(page: Page, text: string, name: string) {
   await getVisibleText(page, text).evaluate(element =>
     element.scrollIntoView({block: 'center'}),
   );
@@ -31,6 +31,16 @@ test('settings and about', async ({page, openApp, viewport}) => {
   await captureScreen(page, 'about-credits');
 });
 
+test('a slow or failed read', async ({page, openApp}) => {
+  const pattern = '^SELECT.*FROM (dataset_meta|imported_files)';
+  await openApp();
+  await setDatabaseFault(page, {pattern, effect: 'block'});
+  await openTab(page, 'Settings');
+  await captureState(page, 'Control point database', 'loading');
+  await setDatabaseFault(page, {pattern, effect: 'fail'});
+  await captureState(page, 'could not be read', 'read-error');
+});
+
 test('a successful update', async ({page, openApp}) => {
   await openApp({update: 'good'});
   await setDatabaseFault(page, {
@@ -38,32 +48,32 @@ test('a successful update', async ({page, openApp}) => {
     effect: 'block',
   });
   await startUpdate(page);
-  await captureUpdateState(page, 'Installing', 'installing');
+  await captureState(page, 'Installing', 'installing');
   await setDatabaseFault(page, null);
-  await captureUpdateState(page, 'are ready', 'updated');
+  await captureState(page, 'are ready', 'updated');
   await startUpdate(page);
-  await captureUpdateState(page, 'Up to date', 'up-to-date');
+  await captureState(page, 'Up to date', 'up-to-date');
 });
 
 test('a cancelled update', async ({page, openApp}) => {
   await openApp({update: 'slow'});
   await startUpdate(page);
-  await captureUpdateState(page, 'MB of', 'downloading');
+  await captureState(page, 'MB of', 'downloading');
   await getButton(page, 'Cancel').click();
-  await captureUpdateState(page, 'Update cancelled', 'cancelled');
+  await captureState(page, 'Update cancelled', 'cancelled');
 });
 
 test('a failed update', async ({page, openApp}) => {
   await openApp({update: 'corrupt'});
   await startUpdate(page);
-  await captureUpdateState(page, 'Not updated', 'failed');
+  await captureState(page, 'Not updated', 'failed');
 });
 
 test('no updates', async ({page, openApp}) => {
   await openApp({network: 'offline'});
   await openTab(page, 'Settings');
-  await captureUpdateState(page, 'Updates need a signal', 'offline');
+  await captureState(page, 'Updates need a signal', 'offline');
   await openApp({update: 'none'});
   await openTab(page, 'Settings');
-  await captureUpdateState(page, 'no update server', 'no-server');
+  await captureState(page, 'no update server', 'no-server');
 });

@@ -3,7 +3,6 @@ import Info from 'lucide-react-native/icons/info';
 import {View} from 'react-native';
 
 import {AboutContent} from '@/components/AboutContent';
-import {ImportedFileList} from '@/components/ImportedFileList';
 import {ListRow} from '@/components/ListRow';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {ScrollBody} from '@/components/ScrollBody';
@@ -14,6 +13,7 @@ import {useIsTablet} from '@/hooks/useIsTablet';
 
 import {DatasetSection} from './components/DatasetSection';
 import {DisplaySection} from './components/DisplaySection';
+import {ImportedFileList} from './components/ImportedFileList';
 
 export function SettingsScreen() {
   const navigation = useNavigation();

@@ -2,13 +2,12 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 
+import {IconButton} from '@/components/IconButton';
+import {ListRow} from '@/components/ListRow';
 import type {ImportedFile} from '@/database/importedFileRepository';
 import {formatPointCount} from '@/domain/search';
 import {ConfirmSheet} from '@/modals/ConfirmSheet';
 import {formatDate} from '@/utils/formatDate';
-
-import {IconButton} from '../IconButton';
-import {ListRow} from '../ListRow';
 
 interface ImportedFileRowProps {
   file: ImportedFile;

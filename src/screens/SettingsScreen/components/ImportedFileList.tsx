@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 
+import {ListRow} from '@/components/ListRow';
+import {Notice} from '@/components/Notice';
+import {RowGroup} from '@/components/RowGroup';
 import {
   useImportedFiles,
   useRemoveImportedFile,
 } from '@/hooks/useImportedFiles';
 import {useToast} from '@/hooks/useToast';
 
-import {ListRow} from '../ListRow';
-import {Notice} from '../Notice';
-import {RowGroup} from '../RowGroup';
 import {ImportedFileRow} from './ImportedFileRow';
 
 /** The user's imported files, and the row that imports another. */

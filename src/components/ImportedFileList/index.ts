@@ -1,1 +1,0 @@
-export {ImportedFileList} from './ImportedFileList';
