@@ -1,4 +1,9 @@
-import {getButton, selectSegment, setDatabaseFault} from '../support/app';
+import {
+  getButton,
+  getVisibleText,
+  selectSegment,
+  setDatabaseFault,
+} from '../support/app';
 import {test} from '../support/fixtures';
 import {
   BARE_CONTROL_LIST,
@@ -36,6 +41,8 @@ test('my points', async ({page, openApp}) => {
   await chooseCsvFile(page, CONTROL_LIST);
   await getButton(page, 'Import 2 points').waitFor();
   await captureScreen(page, 'import-review');
+  await getVisibleText(page, 'local plane').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'import-refused-rows');
   const pattern = '^INSERT INTO place_spellings';
   await setDatabaseFault(page, {pattern, effect: 'block'});
   await getButton(page, 'Import 2 points').click();

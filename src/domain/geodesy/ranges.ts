@@ -109,7 +109,7 @@ export function validateGridPosition(
     isInRange(easting, LOCAL_PLANE_RANGE) &&
     isInRange(northing, LOCAL_PLANE_RANGE)
   ) {
-    return `${error}. These look like local plane coordinates (origin 20 000 / 20 000), not PTM grid values`;
+    return `${error}. These look like local plane coordinates (origin 20,000 / 20,000), not PTM grid values`;
   }
   return findGridError({easting: northing, northing: easting}, zone)
     ? error

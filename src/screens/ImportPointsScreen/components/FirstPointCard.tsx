@@ -16,7 +16,7 @@ import {formatPointPlace} from '@/domain/search';
 export function FirstPointCard({point}: {point: PointRecord}) {
   const decimals = useAtomValue(decimalsAtom);
   return (
-    <View className="w-full max-w-[600px] self-center px-5 pb-5 pt-2">
+    <View className="w-full max-w-[600px] self-center px-5 pb-3 pt-2">
       <SectionHeader title="First point, as read" />
       <Card className="pb-1">
         <Text variant="headline">{point.monumentId}</Text>
@@ -40,6 +40,11 @@ export function FirstPointCard({point}: {point: PointRecord}) {
           )}
         </RowGroup>
       </Card>
+      <Text variant="caption" className="pt-2">
+        Compare both pairs with the certificate. WGS84 or UTM values that the
+        file does not label are read as {point.datum} and PTM, and land about
+        200{'\u00A0'}m or more from the monument.
+      </Text>
     </View>
   );
 }

@@ -48,15 +48,22 @@ export function ImportReview({
 
   const firstPointCard = points[0] && <FirstPointCard point={points[0]} />;
   const header = (
-    <View className="gap-3 px-5 pt-2">
-      <ReviewNotices result={result} ignoredHeaders={ignoredHeaders} />
-      <ReplacementSwitch
-        fileName={fileName}
-        value={isReplacement}
-        onChange={setIsReplacement}
-      />
-      {refusedRows.length > 0 && <SectionHeader title="Refused rows" />}
-    </View>
+    <>
+      <View className="gap-3 px-5 pt-2">
+        <ReviewNotices result={result} ignoredHeaders={ignoredHeaders} />
+        <ReplacementSwitch
+          fileName={fileName}
+          value={isReplacement}
+          onChange={setIsReplacement}
+        />
+      </View>
+      {!isTablet && firstPointCard}
+      {refusedRows.length > 0 && (
+        <View className="px-5">
+          <SectionHeader title="Refused rows" />
+        </View>
+      )}
+    </>
   );
 
   return (
@@ -69,7 +76,6 @@ export function ImportReview({
             renderItem={({item}) => <RefusedRowItem row={item} />}
             ItemSeparatorComponent={InsetSeparator}
             ListHeaderComponent={header}
-            ListFooterComponent={isTablet ? null : firstPointCard}
           />
         }
         secondary={<ScrollView>{firstPointCard}</ScrollView>}
