@@ -196,6 +196,50 @@ test('pasted WGS84 switches the mode and leaves the PRS92 entry as it was', asyn
   await expect(getField(page, 'Latitude degrees')).toHaveValue('14');
 });
 
+test.describe('an unlabelled position that is read as WGS84', () => {
+  test.beforeEach(async ({page}) => {
+    await pasteIntoField(page, 'Latitude degrees', '10.5, 123.75');
+    await getButton(page, 'Read it as WGS84').click();
+  });
+
+  test('moves to the datum transformation', async ({page}) => {
+    await expect(
+      page.getByRole('radio', {name: 'WGS84 → PRS92'}),
+    ).toBeChecked();
+    await expect(getField(page, 'Longitude minutes')).toHaveValue('45');
+  });
+
+  test('does not stay behind as a PRS92 position', async ({page}) => {
+    await selectSegment(page, 'Geo → Grid');
+    await expect(getField(page, 'Latitude degrees')).toBeEmpty();
+  });
+});
+
+test('decimal minutes fit their field', async ({page}) => {
+  const field = getField(page, 'Latitude minutes');
+  await field.pressSequentially('35.97123');
+
+  await expect
+    .poll(() => field.evaluate(input => input.scrollWidth - input.clientWidth))
+    .toBe(0);
+});
+
+test('the result format follows each change of the default', async ({page}) => {
+  await pasteIntoField(
+    page,
+    'Latitude degrees',
+    'Zone 3 E 500000 N 1612706.933',
+  );
+  await getButton(page, 'Convert').click();
+  await selectSegment(page, 'Decimal');
+  await openTab(page, 'Settings');
+  await selectSegment(page, 'Decimal');
+  await selectSegment(page, 'DMS');
+  await openTab(page, 'Converter');
+
+  await expect(getRowValue(page, 'Longitude')).toHaveText('121°00′00.00000″ E');
+});
+
 test('a refused paste names its cause and changes no field', async ({page}) => {
   await fillManilaPosition(page);
   await pasteIntoField(

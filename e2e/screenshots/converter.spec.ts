@@ -17,6 +17,10 @@ test('converter', async ({page, openApp}) => {
   await getVisibleText(page, 'Seconds must be below 60').waitFor();
   await captureScreen(page, 'converter-errors');
 
+  await fillDms(page, 'Latitude', '14 34.9583');
+  await fillDms(page, 'Longitude', '120 58 47.250001');
+  await captureScreen(page, 'converter-long-values');
+
   await fillDms(page, 'Latitude', '14 34 57.5');
   await fillDms(page, 'Longitude', '120 58 47.25');
   await getButton(page, 'Convert').click();
@@ -33,6 +37,8 @@ test('converter', async ({page, openApp}) => {
   await captureScreen(page, 'converter-local-plane');
 
   await getButton(page, 'Reset').click();
+  await pasteIntoField(page, 'Easting', '51 P 282054 1597977');
+  await captureScreen(page, 'converter-paste-refused');
   await pasteIntoField(page, 'Easting', '14.447553225, 120.976774633');
   await captureScreen(page, 'converter-pasted');
 

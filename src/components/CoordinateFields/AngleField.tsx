@@ -10,10 +10,12 @@ import {
   parseAngleEntry,
 } from '@/domain/coordinateEntry';
 import {
+  type DmsText,
   formatLatitude,
   formatLongitude,
   parseCoordinate,
 } from '@/domain/geodesy';
+import {mergeClasses} from '@/utils/mergeClasses';
 
 import {FieldError} from '../FieldError';
 import {Text} from '../Text';
@@ -29,6 +31,18 @@ const AXES = {
     formatAngle: formatLongitude,
   },
 };
+
+/** The wide field goes to the part that has decimals: a handheld GPS shows them in the minutes. */
+function getBasisClasses({minutes, seconds}: DmsText) {
+  if (minutes.length > 2 && seconds.length <= 2) {
+    return {minutes: 'basis-[133px]', seconds: 'basis-14'};
+  }
+  return {
+    minutes: 'basis-14',
+    // A sixth decimal moves the seconds to a line of their own on the narrowest phones.
+    seconds: seconds.length > 8 ? 'basis-[146px]' : 'basis-[133px]',
+  };
+}
 
 export function AngleField({
   axis,
@@ -47,6 +61,7 @@ export function AngleField({
 
   const {label, hemisphere, formatAngle} = AXES[axis];
   const isDms = angleFormat === 'dms';
+  const basisClasses = getBasisClasses(entry);
   const errors = [
     ...new Set([degreesError, minutesError, secondsError]),
   ].filter(error => error !== undefined);
@@ -92,7 +107,7 @@ export function AngleField({
               isInvalid={Boolean(minutesError)}
               onPasteText={onPasteText}
               onSubmit={() => secondsRef.current?.focus()}
-              className="grow basis-14 gap-0"
+              className={mergeClasses('grow gap-0', basisClasses.minutes)}
             />
             <CoordinateInput
               inputRef={secondsRef}
@@ -103,7 +118,7 @@ export function AngleField({
               isLast={isLast}
               onPasteText={onPasteText}
               onSubmit={onSubmit}
-              className="grow basis-[133px] gap-0"
+              className={mergeClasses('grow gap-0', basisClasses.seconds)}
             />
           </>
         )}

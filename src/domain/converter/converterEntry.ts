@@ -83,6 +83,14 @@ export function applyPastedCoordinates(
   return {...filled, localDatum, direction, zone: filled.zone ?? entry.zone};
 }
 
+/** Whether `entry` reads an unlabelled latitude and longitude on a local datum. */
+export function couldBeWgs84(
+  pasted: CoordinateSet,
+  entry: ConverterEntry,
+): boolean {
+  return !pasted.datum && !pasted.grid && getInputDatum(entry) !== 'WGS84';
+}
+
 /** Says what had to be assumed when `pasted` became `entry`; null if nothing. */
 export function describePasteAssumptions(
   pasted: PastedCoordinates,
@@ -93,10 +101,8 @@ export function describePasteAssumptions(
     pasted.hasMorePositions &&
       'The text lists several positions. This is the first.',
     !pasted.datum && `The text names no datum, so it is read as ${datum}.`,
-    !pasted.datum &&
-      !pasted.grid &&
-      datum !== 'WGS84' &&
-      'A position from a GPS, a phone or a web map is WGS84, about 200 m away: paste it under WGS84 → PRS92.',
+    couldBeWgs84(pasted, entry) &&
+      'A position from a GPS, a phone or a web map is WGS84, about 200 m away.',
     !pasted.datum &&
       !pasted.zone &&
       pasted.grid &&

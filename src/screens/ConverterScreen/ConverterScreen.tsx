@@ -27,14 +27,14 @@ export function ConverterScreen(props: TabScreenProps<'Converter'>) {
   const sentPoint = useSentPoint(props, converter.loadPoint);
   const sourcePoint =
     sentPoint && isEntryAtPoint(converter.entry, sentPoint) ? sentPoint : null;
-  const {conversion, pasteError, pasteAssumptions} = converter.outcome;
+  const {conversion, pasteError, pasted} = converter.outcome;
 
-  // These are shown above the fields.
+  // The notices for these are above the fields.
   useEffect(() => {
-    if (sourcePoint || pasteError || pasteAssumptions) {
+    if (sourcePoint || pasteError || pasted) {
       scrollRef.current?.scrollTo({y: 0});
     }
-  }, [sourcePoint, pasteError, pasteAssumptions]);
+  }, [sourcePoint, pasteError, pasted]);
 
   const result = conversion && (
     <ConversionCard

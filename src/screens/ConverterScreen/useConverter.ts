@@ -16,11 +16,10 @@ import {
   createConverterEntry,
   createPointEntry,
   createReverseEntry,
-  describePasteAssumptions,
 } from '@/domain/converter';
 import {switchAngleFormat} from '@/domain/coordinateEntry';
 import type {ControlPoint} from '@/domain/dataset';
-import type {AngleFormat} from '@/domain/geodesy';
+import type {AngleFormat, PastedCoordinates} from '@/domain/geodesy';
 import {useCoordinatePaste} from '@/hooks/useCoordinatePaste';
 import {useLiveValidation} from '@/hooks/useLiveValidation';
 
@@ -28,7 +27,7 @@ import {useLiveValidation} from '@/hooks/useLiveValidation';
 interface Outcome {
   conversion?: Conversion;
   pasteError?: string;
-  pasteAssumptions?: string | null;
+  pasted?: PastedCoordinates;
 }
 
 export type Converter = ReturnType<typeof useConverter>;
@@ -63,22 +62,27 @@ export function useConverter() {
     setLatest(undefined);
   }
 
-  const paste = useCoordinatePaste(result => {
-    if ('error' in result) {
-      showOutcome({pasteError: result.error});
-      return;
-    }
-    const newEntry = applyPastedCoordinates(entry, result.value);
-    loadEntry(newEntry);
-    showOutcome({
-      pasteAssumptions: describePasteAssumptions(result.value, newEntry),
-    });
-  });
+  function loadPasted(pasted: PastedCoordinates) {
+    loadEntry(applyPastedCoordinates(entry, pasted));
+    showOutcome({pasted});
+  }
+
+  const paste = useCoordinatePaste(result =>
+    'error' in result
+      ? showOutcome({pasteError: result.error})
+      : loadPasted(result.value),
+  );
+
+  /** The position must not stay behind as a PRS92 entry of the current mode. */
+  function loadAsWgs84(pasted: PastedCoordinates) {
+    loadPasted({...pasted, datum: 'WGS84'});
+    storedEntries.current.delete(entry.mode);
+  }
 
   function convertEntry() {
     void handleSubmit(conversion => {
       Keyboard.dismiss();
-      showOutcome({conversion, pasteAssumptions: outcome.pasteAssumptions});
+      showOutcome({conversion, pasted: outcome.pasted});
     })();
   }
 
@@ -99,6 +103,7 @@ export function useConverter() {
     outcome,
     convertEntry,
     loadPoint,
+    loadAsWgs84,
     selectMode: (mode: ConverterMode) => {
       if (mode !== entry.mode) {
         loadEntry(

@@ -57,12 +57,7 @@ export function ConverterForm({converter, sourcePoint}: ConverterFormProps) {
         value={mode}
         onChange={converter.selectMode}
       />
-      <EntryNotices
-        entry={entry}
-        sourcePoint={sourcePoint}
-        pasteError={outcome.pasteError}
-        pasteAssumptions={outcome.pasteAssumptions}
-      />
+      <EntryNotices converter={converter} sourcePoint={sourcePoint} />
       {mode === 'datum' && (
         <SegmentedField
           label="Direction"

@@ -1,29 +1,32 @@
 import {View} from 'react-native';
 
+import {Button} from '@/components/Button';
 import {PasteErrorNotice} from '@/components/CoordinateFields';
 import {Notice} from '@/components/Notice';
 import {PointOriginBadge} from '@/components/PointOriginBadge';
 import {Text} from '@/components/Text';
-import {type ConverterEntry, getEntryOrigin} from '@/domain/converter';
+import {
+  couldBeWgs84,
+  describePasteAssumptions,
+  getEntryOrigin,
+} from '@/domain/converter';
 import type {ControlPoint} from '@/domain/dataset';
 import {createTiePoint, formatTiePointName} from '@/domain/lot';
 import {SAMPLE_POINT_WARNING} from '@/domain/search';
 
+import type {Converter} from '../useConverter';
+
 interface EntryNoticesProps {
-  entry: ConverterEntry;
+  converter: Converter;
   sourcePoint: ControlPoint | null;
-  pasteError?: string;
-  pasteAssumptions?: string | null;
 }
 
 /** Where the entered values come from, and what to beware of. */
-export function EntryNotices({
-  entry,
-  sourcePoint,
-  pasteError,
-  pasteAssumptions,
-}: EntryNoticesProps) {
+export function EntryNotices({converter, sourcePoint}: EntryNoticesProps) {
+  const {entry, outcome} = converter;
+  const {pasted, pasteError} = outcome;
   const origin = getEntryOrigin(entry, sourcePoint);
+  const pasteAssumptions = pasted && describePasteAssumptions(pasted, entry);
 
   return (
     <>
@@ -38,12 +41,20 @@ export function EntryNotices({
         </View>
       )}
       <PasteErrorNotice error={pasteError} />
-      {pasteAssumptions ? (
+      {pasted && pasteAssumptions ? (
         <Notice
           tone="warning"
           title="Check the pasted position"
-          message={pasteAssumptions}
-        />
+          message={pasteAssumptions}>
+          {couldBeWgs84(pasted, entry) && (
+            <Button
+              variant="text"
+              label="Read it as WGS84"
+              onPress={() => converter.loadAsWgs84(pasted)}
+              className="-mb-2.5 self-start"
+            />
+          )}
+        </Notice>
       ) : null}
       {entry.localDatum === 'Luzon 1911' && (
         <Notice
