@@ -1,10 +1,6 @@
 import Papa from 'papaparse';
 
-import {
-  type LocalDatum,
-  type ParseResult,
-  formatNumber,
-} from '@/domain/geodesy';
+import {type ParseResult, formatNumber} from '@/domain/geodesy';
 
 import {type FileReferenceSystem, readFileReferenceSystem} from './annotations';
 import {type CsvRow, type CsvTable, hasCoordinates} from './cells';

@@ -37,7 +37,7 @@ interface ConverterFormProps {
 
 export function ConverterForm({converter, sourcePoint}: ConverterFormProps) {
   const heightRef = useRef<TextInput>(null);
-  const {form, entry, outcome, pasteText, convertEntry} = converter;
+  const {form, entry, pasteText, convertEntry} = converter;
   const {mode, localDatum} = entry;
   const lastFieldProps = {
     onPasteText: pasteText,
