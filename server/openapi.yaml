@@ -109,10 +109,10 @@ components:
       pattern: '^(0|[1-9]\d{0,8})(\.(0|[1-9]\d{0,8})){2}$'
 
     Timestamp:
-      description: ISO 8601, in UTC.
+      description: ISO 8601, with Z or an offset.
       type: string
       format: date-time
-      pattern: 'T\d\d:\d\d:[0-5]\d(\.\d+)?Z$'
+      pattern: 'T\d\d:\d\d:[0-5]\d(\.\d+)?(Z|[+-]\d\d:\d\d)$'
 
     Checksum:
       description: Hexadecimal SHA-256 of the uncompressed file.

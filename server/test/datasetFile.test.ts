@@ -14,6 +14,14 @@ test.each(VALID_ROW_CASES)('accepts a row with %s', (_description, row) => {
   expect(parseDatasetFile(createDatasetFile({points})).points).toEqual(points);
 });
 
+test('accepts a timestamp with an offset', () => {
+  const publishedAt = '2027-01-05T16:00:00+08:00';
+
+  expect(parseDatasetFile(createDatasetFile({publishedAt}))).toMatchObject({
+    publishedAt,
+  });
+});
+
 test.each(INVALID_ROW_CASES)(
   'refuses %s and names the row',
   (_description, row, expectedMessage) => {

@@ -87,7 +87,7 @@ export const INVALID_FIELD_CASES: [field: string, value: unknown][] = [
   ['version', '1.0.99999999999'],
   ['publishedAt', '2027-02-30T00:00:00Z'],
   ['publishedAt', '2027-01-05'],
-  ['publishedAt', '2027-01-05T08:00:00+08:00'],
+  ['publishedAt', '2027-01-05T08:00:00+0800'],
   ['source', ' '],
   ['source', 'x'.repeat(501)],
   ['isSample', undefined],

@@ -22,7 +22,7 @@ const formatSchema = z.object({formatVersion: z.number()});
 
 const fileSchema = z.object({
   version: datasetVersionSchema,
-  publishedAt: z.iso.datetime(),
+  publishedAt: z.iso.datetime({offset: true}),
   source: datasetSourceSchema,
   isSample: z.boolean(),
   points: z.custom<unknown[]>(
