@@ -109,3 +109,8 @@ it('serializes records on Luzon 1911, easting first', () => {
     /zone,easting,northing,remarks\nBLLM 1,CAD 9001,Bohol,TAGBILARAN,Luzon 1911,4,595\d{3},1068\d{3},\n$/,
   );
 });
+
+it('reads each row of a file with mixed line endings', () => {
+  const row = createLookupRow({});
+  expect(parseLookupFile(`${row}\r\n${row}\r\n${row}\n${row}`)).toHaveLength(4);
+});

@@ -105,6 +105,8 @@ function parseRow(
 export function parseLookupFile(text: string): (LookupRecord | Refusal)[] {
   const {data: rows} = Papa.parse<string[]>(text, {
     delimiter: ',',
+    // A guessed line ending would join the rows of a file that mixes CRLF and LF.
+    newline: '\n',
     skipEmptyLines: 'greedy',
   });
   const fileProvince = [
