@@ -32,6 +32,8 @@ const PREVIOUS_FIELD_VALUE = /^[\d.,]+(?=(?!deg)[a-z]{3})/i;
 /** The ID of a sample point, or the warning that every Copy button adds for one. */
 export const SAMPLE_MARKER = /\bSAMPLE-[A-Z]{3}-\d|not a real monument/i;
 
+const UTM_LABEL = /\bUTM\W{0,3}(?:[NE]\b|north|east|zone|5[0-2])/i;
+
 const AXES: CoordinateAxis[] = [
   'easting',
   'northing',
@@ -104,7 +106,7 @@ function parsePosition(
   if (
     position.value.grid &&
     position.value.hasMorePositions &&
-    /\bUTM/.test(text)
+    UTM_LABEL.test(text)
   ) {
     return {error: 'The text has UTM values too. Copy only the PTM values'};
   }
