@@ -113,6 +113,32 @@ test('takes a course in 12 taps with the plot in view at 320 × 568', async ({
   );
 });
 
+test('asks what the digits 4 3 0 mean', async ({page}) => {
+  await openNewLot(page);
+  await tapKeys(page, [
+    'Add course',
+    'NE',
+    ...'430',
+    'Next field',
+    '9',
+    'Done',
+  ]);
+  await expect(getVisibleText(page, 'Is it 4°30′ or 43°00′?')).toBeVisible();
+
+  await tapKeys(page, ['4°30′', 'Done']);
+  await expect(getCourseRow(page, 'Tie line')).toHaveAccessibleName(
+    /N 04°30′ E, 9\.00 m/,
+  );
+});
+
+test('repeats the previous course above the keys', async ({page}) => {
+  await openNewLot(page);
+  await tapKeys(page, ['Add course', 'NE', ...'43025', 'Next course']);
+  await expect(
+    getVisibleText(page, 'Previous: N 43°02′ E, 5.00 m'),
+  ).toBeVisible();
+});
+
 test('takes hardware keys, also after a tap on the keypad', async ({page}) => {
   await openNewLot(page);
   await tapKeys(page, ['Add course', 'SW']);

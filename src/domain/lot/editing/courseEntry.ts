@@ -11,6 +11,11 @@ import {
   roundBearing,
 } from '../traverse';
 import type {Course} from '../types';
+import {
+  type AngleEntry,
+  formatAngleReading,
+  listAngleReadings,
+} from './angleReadings';
 
 export type EntryField = 'degrees' | 'minutes' | 'seconds' | 'distance';
 
@@ -20,7 +25,8 @@ export interface EntryMode {
 }
 
 /** One course as typed on the keypad, complete or not. */
-export interface CourseEntry extends Record<EntryField, string> {
+export interface CourseEntry extends AngleEntry {
+  distance: string;
   mode: EntryMode;
   /** One letter without an angle is a cardinal direction. Azimuths ignore both letters. */
   northSouth: 'N' | 'S' | '';
@@ -30,6 +36,8 @@ export interface CourseEntry extends Record<EntryField, string> {
   isFieldPristine: boolean;
   /** True when the latest key filled the previous field and so advanced to `activeField`. */
   hasAutoAdvanced?: boolean;
+  /** Set while the fields are the reading of `text`, from a hardware keyboard, over `baseEntry`. */
+  typing?: {baseEntry: CourseEntry; text: string; error?: string};
 }
 
 export interface EntryError {
@@ -44,9 +52,6 @@ export const DEFAULT_ENTRY_MODE: EntryMode = {
   notation: 'bearing',
   azimuthOrigin: 'north',
 };
-
-/** Degrees that a calculator reads as D.MMSS, such as `45.30` or `45.3015`. Captures the degrees and minutes. */
-const PACKED_DMS = /^(\d+)\.(?=0*[1-9])([0-5]\d)(?:[0-5]\d)?$/;
 
 const EMPTY_BEARING = {
   northSouth: '',
@@ -121,8 +126,19 @@ export function hasSameBearingText(
 
 export function parseEntryBearing(
   entry: CourseEntry,
-): BearingResult & {isIncomplete?: true} {
+): BearingResult & {isIncomplete?: boolean} {
   const {mode, northSouth, eastWest, degrees, minutes, seconds} = entry;
+  if (entry.typing?.error) {
+    return {error: entry.typing.error, isIncomplete: true};
+  }
+  const readings = listAngleReadings(entry);
+  if (readings.length > 0) {
+    return {
+      error: `Is it ${readings.map(formatAngleReading).join(' or ')}? Choose below`,
+      isIncomplete: entry.activeField !== 'distance',
+    };
+  }
+
   const isQuadrant = mode.notation === 'bearing';
   const letters = northSouth + eastWest;
   if (isQuadrant && letters.length === 1 && !(degrees + minutes + seconds)) {
@@ -133,14 +149,6 @@ export function parseEntryBearing(
   }
   if (!degrees) {
     return {error: 'Enter the degrees', isIncomplete: true};
-  }
-
-  const [, wholeDegrees, packedMinutes] = PACKED_DMS.exec(degrees) ?? [];
-  if (packedMinutes) {
-    return {
-      error: `${degrees} can be read two ways. For ${wholeDegrees}°${packedMinutes}′, leave out the point. For decimal degrees, add a 0`,
-      isIncomplete: true,
-    };
   }
 
   const angleText = (
@@ -163,6 +171,15 @@ export function parseCourseEntry(
   const bearing = parseEntryBearing(entry);
   if ('error' in bearing) {
     return {isIncomplete: false, ...bearing, part: 'bearing'};
+  }
+  // `4 3 0 1 0 7`, meant as 4°30′ and 107 m, leaves `07` in the distance.
+  if (/^(?:0\d|\.)/.test(entry.distance)) {
+    return {
+      error:
+        'Did a digit of the distance go to the minutes? Type it like 7.50 or 0.85',
+      part: 'distance',
+      isIncomplete: false,
+    };
   }
   const distance = entry.distance
     ? parseDistance(entry.distance)

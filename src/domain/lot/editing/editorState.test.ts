@@ -21,7 +21,6 @@ import {
   redoEdit,
   undoEdit,
 } from './editorState';
-import {convertTextChangeToKeys} from './hardwareKeys';
 import {
   closeKeypad,
   discardPendingCourse,
@@ -35,7 +34,7 @@ const openState = openKeypad(initialState, {kind: 'new', index: 1});
 const FIRST_COURSE = {kind: 'existing', index: 0} as const;
 
 const typeText = (state: EditorState, text: string) =>
-  pressKeys(state, convertTextChangeToKeys('', text));
+  pressKeys(state, [{kind: 'text', text}]);
 const getBearings = ({courses}: Lot) =>
   courses.map(({bearingDeg}) => bearingDeg);
 
@@ -100,6 +99,11 @@ describe('keypad session', () => {
     const state = typeText(openState, 'ne45');
     expect(closeKeypad(state)).toBe(state);
     expect(openKeypad(state, FIRST_COURSE)).toBe(state);
+  });
+
+  it('stays on unreadable text typed over a stored course', () => {
+    const state = typeText(openKeypad(initialState, FIRST_COURSE), 'e 45 n 9');
+    expect(closeKeypad(state)).toBe(state);
   });
 
   it('records no edit for an unchanged course', () => {

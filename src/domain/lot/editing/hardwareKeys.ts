@@ -1,101 +1,61 @@
-import {normalizeSymbols} from '@/domain/geodesy';
+import type {CourseEntry} from './courseEntry';
+import {type KeypadKey, applyKey} from './keypad';
+import {readTypedCourse} from './typedCourse';
 
-import {CARDINAL_NAMES, parseBearing, parseDistance} from '../traverse';
-import type {KeypadKey} from './keypad';
+/** A key of the keypad, or text typed or pasted with a hardware keyboard. */
+export type EntryInput = KeypadKey | {kind: 'text'; text: string};
 
-/** A lettered bearing, then a distance. A bare azimuth is excluded: its origin is the keypad's. */
-const PASTED_COURSE = /^\s*([a-z].*[a-z])[.,;\s]+(\d[\d\s.,]*[a-z.]*)\s*$/i;
-const MAX_PASTE_LENGTH = 100;
+/** Longer than any course. Input past it is ignored. */
+const MAX_TYPED_LENGTH = 100;
 
-function parsePastedCourse(text: string): KeypadKey | null {
-  const [, bearingText = '', distanceText = ''] =
-    PASTED_COURSE.exec(text) ?? [];
-  const bearing = parseBearing(bearingText);
-  const distance = parseDistance(distanceText);
-  return 'error' in bearing || 'error' in distance
-    ? null
-    : {kind: 'paste', course: {...bearing, ...distance}};
+/** A whole course, which replaces any text typed before it. */
+const PASTED_COURSE = /^\s*(?:due|[ns].*\d).*[a-z].*\d/i;
+
+function setTypedText(baseEntry: CourseEntry, text: string): CourseEntry {
+  if (!text.trim()) {
+    return baseEntry;
+  }
+  const {entry, error} = readTypedCourse(baseEntry, text);
+  return {...entry, typing: {baseEntry, text, error}};
 }
 
-/** `precedingText` and `character` are upper case. */
-function mapCharacter(
-  character: string,
-  precedingText: string,
-): KeypadKey | null {
-  const cardinalIndex = CARDINAL_NAMES.findIndex(name =>
-    name.startsWith(character),
+/** Backspace deletes from the typed text. Any other key ends that text and keeps the fields that it filled. */
+export function applyInput(
+  current: CourseEntry,
+  input: EntryInput,
+): CourseEntry {
+  const {typing, ...entry} = current;
+  if (input.kind !== 'text') {
+    return typing && input.kind === 'backspace'
+      ? setTypedText(typing.baseEntry, typing.text.trimEnd().slice(0, -1))
+      : applyKey(entry, input);
+  }
+  const text = (typing?.text ?? '') + input.text;
+  if (text.length > MAX_TYPED_LENGTH) {
+    return current;
+  }
+  return setTypedText(
+    typing?.baseEntry ?? entry,
+    PASTED_COURSE.test(input.text) ? input.text : text,
   );
-  if (cardinalIndex >= 0 && precedingText.trimEnd().endsWith('DUE')) {
-    return {kind: 'cardinal', bearingDeg: cardinalIndex * 90};
-  }
-  // Only the initial of a word counts, so the S of "East" and the stop of "deg." do nothing.
-  const word = /[A-Z]*$/.exec(precedingText.slice(-2))?.[0] ?? '';
-  switch (character) {
-    case 'N':
-    case 'S':
-      return word ? null : {kind: 'northSouth', letter: character};
-    case 'E':
-    case 'W':
-      return /^[NS]?$/.test(word)
-        ? {kind: 'eastWest', letter: character}
-        : null;
-    case '.':
-      return word ? null : {kind: 'decimalPoint'};
-    default:
-      return /\d/.test(character)
-        ? {kind: 'digit', digit: character}
-        : {kind: 'separator', character: normalizeSymbols(character) || ' '};
-  }
 }
 
 /**
- * Converts a change in a text input to key presses. Text changes are the only
+ * Converts a change at the end of a text input. Text changes are the only
  * hardware key events that React Native reports on both Android and iOS.
  */
-export function convertTextChangeToKeys(
+export function convertTextChange(
   previousText: string,
   nextText: string,
-): KeypadKey[] {
-  const sharedLength = Math.min(previousText.length, nextText.length);
-  let prefixLength = 0;
-  while (
-    prefixLength < sharedLength &&
-    previousText[prefixLength] === nextText[prefixLength]
-  ) {
-    prefixLength++;
+): EntryInput[] {
+  let prefixLength = Math.min(previousText.length, nextText.length);
+  while (!nextText.startsWith(previousText.slice(0, prefixLength))) {
+    prefixLength--;
   }
-  let suffixLength = 0;
-  while (
-    prefixLength + suffixLength < sharedLength &&
-    previousText.at(-1 - suffixLength) === nextText.at(-1 - suffixLength)
-  ) {
-    suffixLength++;
-  }
-
-  const insertedText = nextText.slice(
-    prefixLength,
-    nextText.length - suffixLength,
+  const backspaces = Array.from(
+    {length: previousText.length - prefixLength},
+    (): EntryInput => ({kind: 'backspace'}),
   );
-  if (insertedText.length > MAX_PASTE_LENGTH) {
-    return [];
-  }
-  const pasteKey = parsePastedCourse(insertedText);
-  if (pasteKey) {
-    return [pasteKey];
-  }
-  const deletedCount = previousText.length - prefixLength - suffixLength;
-  return [
-    ...Array.from({length: deletedCount}, (): KeypadKey => ({
-      kind: 'backspace',
-    })),
-    ...insertedText
-      .split('')
-      .flatMap(
-        (character, index) =>
-          mapCharacter(
-            character.toUpperCase(),
-            nextText.slice(0, prefixLength + index).toUpperCase(),
-          ) ?? [],
-      ),
-  ];
+  const text = nextText.slice(prefixLength);
+  return text ? [...backspaces, {kind: 'text', text}] : backspaces;
 }

@@ -1,3 +1,4 @@
+export * from './angleReadings';
 export * from './courseEdits';
 export * from './courseEntry';
 export * from './editorState';

@@ -1,5 +1,6 @@
+import type {DmsText} from '@/domain/geodesy';
+
 import type {Quadrant} from '../traverse';
-import type {Course} from '../types';
 import {
   type CourseEntry,
   type EntryField,
@@ -16,21 +17,17 @@ export type KeypadKey =
   | {kind: 'decimalPoint' | 'backspace' | 'previousField' | 'nextField'}
   | {kind: 'field'; field: EntryField}
   | {kind: 'quadrant'; quadrant: Quadrant}
+  | {kind: 'angle'; angle: DmsText}
   | {kind: 'cardinal'; bearingDeg: number}
   | {kind: 'notation'; notation: EntryMode['notation']}
-  | {kind: 'azimuthOrigin'; azimuthOrigin: EntryMode['azimuthOrigin']}
-  // The remaining keys come only from a hardware keyboard.
-  | {kind: 'northSouth'; letter: 'N' | 'S'}
-  | {kind: 'eastWest'; letter: 'E' | 'W'}
-  | {kind: 'separator'; character: string}
-  | {kind: 'paste'; course: Course};
+  | {kind: 'azimuthOrigin'; azimuthOrigin: EntryMode['azimuthOrigin']};
 
 /** The text that each field accepts. A key that breaks the pattern is ignored. */
 const FIELD_PATTERNS: Record<EntryField, RegExp> = {
   degrees: /^\d{1,3}(\.\d{0,6})?$/,
   minutes: /^\d{1,2}$/,
   seconds: /^\d{1,2}(\.\d{0,2})?$/,
-  distance: /^[\d, -]{1,9}(\.\d{0,3})?$/,
+  distance: /^\d{0,6}(\.\d{0,3})?$/,
 };
 
 /** Decimal degrees have no minutes or seconds. */
@@ -67,7 +64,8 @@ function setFieldText(
   field: EntryField,
   text: string,
 ): CourseEntry {
-  return text === '' || FIELD_PATTERNS[field].test(text)
+  const isDeletion = entry[field].startsWith(text);
+  return isDeletion || FIELD_PATTERNS[field].test(text)
     ? {...activateField(entry, field), [field]: text, isFieldPristine: false}
     : entry;
 }
@@ -79,17 +77,19 @@ function getTypedText(entry: CourseEntry): string {
 function typeDigit(entry: CourseEntry, digit: string): CourseEntry {
   const {activeField, mode} = entry;
   const text = getTypedText(entry) + digit;
-  // In the azimuth `135 30 15 120.50`, the 15 goes to the distance; the number after it identifies it as seconds.
-  if (mode.notation === 'azimuth' && /^\d\d,? +\d$/.test(text)) {
-    return {...entry, seconds: text.slice(0, 2), distance: digit};
-  }
   const digitCount =
     activeField === 'degrees' && mode.notation === 'azimuth' ? 3 : 2;
   const isFull =
     activeField !== 'distance' &&
     text.length === digitCount &&
     !text.includes('.');
-  const next = setFieldText(entry, activeField, text);
+  const next = setFieldText(
+    activeField === 'minutes' && entry.isFieldPristine
+      ? {...entry, hasUnseparatedMinutes: entry.hasAutoAdvanced}
+      : entry,
+    activeField,
+    text,
+  );
   return isFull ? {...advanceField(next), hasAutoAdvanced: true} : next;
 }
 
@@ -103,8 +103,10 @@ function typeDecimalPoint(entry: CourseEntry): CourseEntry {
       `${degrees}.`,
     );
   }
-  if (hasAutoAdvanced && activeField === 'distance' && /^\d\d$/.test(seconds)) {
-    return setFieldText(entry, 'seconds', `${seconds}.`);
+  if (hasAutoAdvanced && activeField === 'distance') {
+    return /^\d\d$/.test(seconds)
+      ? setFieldText(entry, 'seconds', `${seconds}.`)
+      : setFieldText(entry, 'distance', '.');
   }
   return setFieldText(entry, activeField, `${getTypedText(entry) || 0}.`);
 }
@@ -120,47 +122,12 @@ function deleteCharacter(entry: CourseEntry): CourseEntry {
     : activateField({...entry, northSouth: '', eastWest: ''}, 'degrees');
 }
 
-/** In `N 45 30 15 E`, the 15 goes to the distance; the E or ″ after it identifies it as seconds. */
-function endAngle(entry: CourseEntry): CourseEntry {
-  const typedText = getTypedText(entry).trim();
-  if (entry.activeField === 'degrees' && !typedText) {
-    return entry;
-  }
-  const hasSecondsInDistance = entry.activeField === 'distance' && typedText;
-  return activateField(
-    hasSecondsInDistance ? {...entry, seconds: typedText, distance: ''} : entry,
-    'distance',
-  );
-}
-
-/** Clears the angle, so that `N 4 E` typed over a course keeps none of its minutes or seconds. */
-function startBearing(
-  {mode, distance}: CourseEntry,
-  northSouth: 'N' | 'S',
-): CourseEntry {
-  return {
-    ...createCourseEntry({...mode, notation: 'bearing'}),
-    northSouth,
-    distance,
-  };
-}
-
-function typeEastWest(entry: CourseEntry, eastWest: 'E' | 'W'): CourseEntry {
-  return {...(entry.eastWest ? entry : endAngle(entry)), eastWest};
-}
-
-function typeSeparator(entry: CourseEntry, character: string): CourseEntry {
-  if (character === '"') {
-    return endAngle(entry);
-  }
-  const typedText = getTypedText(entry);
-  if (!typedText) {
+/** A full field has already advanced. Advancing again would put the 10 of `75 → 10` in the seconds. */
+function endField(entry: CourseEntry): CourseEntry {
+  if (entry.hasAutoAdvanced) {
     return activateField(entry, entry.activeField);
   }
-  // The distance keeps its separators, so `25,50` is read, and `25-50` refused, as in any field.
-  return entry.activeField === 'distance'
-    ? setFieldText(entry, 'distance', typedText + character)
-    : advanceField(entry);
+  return getTypedText(entry) ? advanceField(entry) : moveActiveField(entry, 1);
 }
 
 /** Converts a complete bearing; an incomplete one keeps its digits. */
@@ -192,9 +159,7 @@ export function applyKey(entry: CourseEntry, key: KeypadKey): CourseEntry {
     case 'previousField':
       return moveActiveField(entry, -1);
     case 'nextField':
-      return getTypedText(entry)
-        ? advanceField(entry)
-        : moveActiveField(entry, 1);
+      return endField(entry);
     case 'field':
       return activateField(entry, key.field);
     case 'quadrant':
@@ -202,6 +167,11 @@ export function applyKey(entry: CourseEntry, key: KeypadKey): CourseEntry {
         ...(entry.degrees ? entry : activateField(entry, 'degrees')),
         ...QUADRANT_LETTERS[key.quadrant],
       };
+    case 'angle':
+      return activateField(
+        {...entry, ...key.angle, hasUnseparatedMinutes: false},
+        'distance',
+      );
     case 'cardinal':
       return activateField(setEntryBearing(entry, key.bearingDeg), 'distance');
     case 'notation':
@@ -211,16 +181,5 @@ export function applyKey(entry: CourseEntry, key: KeypadKey): CourseEntry {
         ...entry,
         mode: {...entry.mode, azimuthOrigin: key.azimuthOrigin},
       };
-    case 'northSouth':
-      return startBearing(entry, key.letter);
-    case 'eastWest':
-      return typeEastWest(switchNotation(entry, 'bearing'), key.letter);
-    case 'separator':
-      return typeSeparator(entry, key.character);
-    case 'paste':
-      return activateField(
-        createCourseEntry(entry.mode, key.course),
-        'distance',
-      );
   }
 }

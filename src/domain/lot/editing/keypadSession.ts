@@ -3,7 +3,7 @@ import type {Lot} from '../types';
 import {type CourseTarget, getTargetCourse} from './courseEdits';
 import {setEntryBearing} from './courseEntry';
 import {type EditorState, commitLot, undoEdit} from './editorState';
-import {type KeypadKey, applyKey} from './keypad';
+import {type EntryInput, applyInput} from './hardwareKeys';
 import {
   type PendingCourse,
   applyPendingCourse,
@@ -66,10 +66,10 @@ export function discardPendingCourse(state: EditorState): EditorState {
 function pressKey(
   lot: Lot,
   pendingCourse: PendingCourse,
-  key: KeypadKey,
+  key: EntryInput,
 ): PendingCourse {
   const {target} = pendingCourse;
-  const entry = applyKey(pendingCourse.entry, key);
+  const entry = applyInput(pendingCourse.entry, key);
   const stored = getTargetCourse(lot, target);
   return key.kind === 'azimuthOrigin' &&
     stored &&
@@ -80,7 +80,7 @@ function pressKey(
 
 export function pressKeys(
   state: EditorState,
-  keys: readonly KeypadKey[],
+  keys: readonly EntryInput[],
 ): EditorState {
   if (!state.pendingCourse) {
     return state;

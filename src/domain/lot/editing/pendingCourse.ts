@@ -45,7 +45,8 @@ export function hasPendingChanges({lot, pendingCourse}: LotDraft): boolean {
     lot,
     pendingCourse,
   );
-  return isBearingChanged || isDistanceChanged;
+  const hasUnreadText = pendingCourse.entry.typing?.error !== undefined;
+  return isBearingChanged || isDistanceChanged || hasUnreadText;
 }
 
 /** Returns the lot with the pending changes; null when they are incomplete or invalid. */

@@ -1,6 +1,8 @@
 import {normalizeAzimuth} from '@/domain/geodesy';
 
-export type Quadrant = 'NE' | 'SE' | 'SW' | 'NW';
+export const QUADRANTS = ['NE', 'SE', 'SW', 'NW'] as const;
+
+export type Quadrant = (typeof QUADRANTS)[number];
 
 interface QuadrantBearing {
   quadrant: Quadrant;

@@ -5,14 +5,13 @@ import {
   parseAngle,
 } from '@/domain/geodesy';
 
-import {type Quadrant, convertQuadrantToAzimuth} from './bearing';
+import {QUADRANTS, convertQuadrantToAzimuth} from './bearing';
 
 export type BearingResult = {bearingDeg: number} | {error: string};
 
 const FORMAT_ERROR = 'Write a bearing like N 45°30′ E, Due South or 135°30′';
 const MAX_TEXT_LENGTH = 100;
 
-const QUADRANTS: readonly Quadrant[] = ['NE', 'SE', 'SW', 'NW'];
 const CARDINAL_LETTERS = ['N', 'E', 'S', 'W'];
 
 /** A lone "s" is a unit only after a lone "m", as in `45d30m15s`; elsewhere it is south. */
@@ -34,8 +33,9 @@ function extractLetters(text: string): string {
 function parseBearingAngle(text: string): {angleDeg: number} | {error: string} {
   const angle = parseAngle(
     text
-      .replace(/, |(?<=\D),/g, ' ')
-      .replace(/(?<=\d)o(?= ?\d)/, '°')
+      .replace(/,? and |, |(?<=\D),|(?<=[°'])\. /g, ' ')
+      // After one digit, the letter o may be a mistyped zero.
+      .replace(/(?:(?<=\d\d)o|[*^])(?= ?\d)/, '°')
       .replace(/^(\d+)\.(\d\d)\.(\d\d)$/, '$1 $2 $3'),
   );
   if ('error' in angle) {

@@ -7,8 +7,9 @@ import {FieldError} from '@/components/FieldError';
 import {
   type CourseEntry,
   type CourseTarget,
-  type KeypadKey,
+  type EntryInput,
   getTargetCourse,
+  listAngleReadings,
   parseCourseEntry,
   pressKeys,
 } from '@/domain/lot/editing';
@@ -50,7 +51,7 @@ export function CourseKeypad({
   const isBlank = !hasPendingChanges && !getTargetCourse(lot, target);
 
   const handleKey = useCallback(
-    (...keys: KeypadKey[]) => updateState(state => pressKeys(state, keys)),
+    (...keys: EntryInput[]) => updateState(state => pressKeys(state, keys)),
     [updateState],
   );
   // Next on a blank new course ends the entry, like a second Enter at the end of a list.
@@ -80,6 +81,7 @@ export function CourseKeypad({
     'error' in result && (!result.isIncomplete || entry === rejectedEntry)
       ? result
       : null;
+  const angleReadings = visibleError ? listAngleReadings(entry) : [];
   const submitButtons = (
     <SubmitButtons
       isCompact={isCompact}
@@ -97,8 +99,8 @@ export function CourseKeypad({
         isCompact ? 'gap-0.5 px-2 py-1' : 'gap-1.5 px-5 py-3',
       )}>
       <HardwareKeyInput
-        pendingCourse={pendingCourse}
-        onKey={handleKey}
+        entry={entry}
+        onInput={handleKey}
         onEnter={handleNext}
       />
       <KeypadHeader
@@ -127,6 +129,7 @@ export function CourseKeypad({
         <DirectionKeys
           mode={entry.mode}
           letters={entry.northSouth + entry.eastWest}
+          angleReadings={angleReadings.length > 0 ? angleReadings : null}
           isCompact={isCompact}
           onKey={handleKey}
         />

@@ -3,7 +3,12 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import {memo, useState} from 'react';
 import {View} from 'react-native';
 
-import type {EntryMode, KeypadKey} from '@/domain/lot/editing';
+import type {DmsText} from '@/domain/geodesy';
+import {
+  type EntryMode,
+  type KeypadKey,
+  formatAngleReading,
+} from '@/domain/lot/editing';
 import {CARDINAL_NAMES} from '@/domain/lot/traverse';
 
 import {KeyButton} from './KeyButton';
@@ -23,6 +28,8 @@ interface DirectionKeysProps {
   mode: EntryMode;
   /** The entry's compass letters, such as `NE`. */
   letters: string;
+  /** The meanings of an ambiguous angle, which replace the direction keys. */
+  angleReadings: readonly DmsText[] | null;
   isCompact: boolean;
   onKey: (key: KeypadKey) => void;
 }
@@ -30,11 +37,13 @@ interface DirectionKeysProps {
 export const DirectionKeys = memo(function DirectionKeys({
   mode,
   letters,
+  angleReadings,
   isCompact,
   onKey,
 }: DirectionKeysProps) {
   const [isChoosingCardinal, setIsChoosingCardinal] = useState(false);
-  const keySet = isChoosingCardinal ? 'cardinal' : mode.notation;
+  const defaultKeySet = angleReadings ? 'readings' : mode.notation;
+  const keySet = isChoosingCardinal ? 'cardinal' : defaultKeySet;
 
   const chooseCardinal = (name: (typeof CARDINAL_NAMES)[number]) => {
     setIsChoosingCardinal(false);
@@ -69,6 +78,17 @@ export const DirectionKeys = memo(function DirectionKeys({
                 onPress={() => chooseCardinal(name)}
               />
             ))}
+          </KeyRow>
+        ))}
+      {keySet === 'readings' &&
+        angleReadings?.map(angle => (
+          <KeyRow key={angle.degrees}>
+            <KeyButton
+              label={formatAngleReading(angle)}
+              variant="tonal"
+              textClassName={isCompact ? 'text-badge' : undefined}
+              onPress={() => onKey({kind: 'angle', angle})}
+            />
           </KeyRow>
         ))}
       {keySet === 'azimuth' &&

@@ -13,8 +13,10 @@ import {
 import {
   describeVerdict,
   formatBearing,
+  formatCourse,
   formatMisclosure,
 } from '@/domain/lot/traverse';
+import type {Lot} from '@/domain/lot/types';
 import {useOpenLot} from '@/hooks/useOpenLot';
 
 import {previewLotAtom} from '../../atoms';
@@ -33,13 +35,33 @@ function describeEntry({entry, target}: PendingCourse): string | null {
   if (bearingText && hasDecimalDegrees(entry)) {
     return `Decimal degrees = ${bearingText}`;
   }
-  if (!entry.degrees && entry.mode.notation === 'azimuth') {
-    return 'Type 4°05′ as 004 05';
+  if (entry.typing?.error) {
+    return `Typed: ${entry.typing.text}`;
   }
-  if (!entry.degrees && entry.eastWest) {
-    return 'Type 4°05′ as 04 05';
+  const isTypingAngle =
+    !entry.typing &&
+    !entry.distance &&
+    entry.minutes.length < 2 &&
+    entry.activeField !== 'distance';
+  if (isTypingAngle && entry.mode.notation === 'azimuth') {
+    return 'For 4°, tap 004, or 4 and the arrow';
+  }
+  if (isTypingAngle && entry.eastWest) {
+    return 'For 4°, tap 04, or 4 and the arrow';
   }
   return target.kind === 'tieLine' ? 'From the tie point to corner 1' : null;
+}
+
+/** Repeats the course before a blank one, because the keypad covers the list on a phone. */
+function describePreviousCourse(
+  {tieLine, courses}: Lot,
+  {entry, target}: PendingCourse,
+): string | null {
+  if (target.kind !== 'new' || entry.degrees || entry.distance) {
+    return null;
+  }
+  const course = courses[target.index - 1] ?? tieLine;
+  return course && `Previous: ${formatCourse(course)}`;
 }
 
 /** One line under the fields: what was understood, or else the live closure. */
@@ -54,7 +76,13 @@ export function EntryStatus({pendingCourse}: {pendingCourse: PendingCourse}) {
       courses.length > 0
         ? `${formatMisclosure(misclosure)} from corner 1`
         : 'Starts at corner 1';
-    return <Text variant="caption">{entryText ?? closureText}</Text>;
+    return (
+      <Text variant="caption">
+        {entryText ??
+          describePreviousCourse(openLot.lot, pendingCourse) ??
+          closureText}
+      </Text>
+    );
   }
 
   const {tone, icon} = VERDICT_STYLES[verdict];

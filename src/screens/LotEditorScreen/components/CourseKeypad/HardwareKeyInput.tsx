@@ -2,25 +2,14 @@ import {useEffect, useRef, useState} from 'react';
 import {TextInput, type TextInputKeyPressEvent} from 'react-native';
 
 import {
-  type CourseTarget,
+  type CourseEntry,
+  type EntryInput,
   type KeypadKey,
-  type PendingCourse,
-  convertTextChangeToKeys,
+  convertTextChange,
 } from '@/domain/lot/editing';
 
-interface InputState {
-  text: string;
-  /** The course of the latest key, whose text begins at `startIndex`. */
-  target: CourseTarget | null;
-  startIndex: number;
-}
-
 /** Backspace is reported only when it has a character to delete. Zero-width ones cause no scrolling. */
-const INITIAL_STATE: InputState = {
-  text: '\u200B'.repeat(100),
-  target: null,
-  startIndex: 0,
-};
+const INITIAL_TEXT = '\u200B'.repeat(100);
 
 /** Not every platform reports these keys; the separators and Enter work on all. */
 const ARROW_KEYS: Record<string, KeypadKey | undefined> = {
@@ -29,50 +18,37 @@ const ARROW_KEYS: Record<string, KeypadKey | undefined> = {
 };
 
 interface HardwareKeyInputProps {
-  pendingCourse: PendingCourse;
-  onKey: (...keys: KeypadKey[]) => void;
+  entry: CourseEntry;
+  onInput: (...inputs: EntryInput[]) => void;
   onEnter: () => void;
 }
 
 /** An invisible text input that holds the focus and never opens the soft keyboard. */
 export function HardwareKeyInput({
-  pendingCourse,
-  onKey,
+  entry,
+  onInput,
   onEnter,
 }: HardwareKeyInputProps) {
   const inputRef = useRef<TextInput>(null);
   // The text is reset only on blur, because a reset races with fast typing.
-  const [{text, target, startIndex}, setInput] = useState(INITIAL_STATE);
+  const [text, setText] = useState(INITIAL_TEXT);
 
   // A pressed key can take the focus. The timeout restores it after the redraw.
   useEffect(() => {
     const timeoutId = setTimeout(() => inputRef.current?.focus(), 0);
     return () => clearTimeout(timeoutId);
-  }, [pendingCourse]);
+  }, [entry]);
 
   const handleChangeText = (nextText: string) => {
-    const nextStartIndex = Math.min(
-      target === pendingCourse.target ? startIndex : text.length,
-      nextText.length,
-    );
-    setInput({
-      text: nextText,
-      startIndex: nextStartIndex,
-      target: pendingCourse.target,
-    });
-    onKey(
-      ...convertTextChangeToKeys(
-        text.slice(nextStartIndex),
-        nextText.slice(nextStartIndex),
-      ),
-    );
+    setText(nextText);
+    onInput(...convertTextChange(text, nextText));
   };
 
   const handleKeyPress = (event: TextInputKeyPressEvent) => {
     const key = ARROW_KEYS[event.nativeEvent.key];
     if (key) {
       event.preventDefault();
-      onKey(key);
+      onInput(key);
     }
   };
 
@@ -86,7 +62,7 @@ export function HardwareKeyInput({
       onChangeText={handleChangeText}
       onKeyPress={handleKeyPress}
       onSubmitEditing={() => onEnter()}
-      onBlur={() => setInput(INITIAL_STATE)}
+      onBlur={() => setText(INITIAL_TEXT)}
       blurOnSubmit={false}
       showSoftInputOnFocus={false}
       autoCapitalize="none"
