@@ -21,6 +21,8 @@ import {createSavedLot, getLotRows, swipeRowLeft} from './support/lotList';
 
 const EMPTY_STATE = 'No lots yet – create one';
 
+test.use({hasTouch: true});
+
 test.beforeEach(({openApp}) => openApp());
 
 test('acceptance 10: a swipe and a confirmation delete the lot', async ({

@@ -9,8 +9,7 @@ import {
   getCourseRow,
 } from './support/lotEditor';
 import {getPlot} from './support/lotPlot';
-
-const GESTURE_STEP_COUNT = 10;
+import {dragFingers} from './support/touch';
 
 function getLayer(page: Page, layer: string): Locator {
   return getPlot(page).getByTestId(`plot:${layer}`);
@@ -22,23 +21,19 @@ function measureBoundary(page: Page): Promise<DOMRect> {
   );
 }
 
-/** Moves two fingers apart from the middle of the lot. */
-async function pinchOpen(page: Page): Promise<void> {
-  const {x, y, width, height} = await measureBoundary(page);
-  const session = await page.context().newCDPSession(page);
-  for (let step = 0; step <= GESTURE_STEP_COUNT; step++) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: step === 0 ? 'touchStart' : 'touchMove',
-      touchPoints: [-1, 1].map(side => ({
-        x: x + width / 2 + side * (30 + 6 * step),
-        y: y + height / 2,
-      })),
-    });
-  }
-  await session.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
+/** Closing the keypad resizes the plot, which is redrawn only after its layout event. */
+async function measureFittedBoundary(page: Page): Promise<DOMRect> {
+  await expect(page.getByTestId('course-keypad')).toBeHidden();
+  await expect
+    .poll(() =>
+      getPlot(page).evaluate(
+        plot =>
+          plot.clientHeight -
+          Number(plot.querySelector('svg')?.getAttribute('height')),
+      ),
+    )
+    .toBe(0);
+  return measureBoundary(page);
 }
 
 test.use({hasTouch: true});
@@ -47,7 +42,7 @@ test.beforeEach(({openApp}) => openApp());
 
 test('a tap on a line selects its course', async ({page}) => {
   await createLot(page, RECTANGLE_LOT);
-  const {x, y, width} = await measureBoundary(page);
+  const {x, y, width} = await measureFittedBoundary(page);
 
   await page.touchscreen.tap(x + width / 2, y + 10);
 
@@ -58,14 +53,23 @@ test('a tap on a line selects its course', async ({page}) => {
   await expect(getLayer(page, 'selection')).toBeAttached();
 });
 
+test('a tap on a line scrolls its row into view', async ({page}) => {
+  await createLot(page, RECTANGLE_LOT);
+  const {x, width, bottom} = await measureFittedBoundary(page);
+
+  await page.touchscreen.tap(x + width / 2, bottom);
+
+  await expect(getCourseRow(page, 'Course 4–1')).toBeInViewport({ratio: 0.9});
+});
+
 test('a drag pans the plot and selects nothing', async ({page}) => {
   await createLot(page, RECTANGLE_LOT);
-  const {x, y, width} = await measureBoundary(page);
+  const {x, y, width} = await measureFittedBoundary(page);
 
-  await page.mouse.move(x + width / 2, y);
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2 - 80, y, {steps: GESTURE_STEP_COUNT});
-  await page.mouse.up();
+  await dragFingers(page, {
+    from: {x: x + width / 2, y},
+    to: {x: x + width / 2 - 80, y},
+  });
 
   await expect
     .poll(async () => (await measureBoundary(page)).x)
@@ -75,9 +79,15 @@ test('a drag pans the plot and selects nothing', async ({page}) => {
 
 test('a pinch zooms in, and Fit restores the view', async ({page}) => {
   await createLot(page, RECTANGLE_LOT);
-  const fitted = await measureBoundary(page);
+  const fitted = await measureFittedBoundary(page);
 
-  await pinchOpen(page);
+  const x = fitted.x + fitted.width / 2;
+  const y = fitted.y + fitted.height / 2;
+  await dragFingers(
+    page,
+    {from: {x: x - 30, y}, to: {x: x - 90, y}},
+    {from: {x: x + 30, y}, to: {x: x + 90, y}},
+  );
   await expect
     .poll(async () => (await measureBoundary(page)).width)
     .toBeGreaterThan(1.5 * fitted.width);

@@ -2,6 +2,7 @@ import type {Locator, Page} from '@playwright/test';
 
 import {getButton} from './app';
 import {type LotInput, createLot, saveLot} from './lotEditor';
+import {dragFingers, getCenter} from './touch';
 
 const SWIPE_DISTANCE = 200;
 
@@ -17,16 +18,9 @@ export async function createSavedLot(page: Page, lot: LotInput): Promise<void> {
 }
 
 export async function swipeRowLeft(row: Locator): Promise<void> {
-  await row.hover();
-  const box = await row.boundingBox();
-  if (!box) {
-    throw new Error('The row to swipe is not visible');
-  }
-  const {mouse} = row.page();
-  const startX = box.x + box.width - 60;
-  const y = box.y + box.height / 2;
-  await mouse.move(startX, y);
-  await mouse.down();
-  await mouse.move(startX - SWIPE_DISTANCE, y, {steps: 12});
-  await mouse.up();
+  const {x, y} = await getCenter(row);
+  await dragFingers(row.page(), {
+    from: {x: x + SWIPE_DISTANCE / 2, y},
+    to: {x: x - SWIPE_DISTANCE / 2, y},
+  });
 }
