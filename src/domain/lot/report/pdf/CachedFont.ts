@@ -9,10 +9,16 @@ interface Glyph {
 
 /** OpenType features that do nothing to a single character, but take time to load. */
 const DISABLED_FEATURES = Object.fromEntries(
-  'calt ccmp dnom frac kern liga locl mark mkmk numr'
+  'calt ccmp clig dnom frac kern liga locl mark mkmk numr'
     .split(' ')
     .map(tag => [tag, false]),
 );
+
+/** The code of glyph 0, which a font draws for a character that it lacks. */
+const MISSING_GLYPH_CODE = '0000';
+
+/** Emoji, their modifiers and combining marks: a name reads the same without them. */
+const OMISSIBLE_CHARACTER = /[\p{So}\p{Sk}\p{M}\p{Cf}]/u;
 
 /**
  * An embedded font that encodes each character once. pdf-lib shapes every
@@ -52,11 +58,19 @@ export class CachedFont {
   }
 
   private loadGlyph(character: string): Glyph {
-    const glyph = {
+    const ownGlyph = this.encodeCharacter(character);
+    const glyph =
+      ownGlyph.code === MISSING_GLYPH_CODE
+        ? this.encodeCharacter(OMISSIBLE_CHARACTER.test(character) ? '' : '?')
+        : ownGlyph;
+    this.glyphs.set(character, glyph);
+    return glyph;
+  }
+
+  private encodeCharacter(character: string): Glyph {
+    return {
       code: this.embeddedFont.encodeText(character).asString(),
       width: this.embeddedFont.widthOfTextAtSize(character, 1),
     };
-    this.glyphs.set(character, glyph);
-    return glyph;
   }
 }

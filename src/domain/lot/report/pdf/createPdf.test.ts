@@ -47,6 +47,14 @@ it('states the name, datum, zone, bearing basis, verdict and a sample tie point'
   );
 });
 
+it.each([
+  ['omits an emoji', 'Lot 7🏠\uFE0F', 'Lot 7'],
+  ['marks a letter that the font lacks', 'Lot 7 陳', 'Lot 7 ?'],
+])('%s', async (_description, name, expectedText) => {
+  const {pages} = await renderLot(createTagaytayLot({name}));
+  expect(pages[0]?.texts).toContain(expectedText);
+});
+
 it('draws the boundary at the scale that it states', async () => {
   const {pages} = await renderLot(createTestLot(RECTANGLE_COURSES));
   const [, unitSize, southY, northY] =
