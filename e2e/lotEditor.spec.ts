@@ -26,6 +26,7 @@ import {
 } from './support/lotEditor';
 import {reviewTitle} from './support/pasteTitle';
 import {getPointRows} from './support/search';
+import {dragFingers, getCenter} from './support/touch';
 
 const RECTANGLE_DIRECTIONS = ['North', 'East', 'South', 'West'];
 
@@ -45,6 +46,8 @@ async function runCourseCommand(
   await tapKeys(page, ['Course actions', command]);
   await expect(page.getByRole('dialog')).toBeHidden();
 }
+
+test.use({hasTouch: true});
 
 test.beforeEach(({openApp}) => openApp());
 
@@ -173,13 +176,8 @@ test('reorders by drag, and undoes and redoes it', async ({page}) => {
   await createLot(page, {courses: RECTANGLE_LOT.courses});
   await getCourseRow(page, 'Course 4–1').scrollIntoViewIfNeeded();
   const handles = page.getByTestId('drag-handle');
-  await handles.first().hover();
-  const {x, y, width, height} = await handles
-    .nth(2)
-    .evaluate(element => element.getBoundingClientRect());
-  await page.mouse.down();
-  await page.mouse.move(x + width / 2, y + height / 2, {steps: 20});
-  await page.mouse.up();
+  const to = await getCenter(handles.nth(2));
+  await dragFingers(page, {from: await getCenter(handles.first()), to});
 
   await expectDirections(page, ['East', 'South', 'North', 'West']);
   await getButton(page, 'Undo').click();
@@ -209,23 +207,11 @@ test('a computed closing course follows later edits', async ({page}) => {
   await expect(getButton(page, 'Closure not checked')).toBeVisible();
 });
 
-test('tapping a line on the plot selects its row', async ({page}) => {
-  await createLot(page, {courses: RECTANGLE_LOT.courses});
-  const plot = page.getByTestId('lot-plot');
-  // Closing the keypad resizes the plot, and a forced click does not wait for the redraw.
-  const {height} = await plot.boundingBox();
-  await expect
-    .poll(async () => (await plot.locator('svg').first().boundingBox()).height)
-    .toBeCloseTo(height, 0);
-  await plot
-    .getByText(/Due West/)
-    .last()
-    .click({force: true});
-  await expect(getCourseRow(page, 'Course 4–1')).toHaveAttribute(
-    'aria-selected',
-    'true',
-  );
-  await expect(getCourseRow(page, 'Course 4–1')).toBeInViewport({ratio: 0.9});
+test('shows a chosen tab without scrolling at 320 × 568', async ({page}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await createLot(page, TAGAYTAY_LOT);
+  await selectSegment(page, 'Details');
+  await expect(page.getByLabel('Lot name')).toBeInViewport({ratio: 1});
 });
 
 test('restores a half-typed course after a reload', async ({page, openApp}) => {

@@ -4,7 +4,12 @@ import {readFile} from 'node:fs/promises';
 import {readPdf} from '../dev/testing/readPdf';
 import {getButton} from './support/app';
 import {expect, test} from './support/fixtures';
-import {RECTANGLE_LOT, createLot} from './support/lotEditor';
+import {
+  RECTANGLE_LOT,
+  createLot,
+  getCourseRow,
+  tapKeys,
+} from './support/lotEditor';
 import {createTiedLot} from './support/lotPlot';
 
 const LOT_NAME = 'Lot 5/A: Piñas & Sons <1>';
@@ -55,6 +60,15 @@ test('shares a tied lot in each format, as a named file', async ({page}) => {
     expect(text).toContain('600.00');
     expect(text).toContain('The tie point is a sample');
   }
+});
+
+test('shares the course that is still on the keypad', async ({page}) => {
+  await createLot(page, RECTANGLE_LOT);
+  await getCourseRow(page, 'Tie line').click();
+  await tapKeys(page, ['SW', 'Share']);
+
+  const {content} = await downloadExport(page, /CSV/);
+  expect(content.toString()).toContain('TP,1,S 45°00′ W');
 });
 
 test('says which formats need a tie point', async ({page}) => {

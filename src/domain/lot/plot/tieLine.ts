@@ -176,7 +176,9 @@ export function placeMonumentLabel(
   monument: Point,
   collisions: CollisionIndex,
 ): PlotLabel[] {
-  const texts = [truncateText(name, MAX_NAME_LENGTH)];
+  // A typed name may continue with the survey number and the town.
+  const [monumentId = name] = name.split(', ');
+  const texts = [truncateText(monumentId, MAX_NAME_LENGTH)];
   return placeFirstFree(
     listPointCandidates('tie', texts, monument, MONUMENT_RADIUS),
     collisions,

@@ -2,16 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Plus from 'lucide-react-native/icons/plus';
-import {useWindowDimensions} from 'react-native';
 
 import {ActionBar} from '@/components/ActionBar';
 import {Button} from '@/components/Button';
 import {IconButton} from '@/components/IconButton';
 
-import {ShareButton} from './ShareButton';
-
-/** Below this window width, Paste title shows only its icon. */
-const MIN_WIDTH_FOR_LABELS = 360;
+import {useEditorSize} from '../useEditorSize';
 
 interface EditorActionBarProps {
   isCornersTab: boolean;
@@ -23,7 +19,7 @@ export function EditorActionBar({
   onAddCourse,
 }: EditorActionBarProps) {
   const navigation = useNavigation();
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LABELS;
+  const {isNarrow} = useEditorSize();
   const pasteProps = {
     label: 'Paste title',
     icon: ClipboardPaste,
@@ -33,7 +29,6 @@ export function EditorActionBar({
 
   return (
     <ActionBar>
-      <ShareButton />
       {isCornersTab ? (
         <Button
           label="Stake-out"

@@ -7,6 +7,7 @@ import {getAppendTarget} from '@/domain/lot/editing';
 import {useIsTablet} from '@/hooks/useIsTablet';
 import {useOpenLot} from '@/hooks/useOpenLot';
 
+import {useEditorSize} from '../useEditorSize';
 import {CourseList, type CourseListProps} from './CourseList';
 import {EditorActionBar} from './EditorActionBar';
 import {LotDetails} from './LotDetails';
@@ -24,17 +25,20 @@ export function EditorTabs(listProps: CourseListProps) {
   const {lot, computation} = useOpenLot();
   const isTablet = useIsTablet();
   const [tabName, setTabName] = useState<TabName>('courses');
+  const {isShort} = useEditorSize();
+  // In a short window the results would fill the pane and hide the tab just chosen.
+  const hasResults = !isTablet && (!isShort || tabName === 'courses');
 
   // The header scrolls with each tab, which leaves room for the rows on a small phone.
   const header = (
     <View>
-      {!isTablet && <LotResults />}
+      {hasResults && <LotResults />}
       <SegmentedControl
         label="Lot sections"
         segments={TABS}
         value={tabName}
         onChange={setTabName}
-        className="mx-5"
+        className={hasResults ? 'mx-5' : 'mx-5 mt-2'}
       />
     </View>
   );

@@ -41,7 +41,7 @@ export function LotEditor() {
   return (
     <ScreenLayout>
       {(!keypadTarget || height >= MIN_HEIGHT_FOR_HEADER_AND_KEYPAD) && (
-        <EditorHeader onInvalidEntry={actions.finishEntry} />
+        <EditorHeader actions={actions} isKeypadOpen={keypadTarget !== null} />
       )}
       <EditorPanes
         isKeypadOpen={keypadTarget !== null}

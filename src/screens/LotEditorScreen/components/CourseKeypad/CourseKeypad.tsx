@@ -1,6 +1,6 @@
 import {useAtomValue, useSetAtom} from 'jotai';
 import {useCallback, useEffect} from 'react';
-import {BackHandler, View, useWindowDimensions} from 'react-native';
+import {BackHandler, View} from 'react-native';
 
 import {updateEditorStateAtom} from '@/atoms/lotEditorAtoms';
 import {FieldError} from '@/components/FieldError';
@@ -18,6 +18,7 @@ import {mergeClasses} from '@/utils/mergeClasses';
 
 import {hasPendingChangesAtom, pendingCourseAtom} from '../../atoms';
 import type {CourseActions} from '../../useCourseActions';
+import {useEditorSize} from '../../useEditorSize';
 import {DigitKeys} from './DigitKeys';
 import {DirectionKeys} from './DirectionKeys';
 import {EntryFields} from './EntryFields';
@@ -25,9 +26,6 @@ import {EntryStatus} from './EntryStatus';
 import {HardwareKeyInput} from './HardwareKeyInput';
 import {KeypadHeader} from './KeypadHeader';
 import {SubmitButtons} from './SubmitButtons';
-
-/** In a shorter window the keypad is compact, which keeps the plot in view. */
-const MIN_HEIGHT_FOR_FULL_SIZE = 740;
 
 interface CourseKeypadProps {
   target: CourseTarget;
@@ -47,7 +45,7 @@ export function CourseKeypad({
   const pendingCourse = useAtomValue(pendingCourseAtom);
   const hasPendingChanges = useAtomValue(hasPendingChangesAtom);
   const updateState = useSetAtom(updateEditorStateAtom);
-  const isCompact = useWindowDimensions().height < MIN_HEIGHT_FOR_FULL_SIZE;
+  const {isShort: isCompact} = useEditorSize();
   const isBlank = !hasPendingChanges && !getTargetCourse(lot, target);
 
   const handleKey = useCallback(
