@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 
 import type {LotComputation} from '@/domain/lot';
 import {
@@ -82,7 +83,7 @@ export function InteractivePlot({
     ],
   );
 
-  const selectLineAt = (point: Point) => {
+  const selectLineAt = useLatestCallback((point: Point) => {
     const line = findNearestLine(layout.visibleLines, point);
     if (!line || line.distance > MAX_TAP_DISTANCE) {
       return;
@@ -92,10 +93,10 @@ export function InteractivePlot({
     } else {
       onSelectCourse?.(line.id);
     }
-  };
+  });
 
   // The middle of a lot is empty, so zooming in centres the selected or the nearest line.
-  const zoomOnLine = (factor: number) => {
+  const zoomOnLine = useLatestCallback((factor: number) => {
     const center = {x: size.width / 2, y: size.height / 2};
     const selectedLine = layout.visibleLines.find(
       ({id}) => id === selectedLineId,
@@ -108,16 +109,17 @@ export function InteractivePlot({
       panBy({x: center.x - line.point.x, y: center.y - line.point.y});
     }
     zoomBy(factor, center);
-  };
+  });
+
+  const gesture = useMemo(
+    () =>
+      createPlotGesture({onTap: selectLineAt, onPan: panBy, onPinch: zoomBy}),
+    [selectLineAt, panBy, zoomBy],
+  );
 
   return (
     <>
-      <GestureDetector
-        gesture={createPlotGesture({
-          onTap: selectLineAt,
-          onPan: panBy,
-          onPinch: zoomBy,
-        })}>
+      <GestureDetector gesture={gesture}>
         <View
           accessible
           role="img"

@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Scan from 'lucide-react-native/icons/scan';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import {memo} from 'react';
 import {View} from 'react-native';
 
 import {SHADOWS} from '@/constants/tokens';
@@ -17,7 +18,11 @@ interface ZoomControlsProps {
 }
 
 /** Zooms without a pinch, for one hand or a screen reader. A fitted plot shows one button. */
-export function ZoomControls({isFitted, onZoom, onFit}: ZoomControlsProps) {
+export const ZoomControls = memo(function ZoomControls({
+  isFitted,
+  onZoom,
+  onFit,
+}: ZoomControlsProps) {
   return (
     <View
       style={SHADOWS.floating}
@@ -39,4 +44,4 @@ export function ZoomControls({isFitted, onZoom, onFit}: ZoomControlsProps) {
       />
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import {useMemo, useState} from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import type {LotComputation} from '@/domain/lot';
 import {
@@ -43,13 +44,15 @@ export function usePlotViewport(
       clampCenter(update(current ?? fitted), fitted, frame),
     );
 
+  // The callbacks are stable, so a redraw rebuilds neither the gestures nor the buttons.
   return {
     viewport: userViewport ?? fitted,
     isFitted: userViewport === null,
-    resetViewport: () => setUserViewport(null),
-    panBy: (translation: Point) =>
+    resetViewport: useLatestCallback(() => setUserViewport(null)),
+    panBy: useLatestCallback((translation: Point) =>
       updateViewport(viewport => panViewport(viewport, translation)),
-    zoomBy: (factor: number, focalPoint: Point) =>
+    ),
+    zoomBy: useLatestCallback((factor: number, focalPoint: Point) =>
       updateViewport(viewport =>
         zoomViewport(
           viewport,
@@ -58,5 +61,6 @@ export function usePlotViewport(
           frame,
         ),
       ),
+    ),
   };
 }

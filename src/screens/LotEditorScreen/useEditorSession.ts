@@ -63,7 +63,8 @@ export function useEditorSession(params: StackRoutes['LotEditor']) {
     const unsubscribe = store.sub(editorStateAtom, () => {
       const state = store.get(editorStateAtom);
       if (state?.lot.id === initialState.lot.id) {
-        void writeDraft(state);
+        // The timeout lets the edit be drawn before it is stored.
+        setTimeout(() => void writeDraft(state), 0);
       }
     });
     return () => {

@@ -96,11 +96,7 @@ export function CourseKeypad({
         'border-t border-border bg-surface',
         isCompact ? 'gap-0.5 px-2 py-1' : 'gap-1.5 px-5 py-3',
       )}>
-      <HardwareKeyInput
-        entry={entry}
-        onInput={handleKey}
-        onEnter={handleNext}
-      />
+      <HardwareKeyInput onInput={handleKey} onEnter={handleNext} />
       <KeypadHeader
         target={target}
         notation={entry.mode.notation}

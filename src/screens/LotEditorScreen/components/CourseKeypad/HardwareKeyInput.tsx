@@ -1,12 +1,14 @@
-import {useEffect, useRef, useState} from 'react';
+import {useStore} from 'jotai';
+import {memo, useEffect, useRef, useState} from 'react';
 import {TextInput, type TextInputKeyPressEvent} from 'react-native';
 
 import {
-  type CourseEntry,
   type EntryInput,
   type KeypadKey,
   convertTextChange,
 } from '@/domain/lot/editing';
+
+import {pendingCourseAtom} from '../../atoms';
 
 /** Backspace is reported only when it has a character to delete. Zero-width ones cause no scrolling. */
 const INITIAL_TEXT = '\u200B'.repeat(100);
@@ -18,26 +20,28 @@ const ARROW_KEYS: Record<string, KeypadKey | undefined> = {
 };
 
 interface HardwareKeyInputProps {
-  entry: CourseEntry;
   onInput: (...inputs: EntryInput[]) => void;
   onEnter: () => void;
 }
 
 /** An invisible text input that holds the focus and never opens the soft keyboard. */
-export function HardwareKeyInput({
-  entry,
+export const HardwareKeyInput = memo(function HardwareKeyInput({
   onInput,
   onEnter,
 }: HardwareKeyInputProps) {
+  const store = useStore();
   const inputRef = useRef<TextInput>(null);
   // The text is reset only on blur, because a reset races with fast typing.
   const [text, setText] = useState(INITIAL_TEXT);
 
   // A pressed key can take the focus. The timeout restores it after the redraw.
-  useEffect(() => {
-    const timeoutId = setTimeout(() => inputRef.current?.focus(), 0);
-    return () => clearTimeout(timeoutId);
-  }, [entry]);
+  useEffect(
+    () =>
+      store.sub(pendingCourseAtom, () => {
+        setTimeout(() => inputRef.current?.focus(), 0);
+      }),
+    [store],
+  );
 
   const handleChangeText = (nextText: string) => {
     setText(nextText);
@@ -74,4 +78,4 @@ export function HardwareKeyInput({
       className="absolute left-0 top-0 h-px w-px opacity-0"
     />
   );
-}
+});
