@@ -14,7 +14,11 @@ import {
   openPoint,
   typeSearchText,
 } from './support/search';
-import {fillTagaytayTiePoint, openTiePointForm} from './support/tiePoint';
+import {
+  fillTagaytayTiePoint,
+  openTiePointForm,
+  typeTagaytayTiePoint,
+} from './support/tiePoint';
 
 test.beforeEach(async ({page, openApp}) => {
   await bundleSearchPoints(page);
@@ -100,4 +104,16 @@ test('a pasted list of positions is refused', async ({page}) => {
   await pasteIntoField(page, 'Easting', 'Lat 14 Lon 121; Lat 15 Lon 122');
 
   await expect(page.getByRole('alert')).toContainText('several positions');
+});
+
+test('marks restored values that the lot does not use', async ({page}) => {
+  await openNewLot(page);
+  await typeTagaytayTiePoint(page);
+  await page.getByTestId('tie-point-row').click();
+  await getField(page, 'Easting').fill('498 000');
+  await expect(getVisibleText(page, 'Not used yet')).toBeHidden();
+  await getButton(page, 'Back').click();
+
+  await page.getByTestId('tie-point-row').click();
+  await expect(getVisibleText(page, 'Not used yet')).toBeVisible();
 });

@@ -90,4 +90,6 @@ test('lot editor: loading, error and empty', async ({page}) => {
   await captureScreen(page, 'lot-editor-empty');
   await getButton(page, 'Add course').click();
   await captureScreen(page, 'lot-editor-keypad-empty');
+  await tapKeys(page, ['NE', ...'430', 'Next field']);
+  await captureScreen(page, 'lot-editor-keypad-ambiguous');
 });

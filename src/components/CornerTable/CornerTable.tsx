@@ -46,7 +46,7 @@ export function CornerTable({lot, computation, header}: CornerTableProps) {
           {header}
           <CornerTableHeader
             tiePoint={tiePoint}
-            isAdjusted={computation.isAdjusted}
+            computation={computation}
             includesWgs84={includesWgs84}
             onToggleWgs84={setIncludesWgs84}
             onCopyAll={() =>

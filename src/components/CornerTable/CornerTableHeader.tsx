@@ -1,16 +1,17 @@
 import Copy from 'lucide-react-native/icons/copy';
 import {View} from 'react-native';
 
-import type {TiePoint} from '@/domain/lot';
+import type {LotComputation, TiePoint} from '@/domain/lot';
 
 import {AdjustmentBadge} from '../AdjustmentBadge';
 import {Button} from '../Button';
+import {ClosureBadge} from '../ClosureBadge';
 import {SwitchRow} from '../SwitchRow';
 import {TiePointBadges} from '../TiePointBadges';
 
 interface CornerTableHeaderProps {
   tiePoint: TiePoint;
-  isAdjusted: boolean;
+  computation: LotComputation;
   includesWgs84: boolean;
   onToggleWgs84: (includesWgs84: boolean) => void;
   onCopyAll: () => void;
@@ -18,11 +19,13 @@ interface CornerTableHeaderProps {
 
 export function CornerTableHeader({
   tiePoint,
-  isAdjusted,
+  computation,
   includesWgs84,
   onToggleWgs84,
   onCopyAll,
 }: CornerTableHeaderProps) {
+  const {isAdjusted, isAreaUnreliable} = computation;
+
   return (
     <View className="gap-1.5 px-5 pb-1.5">
       <View className="flex-row items-center justify-between gap-4">
@@ -40,9 +43,10 @@ export function CornerTableHeader({
           onPress={onCopyAll}
         />
       </View>
-      {isAdjusted && (
-        <View className="flex-row">
-          <AdjustmentBadge />
+      {(isAdjusted || isAreaUnreliable) && (
+        <View className="flex-row flex-wrap gap-1.5">
+          {isAreaUnreliable && <ClosureBadge computation={computation} />}
+          {isAdjusted && <AdjustmentBadge />}
         </View>
       )}
       <TiePointBadges tiePoint={tiePoint} />

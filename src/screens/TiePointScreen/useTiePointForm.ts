@@ -35,8 +35,8 @@ export function useTiePointForm({id: lotId, tiePoint}: Lot) {
   });
   const {values: entry, replaceValues} = useLiveValidation(form);
   const entryKey = hashKey([entry]);
-  const needsDraft =
-    draft?.lotId === lotId || entryKey !== hashKey([storedEntry]);
+  const isEdited = entryKey !== hashKey([storedEntry]);
+  const needsDraft = draft?.lotId === lotId || isEdited;
 
   useEffect(() => {
     if (needsDraft) {
@@ -74,6 +74,7 @@ export function useTiePointForm({id: lotId, tiePoint}: Lot) {
     ...paste,
     form,
     entry,
+    isEdited,
     pasteError: refusal?.entryKey === entryKey ? refusal.error : undefined,
     selectFormat,
     resetPosition: () =>

@@ -1,9 +1,10 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
-import {type ComponentRef, type ReactNode, useRef} from 'react';
+import {type ComponentRef, type ReactNode, useRef, useState} from 'react';
 
 import {ActionBar} from '@/components/ActionBar';
 import {Button} from '@/components/Button';
 import {EmptyState} from '@/components/EmptyState';
+import {Notice} from '@/components/Notice';
 import {ScrollBody} from '@/components/ScrollBody';
 import {SplitView} from '@/components/SplitView';
 import {TypedTiePointCard} from '@/components/TypedTiePointCard';
@@ -24,7 +25,9 @@ export function TiePointForm({header, lot, onChoose}: TiePointFormProps) {
   const isTablet = useIsTablet();
   const scrollRef = useRef<ComponentRef<typeof ScrollBody>>(null);
   const tiePointForm = useTiePointForm(lot);
-  const {form, entry} = tiePointForm;
+  const {form, entry, isEdited} = tiePointForm;
+  // A restored draft could be mistaken for the lot's own tie point.
+  const [isRestoredDraft] = useState(isEdited);
   const {data: tiePoint} = typedTiePointSchema.safeParse(entry);
   const preview = tiePoint && (
     <TypedTiePointCard
@@ -50,6 +53,13 @@ export function TiePointForm({header, lot, onChoose}: TiePointFormProps) {
         <>
           {header}
           <ScrollBody ref={scrollRef} className="gap-3">
+            {isRestoredDraft && isEdited && (
+              <Notice
+                tone="warning"
+                title="Not used yet"
+                message="You typed these values earlier. The lot does not have them."
+              />
+            )}
             <TiePointFields tiePointForm={tiePointForm} />
             {!isTablet && preview}
           </ScrollBody>
