@@ -7,7 +7,7 @@ import {IconButton} from './IconButton';
 import {Text} from './Text';
 
 interface ScreenHeaderProps {
-  title: string;
+  title?: string;
   subtitle?: string;
   /** Actions, shown at the right. */
   children?: ReactNode;
@@ -25,9 +25,11 @@ export function ScreenHeader({title, subtitle, children}: ScreenHeaderProps) {
         onPress={() => navigation.goBack()}
       />
       <View className="flex-1 pr-1">
-        <Text variant="headline" role="heading" numberOfLines={1}>
-          {title}
-        </Text>
+        {title ? (
+          <Text variant="headline" role="heading" numberOfLines={1}>
+            {title}
+          </Text>
+        ) : null}
         {subtitle ? (
           <Text variant="caption" numberOfLines={1}>
             {subtitle}

@@ -69,6 +69,8 @@ export const HardwareKeyInput = memo(function HardwareKeyInput({
       onBlur={() => setText(INITIAL_TEXT)}
       blurOnSubmit={false}
       showSoftInputOnFocus={false}
+      // An iPad would draw its shortcut bar over the bottom keys.
+      disableKeyboardShortcuts
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
