@@ -6,7 +6,6 @@ import {
   type EntryField,
   type EntryMode,
   QUADRANT_LETTERS,
-  createCourseEntry,
   hasDecimalDegrees,
   parseEntryBearing,
   setEntryBearing,

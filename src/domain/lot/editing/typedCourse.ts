@@ -11,7 +11,7 @@ import {
 } from './courseEntry';
 import {type KeypadKey, applyKey} from './keypad';
 
-export interface TypedCourse {
+interface TypedCourse {
   /** The fields, as far as the text fills them. */
   entry: CourseEntry;
   /** Text for the user. Set when `entry` does not hold all that the text says. */
@@ -19,6 +19,8 @@ export interface TypedCourse {
 }
 
 const FORMAT_ERROR = 'Type a course like n 75 10 e 106.65';
+
+const NORTH_SOUTH_LETTERS: Record<string, 'N' | 'S'> = {n: 'N', s: 'S'};
 
 /** Captures a bearing, up to its last compass letter, and the distance. */
 const LETTERED_COURSE =
@@ -63,7 +65,7 @@ function readLetteredCourse(base: CourseEntry, text: string): TypedCourse {
   const partialEntry: CourseEntry = {
     ...createCourseEntry({...base.mode, notation: 'bearing'}),
     ...angle,
-    northSouth: text.startsWith('n') ? 'N' : text.startsWith('s') ? 'S' : '',
+    northSouth: NORTH_SOUTH_LETTERS[text.charAt(0)] ?? '',
     distance: base.distance,
     activeField: angle.minutes ? 'minutes' : 'degrees',
     isFieldPristine: false,
