@@ -47,6 +47,21 @@ async function runCourseCommand(
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
+/** Returns the statements that the preview has stored, which a reload keeps. */
+function readDatabaseJournal(page: Page): Promise<string> {
+  return page.evaluate(async () => {
+    const getResult = <Result>(request: IDBRequest<Result>) =>
+      new Promise<Result>(resolve => {
+        request.onsuccess = () => resolve(request.result);
+      });
+    const database = await getResult(indexedDB.open('sukat'));
+    const commits = await getResult(
+      database.transaction('database').objectStore('database').getAll(),
+    );
+    return commits.filter(Array.isArray).join();
+  });
+}
+
 test.use({hasTouch: true});
 
 test.beforeEach(({openApp}) => openApp());
@@ -218,6 +233,7 @@ test('restores a half-typed course after a reload', async ({page, openApp}) => {
   await createLot(page, {courses: ['Due North, 20']});
   await tapKeys(page, ['Add course', 'NE', ...'751']);
   await expect(page.getByTestId('entry:minutes')).toContainText('1');
+  await expect.poll(() => readDatabaseJournal(page)).toContain('"minutes":"1"');
 
   await openApp();
   await openTab(page, 'Lots');

@@ -16,9 +16,7 @@ test('Back closes the keypad and stays in the editor', async () => {
   render(
     <App services={createTestServices(createDataset([createPointRecord()]))} />,
   );
-  fireEvent.press(
-    await screen.findByRole('tab', {name: 'Lots'}, {timeout: 30_000}),
-  );
+  fireEvent.press(await screen.findByLabelText('Lots', {timeout: 30_000}));
   fireEvent.press(await screen.findByRole('button', {name: 'New Lot'}));
   fireEvent.press(await screen.findByRole('button', {name: 'Add course'}));
   await screen.findByTestId('course-keypad');

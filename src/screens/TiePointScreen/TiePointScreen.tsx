@@ -6,6 +6,7 @@ import {ScreenHeader} from '@/components/ScreenHeader';
 import {ScreenLayout} from '@/components/ScreenLayout';
 import {type Segment, SegmentedControl} from '@/components/SegmentedControl';
 import {type TiePoint, formatLotName, formatTiePointName} from '@/domain/lot';
+import {useIsKeyboardCompact} from '@/hooks/useIsKeyboardCompact';
 import {useOpenLot} from '@/hooks/useOpenLot';
 import type {StackScreenProps} from '@/navigation/routes';
 
@@ -21,6 +22,7 @@ const METHOD_SEGMENTS: Segment<EntryMethod>[] = [
 
 export function TiePointScreen({navigation}: StackScreenProps<'TiePoint'>) {
   const {lot, editLot} = useOpenLot();
+  const isKeyboardCompact = useIsKeyboardCompact();
   const [draft, setDraft] = useAtom(tiePointDraftAtom);
   const hasDraft = draft?.lotId === lot.id;
   const [method, setMethod] = useState<EntryMethod>(
@@ -35,7 +37,7 @@ export function TiePointScreen({navigation}: StackScreenProps<'TiePoint'>) {
     navigation.goBack();
   }
 
-  const header = (
+  const header = !isKeyboardCompact && (
     <>
       <ScreenHeader
         title="Tie point"
