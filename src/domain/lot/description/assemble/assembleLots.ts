@@ -1,3 +1,4 @@
+import {resolveAmbiguousBearings} from '../checks/resolveAmbiguousBearings';
 import type {DescriptionText} from '../details/excerpts';
 import type {ParsedLot} from '../types';
 import {assembleLot} from './assembleLot';
@@ -47,7 +48,10 @@ export function assembleLots(
   const lots = splitLots(courseClauses, text.normalized)
     .filter((lot, index, allLots) => !isRestatement(lot, allLots[index - 1]))
     .map(lot =>
-      resolveTieLine({...lot, boundary: removeEmptyClauses(lot.boundary)}),
+      resolveTieLine({
+        ...lot,
+        boundary: removeEmptyClauses(resolveAmbiguousBearings(lot.boundary)),
+      }),
     );
   return locateSections(lots, text.normalized).map(section =>
     assembleLot(section, text),

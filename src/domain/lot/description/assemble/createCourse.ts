@@ -34,16 +34,13 @@ function getCourseSpan(clause: Clause, source: string): TextSpan {
     span.end += source
       .slice(span.end, span.end + MAX_REMAINDER_LENGTH)
       .search(/[;\r\n]|$/);
-  } else if (
-    last.next.separator.startsWith('"') ||
-    last.next.separator.startsWith("'")
-  ) {
+  } else if (last.next.separator[0] === '"' || last.next.separator[0] === "'") {
     span.end++;
   }
   return span;
 }
 
-/** Returns whether one of `letters` or an attached number lies unread between `previous` and `phrase`. */
+/** Returns whether one of `letters`, an angle or an attached number lies unread between `previous` and `phrase`. */
 function hasFragmentBetween(
   previous: TokenRange | undefined,
   phrase: TokenRange | undefined,
@@ -57,6 +54,9 @@ function hasFragmentBetween(
     return false;
   }
   const {previous: fragment, separator} = phrase.first;
+  if (fragment.kind === 'degrees') {
+    return true;
+  }
   return isNumber(fragment)
     ? /^°?[.,]?$/.test(separator)
     : fragment.text.length === 1 && letters.includes(fragment.text);

@@ -1,78 +1,94 @@
-import {MIN_CORNER_COUNT} from '../../traverse';
 import {maskText} from '../normalize/normalizeText';
 import {type Clause, getEndCorner} from './clause';
 
 /** Each column is parsed in full, so the limit keeps the time linear. */
 const MAX_COLUMN_COUNT = 4;
 
-/** Lists, for each line of `text`, its `clauses` with the index of the cell in which each starts. */
-function listRows(clauses: readonly Clause[], text: string) {
-  const rows: {clause: Clause; cellIndex: number}[][] = [[]];
+/** A clause, and the indexes of the cells in which it and its bearing start. */
+interface TableEntry {
+  clause: Clause;
+  firstCell: number;
+  bearingCell: number;
+}
+
+function countTabs(text: string): number {
+  return text.split('\t').length - 1;
+}
+
+/** Groups the `clauses` that have both values by their line of `text`. */
+function listRows(clauses: readonly Clause[], text: string): TableEntry[][] {
+  const rows: TableEntry[][] = [];
   let offset = 0;
-  let cellIndex = 0;
+  let firstCell = 0;
   for (const clause of clauses) {
-    const lines = text.slice(offset, clause.first.start).split('\n');
-    if (lines.length > 1) {
-      rows.push([]);
-      cellIndex = 0;
+    const {first, bearing, distance} = clause;
+    if (!bearing || !distance) {
+      continue;
     }
-    cellIndex += (lines.at(-1) ?? '').split('\t').length - 1;
-    rows.at(-1)?.push({clause, cellIndex});
-    offset = clause.first.start;
+    const gap = text.slice(offset, first.start);
+    if (gap.includes('\n') || rows.length === 0) {
+      rows.push([]);
+      firstCell = 0;
+    }
+    firstCell += countTabs(gap.slice(gap.lastIndexOf('\n') + 1));
+    const bearingCell =
+      firstCell + countTabs(text.slice(first.start, bearing.first.start));
+    rows.at(-1)?.push({clause, firstCell, bearingCell});
+    offset = first.start;
   }
   return rows;
 }
 
+/** Returns whether two cells of a row give a line to the same corner. */
+function isComparison([left, right]: readonly TableEntry[]): boolean {
+  if (!left || !right || right.firstCell <= left.bearingCell) {
+    return false;
+  }
+  const corner = getEndCorner(left.clause);
+  return corner !== null && (getEndCorner(right.clause) ?? corner) === corner;
+}
+
+function maskCells(
+  text: string,
+  isKept: (cellIndex: number) => boolean,
+): string {
+  const maskRow = (line: string) =>
+    line
+      .split('\t')
+      .map((cell, index) => (isKept(index) ? cell : maskText(cell)))
+      .join('\t');
+  return text
+    .split('\n')
+    .map(line => (line.includes('\t') ? maskRow(line) : line))
+    .join('\n');
+}
+
 /**
- * Recognises a table that compares descriptions, by rows in which several cells
- * give a line to the same corner. Returns one copy of the normalized `text` per
- * description, with the others masked; none for any other text.
+ * Recognises a table that compares descriptions. Returns one copy of the
+ * normalized `text` per description, with the others masked; none for any other text.
  */
 export function splitSideBySide(
   clauses: readonly Clause[],
   text: string,
 ): string[] {
-  const rows = listRows(
-    clauses.filter(({bearing}) => bearing),
-    text,
-  ).filter(([left, right]) => {
-    const corner = left && getEndCorner(left.clause);
-    return (
-      corner &&
-      right &&
-      right.cellIndex > left.cellIndex &&
-      (getEndCorner(right.clause) ?? corner) === corner
-    );
-  });
-  const [left, right] = rows[0] ?? [];
-  if (!left || !right || rows.length < MIN_CORNER_COUNT - 1) {
+  const rows = listRows(clauses, text);
+  const comparisons = rows.filter(isComparison);
+  const [firstRow = []] = comparisons;
+  const [left, right] = firstRow;
+  if (!left || !right || comparisons.length < Math.max(2, rows.length / 2)) {
     return [];
   }
   // Cells before the first description, such as the corner numbers, belong to all of them.
-  const width =
-    text
-      .slice(
-        left.clause.bearing?.first.start,
-        right.clause.bearing?.first.start,
-      )
-      .split('\t').length - 1;
-  const sharedCount = right.cellIndex - width;
-  const lines = text.split('\n').map(line => line.split('\t'));
-  return (rows[0] ?? [])
+  const width = right.bearingCell - left.bearingCell;
+  const sharedCount = right.firstCell - width;
+  return firstRow
     .slice(0, MAX_COLUMN_COUNT)
     .map((_, columnIndex) =>
-      lines
-        .map(cells =>
-          cells
-            .map((cell, cellIndex) =>
-              cells.length === 1 ||
-              cellIndex < sharedCount ||
-              Math.floor((cellIndex - sharedCount) / width) === columnIndex
-                ? cell
-                : maskText(cell),
-            )
-            .join('\t'),
-        )
-        .join('\n'),
+      maskCells(
+        text,
+        index =>
+          index < sharedCount ||
+          Math.floor((index - sharedCount) / width) === columnIndex,
+      ),
     );
 }

@@ -27,6 +27,16 @@ describe('a number that is written unlike the others', () => {
     ]);
   });
 
+  it('is flagged when its decimals are in the next cell', () => {
+    const rows = [
+      'N 12 30 E | 20.00',
+      'S 77 30 E | 30 | 50',
+      'S 12 30 W | 20.00',
+      'N 77 30 W | 30.50',
+    ];
+    expect(listFlaggedTexts(rows.join('\n'))).toEqual(['30']);
+  });
+
   it('keeps the value as written', () => {
     const {courses} = parseTechnicalDescription(TITLE.replace('30.58', '3058'));
     expect(courses[1]?.distance).toBe(3058);

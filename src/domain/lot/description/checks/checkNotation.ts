@@ -43,6 +43,16 @@ function hasShortField({bearing}: Clause): boolean {
   return bearing?.fields[1]?.length === 1 || bearing?.fields[2]?.length === 1;
 }
 
+/** Returns whether the distance has one decimal, or none and another number after it: `30 | 50`. */
+function hasShortDecimals(clause: Clause): boolean {
+  const decimalCount = countDecimals(clause);
+  const {next} = clause.last;
+  return (
+    decimalCount === 1 ||
+    (decimalCount === 0 && next.kind === 'integer' && !next.startsLine)
+  );
+}
+
 function usesDecimals(boundary: readonly Clause[]): boolean {
   return boundary.filter(countDecimals).length >= USUAL_SHARE * boundary.length;
 }
@@ -127,9 +137,8 @@ export function checkOpenBoundary(
 ): ClauseWarning[] {
   const shortDistances =
     closure && closure.misclosure < MAX_LOST_DECIMAL_ERROR
-      ? listRareClauses(boundary, clause => countDecimals(clause) === 1).filter(
-          clause =>
-            explainsMisclosure(clause, closure, ({distance}) => ({distance})),
+      ? listRareClauses(boundary, hasShortDecimals).filter(clause =>
+          explainsMisclosure(clause, closure, ({distance}) => ({distance})),
         )
       : [];
   const shortBearings = listRareClauses(boundary, hasShortField).filter(

@@ -44,7 +44,7 @@ function sumLegs(
       },
       warnings: legs.flatMap(leg => createCourse(leg, source).warnings),
     },
-    `The tie line has ${legs.length} legs. ${line ? 'This is' : 'Enter'} the straight line from the tie point to corner 1`,
+    `The tie line has ${legs.length} legs. ${line ? 'They were added into' : 'Enter them as'} one straight line`,
   );
 }
 

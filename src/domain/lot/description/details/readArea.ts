@@ -102,6 +102,7 @@ function isFormalStatement(quantity: AreaQuantity, courseEnd: number): boolean {
   return (
     startsSentence(opening) ||
     startsSentence(opening.previous) ||
+    opening.previous.kind === 'beginning' ||
     (gap >= 0 && gap <= MAX_STATEMENT_GAP_LENGTH)
   );
 }

@@ -13,11 +13,14 @@ export function getMeridian(token: Token): 'north' | 'south' | null {
     return kind;
   }
   const isIntroduced = previous.kind === 'thence' || previous.kind === 'being';
+  const followsLabel =
+    startsCell(token) &&
+    !token.startsLine &&
+    previous.kind === 'integer' &&
+    isNumber(next.next);
   const isInLetterPosition =
-    kind === 'word'
-      ? isIntroduced ||
-        (startsCell(token) && isNumber(previous) && isNumber(next.next))
-      : isIntroduced && next.separator.startsWith('.');
+    followsLabel ||
+    (isIntroduced && (kind === 'word' || next.separator.startsWith('.')));
   if (!isInLetterPosition || !isNumber(next)) {
     return null;
   }

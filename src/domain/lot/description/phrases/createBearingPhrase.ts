@@ -1,22 +1,34 @@
 import {formatBearing} from '../../traverse';
 import {type TokenRange, getSpan} from '../tokenize/token';
+import type {DescriptionWarning} from '../types';
 import type {BearingPhrase} from './phrase';
-import type {AngleFields} from './splitAngle';
+import type {AngleFields} from './splitAngleFields';
 
-/** Returns the message for the user if a field or the whole angle is out of range. */
-function findRangeError(
-  minutes: number,
-  seconds: number,
-  angleDeg: number,
-  maxDeg: number,
-): string | null {
-  if (minutes >= 60) {
+function sumAngleFields(fields: readonly string[]): number {
+  return (
+    Number(fields[0]) +
+    Number(fields[1] ?? 0) / 60 +
+    Number(fields[2] ?? 0) / 3600
+  );
+}
+
+/** Returns the message for the user if the minutes or the seconds are out of range. */
+function findFieldError(fields: readonly string[]): string | null {
+  if (Number(fields[1]) >= 60) {
     return 'The minutes are 60 or more';
   }
-  if (seconds >= 60) {
-    return 'The seconds are 60 or more';
-  }
-  return angleDeg > maxDeg ? `The angle is over ${maxDeg}°` : null;
+  return Number(fields[2]) >= 60 ? 'The seconds are 60 or more' : null;
+}
+
+export function createBearingDoubt(
+  range: TokenRange,
+  bearingDeg: number,
+): DescriptionWarning {
+  return {
+    kind: 'doubtfulBearing',
+    message: `The bearing is unclear. It was read as ${formatBearing(bearingDeg)}`,
+    span: getSpan(range),
+  };
 }
 
 export function createBearingPhrase(
@@ -37,21 +49,26 @@ export function createAnglePhrase(
   if (!angle) {
     return createBearingPhrase(range, null);
   }
-  const {fields} = angle;
-  const minutes = Number(fields[1] ?? 0);
-  const seconds = Number(fields[2] ?? 0);
-  const angleDeg = Number(fields[0]) + minutes / 60 + seconds / 3600;
+  const {fields, alternative, isDoubtful} = angle;
+  const angleDeg = sumAngleFields(fields);
   const value = convertToAzimuth(angleDeg);
   const phrase = createBearingPhrase(range, value, fields);
-  const rangeError = findRangeError(minutes, seconds, angleDeg, maxDeg);
-  if (rangeError || angle.isDoubtful) {
+  const message =
+    findFieldError(fields) ??
+    (angleDeg > maxDeg && `The angle is over ${maxDeg}°`);
+  if (message) {
     phrase.warnings.push({
-      kind: rangeError ? 'angleOutOfRange' : 'doubtfulBearing',
-      message:
-        rangeError ??
-        `The bearing is unclear. It was read as ${formatBearing(value)}`,
+      kind: 'angleOutOfRange',
+      message,
       span: getSpan(range),
     });
+    return phrase;
+  }
+  if (isDoubtful) {
+    phrase.warnings.push(createBearingDoubt(range, value));
+  }
+  if (alternative) {
+    phrase.alternative = convertToAzimuth(sumAngleFields(alternative));
   }
   return phrase;
 }

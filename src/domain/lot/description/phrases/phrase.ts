@@ -6,6 +6,8 @@ export interface BearingPhrase extends TokenRange, Reading {
   kind: 'bearing';
   /** The digits of the degrees, minutes and seconds, as far as they are written. */
   fields: readonly string[];
+  /** The azimuth of a second reading, if the notation is ambiguous. */
+  alternative?: number;
 }
 
 /** `25.00 m.`; the value is in metres. */

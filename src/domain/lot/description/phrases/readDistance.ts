@@ -61,6 +61,8 @@ function hasLostDigit({first, last}: Figure): boolean {
   if (next.separator === ' ' && first.separator.endsWith(' ')) {
     return false;
   }
+  const hasFootnoteMark =
+    next.separator.startsWith('*') && /\.\d\d/.test(last.text);
   const isBetweenDigits =
     last.kind === 'integer' &&
     next.text.length === 1 &&
@@ -68,7 +70,7 @@ function hasLostDigit({first, last}: Figure): boolean {
     /^\.?$/.test(next.next.separator);
   return (
     LOST_DIGIT_BEFORE.test(first.separator.slice(-2)) ||
-    LOST_DIGIT_AFTER.test(next.separator) ||
+    (LOST_DIGIT_AFTER.test(next.separator) && !hasFootnoteMark) ||
     (isNumber(next) && STRAY_SEPARATOR.test(next.separator)) ||
     ((isStrayText(next) || isBetweenDigits) && /^\.?$/.test(next.separator)) ||
     (isStrayText(previous) && /^[.,]?$/.test(first.separator))

@@ -12,8 +12,8 @@ import {getMeridian, getSide} from './compassLetters';
 import {createAnglePhrase} from './createBearingPhrase';
 import {findAngleEnd} from './findAngleEnd';
 import type {BearingPhrase} from './phrase';
+import {readAngle} from './readAngle';
 import {readNumberWords} from './readNumberWords';
-import {splitAngle} from './splitAngle';
 
 const MAX_ANGLE_TOKEN_COUNT = 8;
 const MAX_ANGLE_LENGTH = 200;
@@ -27,7 +27,7 @@ function createQuadrantPhrase(
   hasDoubtfulLetter = false,
 ): BearingPhrase {
   const angle =
-    angleText.length > MAX_ANGLE_LENGTH ? null : splitAngle(angleText);
+    angleText.length > MAX_ANGLE_LENGTH ? null : readAngle(angleText);
   if (angle && hasDoubtfulLetter) {
     angle.isDoubtful = true;
   }
@@ -56,6 +56,12 @@ function isAnglePart(token: Token): boolean {
     // The minutes of `45 deg. 30 m.`
     case 'metres':
       return /^d(?:eg)?$/.test(token.previous.previous.lowerText);
+    // An editor's expansion of the minute mark.
+    case 'otherUnit':
+      return (
+        token.lowerText.startsWith('f') &&
+        token.previous.previous.kind === 'degrees'
+      );
     default:
       return isNumber(token) || isAngleUnit(token);
   }

@@ -40,31 +40,38 @@ function createBoundary(offset: number, separator: string): Token {
   return {...boundary};
 }
 
-/** Appends `text` as one token, or as several if it joins keywords. Returns the last. */
-function appendTokens(previous: Token, separator: string, text: string): Token {
-  const startsWithDigit = text < 'A';
-  const lowerText = startsWithDigit ? text : text.toLowerCase();
-  let kind: TokenKind | undefined;
-  if (startsWithDigit) {
-    kind = text.includes('.') ? 'decimal' : 'integer';
-  } else if (text !== 'sE' && text !== 'sW') {
-    // In `15sE` the letters are a unit and a direction, not a quadrant.
-    kind = KEYWORDS.get(lowerText);
-  }
+interface Word {
+  kind: TokenKind;
+  lowerText: string;
+  /** The first word, if the text joins several. */
+  prefix?: string;
+}
 
-  if (!kind) {
-    const prefix = (JOINED_WORD.exec(text) ??
-      JOINED_NUMBER_WORD.exec(text) ??
-      (isNumber(previous) ? NUMBER_SUFFIX.exec(text) : null))?.[0];
-    if (prefix && text.length <= MAX_JOINED_LENGTH) {
-      const head = appendTokens(previous, separator, prefix);
-      return appendTokens(head, '', text.slice(prefix.length));
-    }
+function classifyWord(text: string): Word {
+  const lowerText = text.toLowerCase();
+  // In `15sE` the letters are a unit and a direction, not a quadrant.
+  const kind =
+    text === 'sE' || text === 'sW' ? undefined : KEYWORDS.get(lowerText);
+  if (kind || text.length > MAX_JOINED_LENGTH) {
+    return {kind: kind ?? 'word', lowerText};
   }
+  return {
+    kind: findMisspeltKeyword(lowerText) ?? 'word',
+    lowerText,
+    prefix: (JOINED_WORD.exec(text) ?? JOINED_NUMBER_WORD.exec(text))?.[0],
+  };
+}
 
+function appendToken(
+  previous: Token,
+  separator: string,
+  text: string,
+  lowerText: string,
+  kind: TokenKind,
+): Token {
   const start = previous.end + separator.length;
   previous.next = {
-    kind: kind ?? findMisspeltKeyword(lowerText) ?? 'word',
+    kind,
     text,
     lowerText,
     separator,
@@ -79,13 +86,52 @@ function appendTokens(previous: Token, separator: string, text: string): Token {
   return previous.next;
 }
 
+/** Appends `text` as one token, or as several if it joins words. Returns the last. `words` caches each spelling. */
+function appendWord(
+  previous: Token,
+  separator: string,
+  text: string,
+  words: Map<string, Word>,
+): Token {
+  let word = words.get(text);
+  if (!word) {
+    word = classifyWord(text);
+    words.set(text, word);
+  }
+  const prefix =
+    word.prefix ??
+    (word.kind === 'word' &&
+      isNumber(previous) &&
+      NUMBER_SUFFIX.exec(text)?.[0]);
+  return prefix
+    ? appendWord(
+        appendWord(previous, separator, prefix, words),
+        '',
+        text.slice(prefix.length),
+        words,
+      )
+    : appendToken(previous, separator, text, word.lowerText, word.kind);
+}
+
 /** Splits normalized text into words and numbers, and returns the first token. */
 export function tokenizeText(text: string): Token {
   const parts = text.split(TOKEN);
+  const words = new Map<string, Word>();
   const head = createBoundary(0, '');
   let last = head;
   for (let index = 1; index < parts.length; index += 2) {
-    last = appendTokens(last, parts[index - 1] ?? '', parts[index] ?? '');
+    const separator = parts[index - 1] ?? '';
+    const part = parts[index] ?? '';
+    const startsWithDigit = part < 'A';
+    last = startsWithDigit
+      ? appendToken(
+          last,
+          separator,
+          part,
+          part,
+          part.includes('.') ? 'decimal' : 'integer',
+        )
+      : appendWord(last, separator, part, words);
   }
   last.next = createBoundary(text.length, text.slice(last.end));
   last.next.previous = last;

@@ -43,7 +43,7 @@ export type Keyword = keyof typeof SPELLINGS;
 
 /** Words that are long and distinct enough to be recognised with one wrong letter. */
 const TYPO_TOLERANT_WORDS =
-  'thence point corner beginning containing meters degrees square hectares declination tiepoint';
+  'thence point corner beginning containing meters degrees minutes square hectares declination tiepoint';
 const MIN_TYPO_LENGTH = 4;
 const MAX_TYPO_LENGTH = 12;
 
