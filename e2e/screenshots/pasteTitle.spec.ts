@@ -43,6 +43,21 @@ test('paste title: text, lots and corrections', async ({page}) => {
   await captureScreen(page, 'paste-true-bearings');
 });
 
+test('paste title: tie legs and a computed course', async ({page}) => {
+  await reviewTitle(
+    page,
+    createTitleText({
+      tie: 'Beginning at BBM 4; thence due South, 400.00 m. to station A; thence due West, 300.00 m. to point 1;',
+      last: 'thence to the point of beginning;',
+    }),
+  );
+  await captureScreen(page, 'paste-tie-legs');
+  await confirmFlaggedRow(page);
+  await getButton(page, 'Check 1 flagged row').click();
+  await getButton(page, 'Use as a computed course').click();
+  await captureScreen(page, 'paste-computed');
+});
+
 test('paste title: notices and coordinates', async ({page}) => {
   await reviewTitle(
     page,

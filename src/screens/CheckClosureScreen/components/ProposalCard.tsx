@@ -9,6 +9,7 @@ import {Figure} from '@/components/Figure';
 import {Icon} from '@/components/Icon';
 import {Text} from '@/components/Text';
 import type {LotCourse} from '@/domain/lot/types';
+import {joinUnits} from '@/utils/joinUnits';
 
 import {KIND_LABELS, describeChange, describeEffect} from '../proposalText';
 import type {Proposal} from '../useClosureCheck';
@@ -66,7 +67,9 @@ export function ProposalCard({
           </Figure>
         ))}
       </View>
-      <Text className="text-secondary">{describeEffect(proposal)}</Text>
+      <Text className="text-secondary">
+        {joinUnits(describeEffect(proposal))}
+      </Text>
       <Button
         label={actionLabel}
         variant={isRecommended ? 'filled' : 'tonal'}

@@ -1,6 +1,6 @@
 import {useAtomValue} from 'jotai';
 import {useState} from 'react';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 
 import {ActionBar} from '@/components/ActionBar';
 import {Button} from '@/components/Button';
@@ -34,6 +34,9 @@ const TABS = [
   {value: 'tiePoint', label: 'Tie point'},
 ] as const;
 
+/** In a narrower window, the verdict badge would cut off the header's title. */
+const MIN_BADGE_WINDOW_WIDTH = 360;
+
 interface ReviewStepProps {
   parsedLot: ParsedLot;
   onAccept: (lot: Lot) => void;
@@ -41,6 +44,7 @@ interface ReviewStepProps {
 
 export function ReviewStep({parsedLot, onAccept}: ReviewStepProps) {
   const isTablet = useIsTablet();
+  const {width} = useWindowDimensions();
   const review = useTitleReview(parsedLot);
   const courseForm = useCourseForm(review);
   const areaDraft = useAtomValue(areaDraftAtom);
@@ -107,7 +111,9 @@ export function ReviewStep({parsedLot, onAccept}: ReviewStepProps) {
   return (
     <>
       <ScreenHeader title="Review" subtitle={formatLotName(lot)}>
-        {!isTablet && <ClosureBadge computation={review.computation} />}
+        {!isTablet && width >= MIN_BADGE_WINDOW_WIDTH && (
+          <ClosureBadge computation={review.computation} />
+        )}
       </ScreenHeader>
       <SplitView
         primary={

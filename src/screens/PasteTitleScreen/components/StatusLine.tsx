@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {Icon} from '@/components/Icon';
 import {Text} from '@/components/Text';
 import {TONE_STYLES, type Tone} from '@/components/tones';
+import {joinUnits} from '@/utils/joinUnits';
 import {mergeClasses} from '@/utils/mergeClasses';
 
 interface StatusLineProps {
@@ -22,7 +23,7 @@ export function StatusLine({icon, tone, text}: StatusLineProps) {
       <Text
         variant="caption"
         className={mergeClasses('flex-1 font-sans-semibold', textClass)}>
-        {text}
+        {joinUnits(text)}
       </Text>
     </View>
   );
