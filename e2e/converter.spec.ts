@@ -215,6 +215,16 @@ test.describe('an unlabelled position that is read as WGS84', () => {
   });
 });
 
+test('a pair pasted after a field’s value replaces the position', async ({
+  page,
+}) => {
+  await fillManilaPosition(page);
+  await pasteIntoField(page, 'Latitude degrees', '10.5, 123.75');
+
+  await expect(getField(page, 'Latitude degrees')).toHaveValue('10');
+  await expect(getField(page, 'Longitude degrees')).toHaveValue('123');
+});
+
 test('decimal minutes fit their field', async ({page}) => {
   const field = getField(page, 'Latitude minutes');
   await field.pressSequentially('35.97123');

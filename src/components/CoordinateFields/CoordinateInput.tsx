@@ -1,6 +1,7 @@
 import {useController, useFormContext} from 'react-hook-form';
 
 import type {CoordinateEntry} from '@/domain/coordinateEntry';
+import {parseCoordinateText} from '@/domain/geodesy';
 
 import {Input, type InputProps} from '../Input';
 import type {CoordinateFieldProps, TextFieldName} from './types';
@@ -33,8 +34,17 @@ export function CoordinateInput({
   const {control, setValue} = useFormContext<CoordinateEntry>();
   const {ref, value, onChange, onBlur} = useController({control, name}).field;
 
+  /** A long press pastes at the cursor, so the field's value can still precede the position. */
+  function pastePosition(text: string): boolean {
+    const appendedText = text.startsWith(value) ? text.slice(value.length) : '';
+    return (
+      onPasteText(text) ||
+      (parseCoordinateText(appendedText) !== null && onPasteText(appendedText))
+    );
+  }
+
   function changeText(text: string) {
-    if (!isKeystroke(value, text) && onPasteText(text)) {
+    if (!isKeystroke(value, text) && pastePosition(text)) {
       return;
     }
     onChange(text);

@@ -241,6 +241,7 @@ test.each([
   ['560000.1 790000.2', 'which value is the easting'],
   ['1\t790 000.2\t560 000.1', 'which value is the easting'],
   ['497495.895\t1597685.402\t14.4475\t120.9767', 'more than one pair'],
+  ['1\t1597685.4\t497495.8 2\t1597600.4\t497400.8', 'more than one pair'],
   ['https://maps.example.com/@14.6,121.3,17z', 'position of a pin'],
   ['51 P 282054 1597977', 'UTM'],
   ['Northing: 1597977.1 Easting: 282054.2 Zone: 51', 'UTM'],

@@ -38,17 +38,28 @@ export function labelTableCells(text: string): string {
     .join('; ');
 }
 
-function findPairsInRow(line: string, separator: RegExp, zone?: Zone) {
+function findPairInRow(line: string, separator: RegExp, zone?: Zone) {
   const cells = line
     .split(separator, MAX_CELL_COUNT)
     .map(normalizeSymbols)
     .filter(cell => cell !== '');
-  return cells.flatMap((cell, index) => {
+  // One element for each coordinate cell: the pair that it starts, or null.
+  const [pair = null, ...laterPairs] = cells.flatMap((cell, index) => {
+    if (!COORDINATE_CELL.test(cell)) {
+      return [];
+    }
     const nextCell = cells[index + 1] ?? '';
-    return COORDINATE_CELL.test(cell) && COORDINATE_CELL.test(nextCell)
-      ? (findBarePair(`${cell};${nextCell}`, zone) ?? [])
-      : [];
+    return COORDINATE_CELL.test(nextCell)
+      ? findBarePair(`${cell};${nextCell}`, zone)
+      : null;
   });
+  // A single-line field joins pasted rows, so a later pair can be another point's.
+  return laterPairs.some(Boolean)
+    ? {
+        error:
+          'The text has more than one pair of coordinates. Copy the two cells of one pair',
+      }
+    : pair;
 }
 
 /** Finds an unlabelled pair in adjacent cells, as in a total station's `P,N,E,Z,D` row. */
@@ -57,17 +68,10 @@ export function findCellPair(
   separator: RegExp,
   zone?: Zone,
 ): AxisTexts | {error: string} | null {
-  const [[pair, otherPair] = [], nextRow] = text
+  const [pair = null, nextPair] = text
     .split('\n', MAX_LINE_COUNT)
-    .map(line => findPairsInRow(line, separator, zone))
-    .filter(pairs => pairs.length > 0);
-  if (otherPair) {
-    return {
-      error:
-        'The row has more than one pair of coordinates. Copy the two cells of one pair',
-    };
-  }
+    .flatMap(line => findPairInRow(line, separator, zone) ?? []);
   return pair && 'texts' in pair
-    ? {...pair, hasMorePositions: nextRow !== undefined}
-    : (pair ?? null);
+    ? {...pair, hasMorePositions: nextPair !== undefined}
+    : pair;
 }
