@@ -139,6 +139,23 @@ describe('tables and spreadsheet rows', () => {
         `From corner ${row.from} to corner ${row.to}: ${row.bearing}, ${row.distance} m`,
     ],
     [
+      'labels after the values',
+      '',
+      row => `${row.bearing} ${row.distance} ${row.from}-${row.to}`,
+    ],
+    [
+      'corners that are located one from another',
+      '',
+      row =>
+        `Point ${row.to} is ${row.bearing}, ${row.distance} m. from point ${row.from}.`,
+    ],
+    [
+      'lines between monuments',
+      '',
+      row =>
+        `From MBM ${row.from} to MBM ${row.to}, ${row.bearing}, ${row.distance} m.;`,
+    ],
+    [
       'compact typing',
       '',
       row =>

@@ -92,13 +92,22 @@ export function endsAtBeginning(clause: Clause): boolean {
   return getEndCorner(clause) === 1 || clause.destination?.isBeginning === true;
 }
 
+/** Recognises a bare "from point 2", as opposed to "from corner 2 of Lot 5". */
+function namesOwnCorner({last: {next: noun}}: MarkerPhrase): boolean {
+  return (
+    noun.kind === 'point' &&
+    noun.next.kind === 'integer' &&
+    (noun.next.next.kind === 'to' || /[.;\n]/.test(noun.next.next.separator))
+  );
+}
+
 /** Returns whether the wording of `clause` makes it a tie line. */
 export function isTieClause(clause: Clause): boolean {
   const {beginning, tie, from, thence, label, destination} = clause;
   const isFromMonument =
     from !== undefined &&
     !thence &&
-    (!label?.toCorner || beginning !== undefined) &&
+    (beginning !== undefined || !(label?.toCorner || namesOwnCorner(from))) &&
     (destination?.corner ?? 1) === 1;
   // "Beginning at point 1, being due south 20 m to point 2" is the first course.
   const isIntroduced =

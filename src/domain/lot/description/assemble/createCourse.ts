@@ -54,7 +54,9 @@ function hasFragmentBetween(
     return false;
   }
   const {previous: fragment, separator} = phrase.first;
-  if (fragment.kind === 'degrees') {
+  const isMinutes =
+    fragment === previous.last.next && separator.startsWith("'");
+  if (fragment.kind === 'degrees' || isMinutes) {
     return true;
   }
   return isNumber(fragment)

@@ -9,15 +9,28 @@ function hasLeadingDistance({bearing, distance}: Clause): boolean {
   return !!bearing && !!distance && distance.first.start < bearing.first.start;
 }
 
-/** Of two lengths, the one called the distance wins; then one with a unit, since the other may be a footnote number. */
-function outranks(later: DistancePhrase, earlier: DistancePhrase): boolean {
-  const isNamed = ({first: {previous}}: DistancePhrase) =>
-    (previous.kind === 'of' ? previous.previous : previous).kind === 'distance';
+/** Recognises "a distance of 20 m" and "20 m to point 3". */
+function isCourseLength({
+  first: {previous},
+  last: {next},
+}: DistancePhrase): boolean {
   return (
-    (isNamed(later) &&
-      !isNamed(earlier) &&
-      earlier.first.previous.kind === 'word') ||
-    (later.hasUnit && !earlier.hasUnit && earlier.last.kind === 'integer')
+    (previous.kind === 'of' ? previous.previous : previous).kind ===
+      'distance' || next.kind === 'to'
+  );
+}
+
+/** The first length in a clause is its distance, unless it is mentioned in passing or may be a footnote number. */
+function replacesDistance(
+  {bearing, distance}: Clause,
+  later: DistancePhrase,
+): boolean {
+  return (
+    !!distance &&
+    ((bearing?.last.next !== distance.first &&
+      !isCourseLength(distance) &&
+      isCourseLength(later)) ||
+      (later.hasUnit && !distance.hasUnit && distance.last.kind === 'integer'))
   );
 }
 
@@ -32,7 +45,7 @@ function addPhrase(clause: Clause, phrase: Phrase): void {
     case 'distance':
       // A number before the bearing is the distance only if none follows the bearing.
       if (clause.bearing && clause.distance && !hasLeadingDistance(clause)) {
-        const isPreferred = outranks(phrase, clause.distance);
+        const isPreferred = replacesDistance(clause, phrase);
         clause.extraDistance = isPreferred ? clause.distance : phrase;
         if (!isPreferred) {
           return;

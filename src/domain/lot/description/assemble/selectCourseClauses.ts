@@ -138,13 +138,11 @@ function isCornerReference(
   previous: Clause | undefined,
   next: Clause | undefined,
 ): boolean {
-  if (
-    !clause.from ||
-    !isTieClause(clause) ||
-    clause.beginning ||
-    !previous ||
-    !next
-  ) {
+  const {beginning, thence, label, tie, from, destination, last} = clause;
+  const isReference = from
+    ? isTieClause(clause)
+    : !thence && !label && !destination && (!!tie || last.next.kind === 'of');
+  if (!isReference || beginning || !previous || !next) {
     return false;
   }
   const reachedCorner = getEndCorner(previous);

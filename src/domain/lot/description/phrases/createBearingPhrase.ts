@@ -1,8 +1,15 @@
-import {formatBearing} from '../../traverse';
+import {
+  type Quadrant,
+  convertQuadrantToAzimuth,
+  formatBearing,
+} from '../../traverse';
 import {type TokenRange, getSpan} from '../tokenize/token';
 import type {DescriptionWarning} from '../types';
 import type {BearingPhrase} from './phrase';
+import {readAngle} from './readAngle';
 import type {AngleFields} from './splitAngleFields';
+
+const MAX_ANGLE_LENGTH = 200;
 
 function sumAngleFields(fields: readonly string[]): number {
   return (
@@ -71,4 +78,24 @@ export function createAnglePhrase(
     phrase.alternative = convertToAzimuth(sumAngleFields(alternative));
   }
   return phrase;
+}
+
+export function createQuadrantPhrase(
+  range: TokenRange,
+  quadrant: Quadrant,
+  angleText: string,
+  hasDoubtfulLetter = false,
+): BearingPhrase {
+  const angle =
+    angleText.length > MAX_ANGLE_LENGTH ? null : readAngle(angleText);
+  if (angle && hasDoubtfulLetter) {
+    angle.isDoubtful = true;
+  }
+  return createAnglePhrase(range, angle, 90, angleDeg =>
+    convertQuadrantToAzimuth({quadrant, angleDeg}),
+  );
+}
+
+export function getQuadrant(isNorth: boolean, isEast: boolean): Quadrant {
+  return `${isNorth ? 'N' : 'S'}${isEast ? 'E' : 'W'}`;
 }

@@ -36,6 +36,7 @@ function canStartCardinal({
   if (
     previous.kind === 'article' ||
     previous.kind === 'quadrant' ||
+    (previous.kind === 'of' && isDirection(previous.previous)) ||
     isDirection(previous) ||
     followsAngle
   ) {

@@ -6,6 +6,7 @@ import {
   isNumber,
   joinTokens,
   skipOptional,
+  startsCell,
 } from '../tokenize/token';
 import type {DistancePhrase} from './phrase';
 import {type Figure, readFigure} from './readFigure';
@@ -13,7 +14,7 @@ import {readNumberWords} from './readNumberWords';
 
 const METRES_PER_FOOT = 0.3048;
 /** Symbols that stand for an illegible digit, or for a fraction. */
-const LOST_DIGIT_BEFORE = /[?#%&$!_*~^\uFFFD][.,]?$|\/\.$/;
+const LOST_DIGIT_BEFORE = /[?#%&$!_*^\uFFFD][.,]?$|\/\.$/;
 const LOST_DIGIT_AFTER = /^[.,]?[?#%&$!_*~^\uFFFD]|^ ?[¼½¾]|^\/ /;
 
 /** Joins two groups of digits without being a delimiter of cells. */
@@ -112,10 +113,11 @@ function readCentimetres({
   kind,
   next,
 }: Token): Pick<Figure, 'value' | 'last'> | null {
+  const start = next.lowerText === 'and' ? next.next : next;
   const count =
     kind === 'metres' &&
-    next.lowerText === 'and' &&
-    (readFigure(next.next) ?? readNumberWords(next.next));
+    !startsCell(next) &&
+    (readFigure(start) ?? readNumberWords(start));
   return count && /^(?:cms?$|centim)/.test(count.last.next.lowerText)
     ? {value: count.value, last: count.last.next}
     : null;

@@ -57,7 +57,7 @@ function startsFigure(token: Token): boolean {
 
 /** After a comma and a space, only thousands or decimals continue a figure: not `Lot 8, 30.50` or `point 1, 1,250`. */
 function startsNextNumber({separator, text, previous, next}: Token): boolean {
-  if (separator !== ', ') {
+  if (!separator.endsWith(', ')) {
     return false;
   }
   const isGroupedItself = next.separator === ',' && /^\d{3}/.test(next.text);

@@ -10,7 +10,7 @@ import {findBeginningEnd} from './readCorners';
 /** Tokens in the name of a monument between a tie label and its bearing. */
 const MAX_NAME_TOKEN_COUNT = 12;
 
-function startsCourse(token: Token): boolean {
+export function startsCourse(token: Token): boolean {
   return token.kind === 'due' || (isDirection(token) && isNumber(token.next));
 }
 

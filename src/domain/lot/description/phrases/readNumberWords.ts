@@ -88,7 +88,14 @@ export function readNumberWords(
     (last.next.kind === 'numberWord' || isConnector(last.next))
   ) {
     last = last.next;
-    words.push(getSingular(last));
+    // In "fifty one-hundredths", unlike "fifty-one hundredths", the "one" is part of the denominator.
+    if (
+      last.lowerText !== 'one' ||
+      last.next.separator !== '-' ||
+      !last.next.lowerText.endsWith('ths')
+    ) {
+      words.push(getSingular(last));
+    }
   }
   const numerator = last.next.lowerText === 'and' ? last.next.next : last.next;
   const denominator = numerator.next;

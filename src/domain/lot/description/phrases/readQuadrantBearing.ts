@@ -1,44 +1,13 @@
-import {type Quadrant, convertQuadrantToAzimuth} from '../../traverse';
-import {
-  type Token,
-  type TokenRange,
-  isAngleUnit,
-  isLengthUnit,
-  isNumber,
-  joinTokens,
-  startsCell,
-} from '../tokenize/token';
+import {type Token, isAngleUnit, isNumber, startsCell} from '../tokenize/token';
 import {getMeridian, getSide} from './compassLetters';
-import {createAnglePhrase} from './createBearingPhrase';
-import {findAngleEnd} from './findAngleEnd';
+import {createQuadrantPhrase, getQuadrant} from './createBearingPhrase';
 import type {BearingPhrase} from './phrase';
-import {readAngle} from './readAngle';
+import {readNamedQuadrant} from './readNamedQuadrant';
 import {readNumberWords} from './readNumberWords';
 
 const MAX_ANGLE_TOKEN_COUNT = 8;
-const MAX_ANGLE_LENGTH = 200;
 /** Longest unknown word inside an angle, such as a misspelt "deg". */
 const MAX_STRAY_WORD_LENGTH = 4;
-
-function createQuadrantPhrase(
-  range: TokenRange,
-  quadrant: Quadrant,
-  angleText: string,
-  hasDoubtfulLetter = false,
-): BearingPhrase {
-  const angle =
-    angleText.length > MAX_ANGLE_LENGTH ? null : readAngle(angleText);
-  if (angle && hasDoubtfulLetter) {
-    angle.isDoubtful = true;
-  }
-  return createAnglePhrase(range, angle, 90, angleDeg =>
-    convertQuadrantToAzimuth({quadrant, angleDeg}),
-  );
-}
-
-function getQuadrant(isNorth: boolean, isEast: boolean): Quadrant {
-  return `${isNorth ? 'N' : 'S'}${isEast ? 'E' : 'W'}`;
-}
 
 function isAnglePart(token: Token): boolean {
   switch (token.kind) {
@@ -104,61 +73,13 @@ function readEnclosedAngle(first: Token): BearingPhrase | null {
       angleText += isRepeated ? '' : ` ${String(words.value).padStart(2, '0')}`;
     } else if (isAnglePart(last)) {
       angleText += last.separator + last.text;
-    } else {
+    } else if (last.kind !== 'due' || !/°|deg/i.test(angleText)) {
       break;
     }
     hasNumber ||= isNumber(last) || words !== null;
     last = (words?.last ?? last).next;
   }
   return null;
-}
-
-/** Reads `NE`, `northeast` or `N.E.` */
-function readQuadrantName(
-  first: Token,
-): {quadrant: Quadrant; last: Token} | null {
-  const {kind, lowerText, next} = first;
-  if (kind === 'quadrant') {
-    return {
-      quadrant: getQuadrant(
-        lowerText.startsWith('n'),
-        !lowerText.includes('w'),
-      ),
-      last: first,
-    };
-  }
-  return (kind === 'north' || kind === 'south') &&
-    (next.kind === 'east' || next.kind === 'west')
-    ? {
-        quadrant: getQuadrant(kind === 'north', next.kind === 'east'),
-        last: next,
-      }
-    : null;
-}
-
-/** Reads `NE 45°30'` and `45°30' NE`. Without a degree mark a distance must follow, since adjoining lots are listed as `1-2 NE`. */
-function readNamedQuadrant(first: Token): BearingPhrase | null {
-  if (
-    first.previous.kind === 'article' ||
-    (!first.separator && !first.startsLine)
-  ) {
-    return null;
-  }
-  const prefix = readQuadrantName(first);
-  const angleStart = prefix ? prefix.last.next : first;
-  const angleEnd = findAngleEnd(angleStart);
-  const name = angleEnd && (prefix ?? readQuadrantName(angleEnd.next));
-  if (!name) {
-    return null;
-  }
-  const last = prefix ? angleEnd : name.last;
-  const isDistanceNext =
-    isNumber(last.next) &&
-    (!last.next.startsLine || isLengthUnit(last.next.next));
-  const angleText = joinTokens(angleStart, angleEnd) + angleEnd.next.separator;
-  return isDistanceNext || /°|deg/i.test(angleText)
-    ? createQuadrantPhrase({first, last}, name.quadrant, angleText)
-    : null;
 }
 
 /** Reads a bearing that has both of its letters, starting at `first`. */

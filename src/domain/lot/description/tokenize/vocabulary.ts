@@ -22,7 +22,7 @@ const SPELLINGS = {
     'cm cms mm km kms kilometer kilometers kilometres ft feet foot yards chains links varas brazas',
   thence: 'thence',
   to: 'to',
-  from: 'from frm fr form fom fro trom frorn',
+  from: 'from frm fr form fom fro trom frorn whence',
   of: 'of',
   article: 'the a an said',
   being: 'being',
