@@ -1,6 +1,3 @@
-import {Controller} from 'react-hook-form';
-
-import {TextField} from '@/components/TextField';
 import {
   formatBearing,
   formatDistance,
@@ -9,6 +6,21 @@ import {
 } from '@/domain/lot';
 
 import type {CourseForm} from '../useCourseForm';
+import {FormTextField} from './FormTextField';
+
+function getBearingHint(text: string): string {
+  const result = parseBearing(text);
+  return 'error' in result
+    ? 'For example, N 45 30 E'
+    : `Read as ${formatBearing(result.bearingDeg)}`;
+}
+
+function getDistanceHint(text: string): string | undefined {
+  const result = parseDistance(text);
+  return 'error' in result
+    ? undefined
+    : `Read as ${formatDistance(result.distance)}`;
+}
 
 export function CourseFields({
   courseForm: {form, storeDraft, submitCourse},
@@ -17,65 +29,29 @@ export function CourseFields({
 }) {
   return (
     <>
-      <Controller
+      <FormTextField
         control={form.control}
         name="bearing"
-        render={({field, fieldState}) => {
-          const result = parseBearing(field.value);
-          return (
-            <TextField
-              ref={field.ref}
-              label="Bearing"
-              isMonospaced
-              autoCapitalize="characters"
-              enterKeyHint="next"
-              submitBehavior="submit"
-              maxLength={60}
-              value={field.value}
-              onChangeText={text => {
-                field.onChange(text);
-                storeDraft();
-              }}
-              onSubmitEditing={() => form.setFocus('distance')}
-              error={fieldState.error?.message}
-              hint={
-                'error' in result
-                  ? 'For example, N 45 30 E'
-                  : `Read as ${formatBearing(result.bearingDeg)}`
-              }
-            />
-          );
-        }}
+        label="Bearing"
+        autoCapitalize="characters"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        maxLength={60}
+        getHint={getBearingHint}
+        onChangeText={storeDraft}
+        onSubmitEditing={() => form.setFocus('distance')}
       />
-      <Controller
+      <FormTextField
         control={form.control}
         name="distance"
-        render={({field, fieldState}) => {
-          const result = parseDistance(field.value);
-          return (
-            <TextField
-              ref={field.ref}
-              label="Distance"
-              unit="m"
-              isMonospaced
-              inputMode="decimal"
-              enterKeyHint="done"
-              maxLength={30}
-              value={field.value}
-              onChangeText={text => {
-                field.onChange(text);
-                storeDraft();
-              }}
-              onSubmitEditing={submitCourse}
-              error={fieldState.error?.message}
-              hint={
-                'error' in result
-                  ? undefined
-                  : `Read as ${formatDistance(result.distance)}`
-              }
-            />
-          );
-        }}
+        label="Distance"
+        unit="m"
+        inputMode="decimal"
+        enterKeyHint="done"
+        maxLength={30}
+        getHint={getDistanceHint}
+        onChangeText={storeDraft}
+        onSubmitEditing={submitCourse}
       />
     </>
   );

@@ -1,16 +1,16 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useAtom} from 'jotai';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import {useController, useForm} from 'react-hook-form';
+import {useForm} from 'react-hook-form';
 
 import {Button} from '@/components/Button';
 import {Card} from '@/components/Card';
-import {TextField} from '@/components/TextField';
 import {formatArea, parseDeclaredArea} from '@/domain/lot';
 import {areaFormSchema} from '@/domain/lot/titleReview';
 import {BottomSheet} from '@/modals/BottomSheet';
 
 import {areaDraftAtom} from '../atoms';
+import {FormTextField} from '../components/FormTextField';
 import {SourceExcerpt} from '../components/SourceExcerpt';
 import {StatusLine} from '../components/StatusLine';
 import type {TitleReview} from '../useTitleReview';
@@ -21,19 +21,24 @@ interface AreaSheetProps {
   onClose: () => void;
 }
 
+function getAreaHint(text: string): string {
+  const result = parseDeclaredArea(text);
+  return 'declaredArea' in result && result.declaredArea
+    ? `Read as ${formatArea(result.declaredArea)}`
+    : 'Leave it empty if the title states no area.';
+}
+
 export function AreaSheet({
   review: {lot, areaWarning, state, setState},
   isVisible,
   onClose,
 }: AreaSheetProps) {
   const [draft, setDraft] = useAtom(areaDraftAtom);
-  const {control, handleSubmit} = useForm({
+  const {control, formState, handleSubmit} = useForm({
     resolver: zodResolver(areaFormSchema),
     mode: 'onChange',
     defaultValues: {area: draft ?? String(lot.declaredArea ?? '')},
   });
-  const {field, fieldState} = useController({control, name: 'area'});
-  const result = parseDeclaredArea(field.value);
 
   function submitArea() {
     void handleSubmit(({area}) => {
@@ -51,7 +56,7 @@ export function AreaSheet({
       footer={
         <Button
           label="Confirm"
-          isDisabled={fieldState.invalid}
+          isDisabled={formState.errors.area !== undefined}
           onPress={submitArea}
           className="flex-1"
         />
@@ -70,25 +75,17 @@ export function AreaSheet({
           />
         </Card>
       )}
-      <TextField
+      <FormTextField
+        control={control}
+        name="area"
         label="Area on the title"
         unit="m²"
-        isMonospaced
         inputMode="decimal"
         enterKeyHint="done"
         maxLength={30}
-        value={field.value}
-        onChangeText={text => {
-          field.onChange(text);
-          setDraft(text);
-        }}
+        getHint={getAreaHint}
+        onChangeText={setDraft}
         onSubmitEditing={submitArea}
-        error={fieldState.error?.message}
-        hint={
-          'declaredArea' in result && result.declaredArea
-            ? `Read as ${formatArea(result.declaredArea)}`
-            : 'Leave it empty if the title states no area.'
-        }
       />
     </BottomSheet>
   );
