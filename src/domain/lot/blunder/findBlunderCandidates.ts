@@ -48,8 +48,9 @@ function sumScores(hypotheses: readonly Hypothesis[]): number {
 function weighCornerAngles(
   courses: readonly Course[],
   hypotheses: readonly Hypothesis[],
+  otherScore: number,
 ): Hypothesis[] {
-  const minScore = NEGLIGIBLE_SHARE * sumScores(hypotheses);
+  const minScore = NEGLIGIBLE_SHARE * (sumScores(hypotheses) + otherScore);
   return hypotheses
     .filter(({score}) => score >= minScore)
     .map(hypothesis => ({
@@ -92,11 +93,13 @@ export function findBlunderCandidates(
     computeClosure(boundaryCourses),
     declaredArea,
   );
-  const hypotheses = weighCornerAngles(boundaryCourses, [
-    ...listEditHypotheses(boundary),
-    ...listMissingCourseHypotheses(boundary),
-  ]);
-  const totalScore = sumScores(hypotheses) + scoreOtherCauses(boundary);
+  const otherScore = scoreOtherCauses(boundary);
+  const hypotheses = weighCornerAngles(
+    boundaryCourses,
+    [...listEditHypotheses(boundary), ...listMissingCourseHypotheses(boundary)],
+    otherScore,
+  );
+  const totalScore = sumScores(hypotheses) + otherScore;
   const shortlist = hypotheses
     .filter(({score}) => score >= MIN_PROBABILITY * totalScore)
     .sort(compareScores)
