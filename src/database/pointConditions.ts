@@ -23,6 +23,19 @@ export function joinConditions(
   };
 }
 
+/** Binds each distinct value once, which keeps repeated conditions within the parameter limit. */
+export function deduplicateParameters({
+  sql,
+  parameters,
+}: SqlCondition): SqlCondition {
+  const distinctValues = [...new Set(parameters)];
+  const numbers = parameters.map(value => distinctValues.indexOf(value) + 1);
+  return {
+    sql: sql.replace(/\?/g, () => `?${numbers.shift()}`),
+    parameters: distinctValues,
+  };
+}
+
 /** Returns `?,?,?` for three values. */
 export function createPlaceholders(values: readonly unknown[]): string {
   return values.map(() => '?').join(',');

@@ -43,23 +43,27 @@ function listPreferences(filter: PointFilter): (SqlCondition | null)[] {
   if (!query) {
     return [buildIdPrefixCondition(filter.monumentId)];
   }
-  const {tokens, placeKeys, exactMatcher} = query;
-  const idTokens = tokens.slice(0, tokens.findIndex(isNumberToken) + 1);
+  const {tokens, monumentId, placeKeys, exactMatcher} = query;
+  const idMatch = buildIdPrefixCondition(monumentId);
+  // The town ranks high because old surveys are named after barrios, which share names with towns.
+  const townMatch = buildKeyCondition('municipality_key', placeKeys);
+  const surveyMatch = buildKeyCondition(
+    'survey_key',
+    tokens.filter(isNumberToken),
+  );
   const exactMatch = buildTextCondition(exactMatcher);
   return [
     buildIdPrefixCondition(filter.monumentId || tokens.join(' ')),
-    ...[
-      // Old surveys are named after barrios, which share names with towns.
-      buildKeyCondition('municipality_key', placeKeys),
-      buildKeyCondition('survey_key', tokens.filter(isNumberToken)),
-      buildIdPrefixCondition(idTokens.join(' ')),
-    ].map(condition => condition && joinConditions([condition, exactMatch])),
+    idMatch && townMatch && joinConditions([idMatch, townMatch, exactMatch]),
+    ...[townMatch, idMatch, surveyMatch].map(
+      match => match && joinConditions([match, exactMatch]),
+    ),
   ];
 }
 
 /**
  * Partitions the matches of `filter`, best first: IDs that start with the typed
- * text; exact matches whose town, survey or ID the text names; then the rest.
+ * text; exact matches whose town, ID or survey the text names; then the rest.
  */
 export function buildRankConditions(filter: PointFilter): SqlCondition[] {
   const ranks: SqlCondition[] = [];

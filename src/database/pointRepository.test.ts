@@ -135,6 +135,8 @@ describe('searchPoints', () => {
       {surveyNumber: 'CAD-494'},
     ],
     ['bllm 1 cad 494', {surveyNumber: 'CAD-494'}, {surveyNumber: 'PCADM-494'}],
+    ['BBM 8-D, MCadm 592-D', {monumentId: 'BBM 8-D'}, {monumentId: 'BBM 8'}],
+    ['MBM A, Las Piñas', {monumentId: 'MBM A'}, {monumentId: 'MBM 8-A'}],
     ['bllm 5 pinas', {monumentId: 'BLLM 5'}, {monumentId: 'BLLM 1 (P5)'}],
     [
       'mon 10 manila',
@@ -203,9 +205,12 @@ describe('searchPoints', () => {
     }
   });
 
-  test('keeps a long text within the parameter limit', async () => {
-    expect(await searchLabels({text: 'ab 1 '.repeat(5000)})).toEqual([]);
-  });
+  test.each(['ab 1 ', '9 ', 'ab '])(
+    'keeps a long text of "%s" within the parameter limit',
+    async text => {
+      expect(await searchLabels({text: text.repeat(5000)})).toEqual([]);
+    },
+  );
 
   test.each(['', 'b', 'bbm 1', 'cad 2', 'san'])(
     'returns each match of "%s" on exactly one page',

@@ -7,7 +7,11 @@ import {
 } from '@/domain/search';
 
 import type {SqlExecutor} from './connection';
-import {buildFilterCondition, createPlaceholders} from './pointConditions';
+import {
+  buildFilterCondition,
+  createPlaceholders,
+  deduplicateParameters,
+} from './pointConditions';
 import {buildRankConditions} from './pointRanks';
 import {selectPoints, selectRankedPoints} from './pointRows';
 
@@ -108,11 +112,11 @@ export async function searchPoints(
         )`,
     )
     .join(' UNION ALL ');
-  const points = await selectRankedPoints(
-    executor,
-    `${union} LIMIT ${limit} OFFSET ${offset}`,
-    ranks.flatMap(({parameters}) => parameters),
-  );
+  const page = deduplicateParameters({
+    sql: `${union} LIMIT ${limit} OFFSET ${offset}`,
+    parameters: ranks.flatMap(({parameters}) => parameters),
+  });
+  const points = await selectRankedPoints(executor, page.sql, page.parameters);
 
   const isOnlyPage = offset === 0 && points.length < limit;
   return {

@@ -16,6 +16,9 @@ const MAX_TOKEN_COUNT = 24;
 /** San Jose del Monte has four. */
 const MAX_PLACE_WORD_COUNT = 4;
 
+/** Words, then a number, a letter or both: `bllm 1`, `mbm a`, `bbm 98 d`. */
+const MONUMENT_ID_PATTERN = /^.+? (?:\d+(?: [a-z])?|[a-z])\b/;
+
 /** GLOB patterns for a point's search text, of which one must match. */
 type SearchTerm = string[];
 
@@ -28,6 +31,8 @@ export interface TextMatcher {
 interface SearchQuery {
   /** The significant words and numbers. */
   tokens: string[];
+  /** The start of the text, if it has the form of an ID; otherwise empty. */
+  monumentId: string;
   matcher: TextMatcher;
   /** Requires that each token is complete and spelt as typed. */
   exactMatcher: TextMatcher;
@@ -142,6 +147,7 @@ export function parseSearchQuery(text: string): SearchQuery | null {
   }
   return {
     tokens,
+    monumentId: MONUMENT_ID_PATTERN.exec(tokens.join(' '))?.[0] ?? '',
     matcher: createMatcher(replaceSurveySymbols(tokens), {isExact: false}),
     exactMatcher: createMatcher(tokens, {isExact: true}),
     placeKeys: listPlaceKeys(tokens),
