@@ -78,14 +78,7 @@ export async function findNearestPoints(
 ): Promise<ControlPoint[]> {
   const filterCondition = buildFilterCondition(filter);
 
-  function selectPage(radius: number | null) {
-    const {sql, parameters} =
-      radius === null
-        ? filterCondition
-        : joinConditions([
-            buildCircleCondition(origin, radius),
-            filterCondition,
-          ]);
+  function selectPage({sql, parameters}: SqlCondition) {
     return selectRankedPoints(
       executor,
       `SELECT rowid AS point_rowid, ${buildSquaredChordSql(origin)} AS match_rank
@@ -95,18 +88,30 @@ export async function findNearestPoints(
     );
   }
 
+  function selectPageWithin(radius: number) {
+    return selectPage(
+      joinConditions([buildCircleCondition(origin, radius), filterCondition]),
+    );
+  }
+
   for (const radius of INITIAL_RADII) {
-    const points = await selectPage(radius);
+    const points = await selectPageWithin(radius);
     if (points.length === limit) {
       return points;
     }
   }
-  return selectPage(
-    await findEnclosingRadius(
-      executor,
-      filterCondition,
-      origin,
-      offset + limit,
-    ),
+  const radius = await findEnclosingRadius(
+    executor,
+    filterCondition,
+    origin,
+    offset + limit,
   );
+  if (radius !== null) {
+    return selectPageWithin(radius);
+  }
+  // Few points match. The subquery finds them in an index, not in the wider table.
+  return selectPage({
+    ...filterCondition,
+    sql: `rowid IN (SELECT rowid FROM points WHERE ${filterCondition.sql})`,
+  });
 }
