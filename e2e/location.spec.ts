@@ -63,6 +63,30 @@ test('a fix is drawn with its accuracy and lists the nearest points', async ({
   await expect(getMapCard(page)).toContainText('160 m NE from you');
 });
 
+test('the fix marker stays at the centre of its accuracy circle after a zoom', async ({
+  page,
+  openApp,
+}) => {
+  await openApp();
+  await getButton(page, 'Locate me').click();
+  await getPin(page, 'BLLM 1').waitFor();
+  await waitForMapIdle(page);
+
+  await page.mouse.dblclick(140, 260);
+  await waitForMapIdle(page);
+
+  const [circleCenter = [], markerCenter] = await getMapFrame(page)
+    .locator('.accuracy-circle, .fix')
+    .evaluateAll(elements =>
+      elements
+        .map(element => element.getBoundingClientRect())
+        .map(({x, y, width, height}) => [x + width / 2, y + height / 2]),
+    );
+  expect(markerCenter).toEqual(
+    circleCenter.map(pixels => expect.closeTo(pixels, -0.5)),
+  );
+});
+
 test('the map frames the fix while the side card opens @tablet', async ({
   page,
   openApp,

@@ -255,6 +255,30 @@ test.describe('with known points', () => {
     await expect(getVisibleText(page, '2nd order')).toBeVisible();
   });
 
+  test('a tap on the map closes the summary', async ({page}) => {
+    await typeSearchText(page, 'MMA-39');
+    await getPin(page, 'MMA-39').click();
+    await getSelectedPin(page).waitFor();
+
+    await page.mouse.click(40, 200);
+
+    await expect(getMapCard(page)).toBeHidden();
+  });
+
+  test('a drag that starts on a pin does not select it', async ({page}) => {
+    await typeSearchText(page, 'MMA-39');
+    await getPin(page, 'MMA-39').waitFor();
+    await waitForMapIdle(page);
+
+    await getPin(page, 'MMA-39').hover();
+    await page.mouse.down();
+    await page.mouse.move(150, 350, {steps: 5});
+    await page.mouse.up();
+
+    await waitForMapIdle(page);
+    await expect(getMapCard(page)).toBeHidden();
+  });
+
   test('tapping a cluster zooms until it splits into labelled pins', async ({
     page,
   }) => {

@@ -95,6 +95,16 @@ test('@tablet shows the detail beside the list', async ({page}) => {
   await expect(getPointRows(page)).toBeVisible();
 });
 
+test('has its four actions in one row on a 360-point phone', async ({page}) => {
+  await page.setViewportSize({width: 360, height: 640});
+  await openPoint(page, 'BLLM 1', 'Las Piñas');
+
+  const plotBox = await getButton(page, 'Plot a lot').boundingBox();
+  const copyBox = await getButton(page, 'Copy coordinates').boundingBox();
+
+  expect(copyBox).toMatchObject({y: plotBox?.y});
+});
+
 test('starts a lot that is tied to the point', async ({page}) => {
   await openPoint(page, 'MMA-39', 'Makati');
   await getButton(page, 'Plot a lot').click();

@@ -31,7 +31,7 @@ function encodeBackgroundLayer(layerName: string): string[] {
   );
 }
 
-/** The result is a sixth of the size of the GeoJSON, whose parsing would delay the first view. */
+/** The result is a fifth of the size of the GeoJSON, whose parsing would delay the first view. */
 export function encodeMapLayers(): EncodedLayers {
   return {
     provinces: encodeFeatures(provinces.features),

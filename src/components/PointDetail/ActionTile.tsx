@@ -23,7 +23,7 @@ export function ActionTile({
       role="button"
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
-      className="min-h-[52px] min-w-16 grow items-center justify-center gap-0.5 rounded-control bg-primary-tint px-2 py-1.5 active:opacity-70">
+      className="min-h-[52px] min-w-14 grow items-center justify-center gap-0.5 rounded-control bg-primary-tint px-1 py-1.5 active:opacity-70">
       <Icon icon={icon} color="primary" />
       <Text variant="badge" className="text-primary">
         {label}

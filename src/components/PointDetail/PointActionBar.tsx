@@ -21,9 +21,9 @@ export function PointActionBar({point}: {point: ControlPoint}) {
           label="Plot a lot"
           icon={Pentagon}
           onPress={actions.plotLot}
-          className="grow"
+          className="grow px-2"
         />
-        <View className="grow basis-52 flex-row gap-2">
+        <View className="grow flex-row gap-2">
           <ActionTile
             label="Convert"
             accessibilityLabel="Send to Converter"

@@ -13,7 +13,9 @@ export function PointRowConflict({point}: {point: ControlPoint}) {
   const decimals = useAtomValue(decimalsAtom);
   return (
     <>
-      <PointRowWarning text={`Conflicting record · ${point.datum}`} />
+      <PointRowWarning
+        text={`Conflicting record · ${point.datum.replace(' ', '\u00A0')}`}
+      />
       <View className="flex-row flex-wrap gap-x-3">
         <Figure className="text-caption">{`E ${formatLength(point.easting, decimals)}`}</Figure>
         <Figure className="text-caption">{`N ${formatLength(point.northing, decimals)}`}</Figure>

@@ -1,3 +1,5 @@
+import {View} from 'react-native';
+
 import {Text} from '@/components/Text';
 import {TextField} from '@/components/TextField';
 import {
@@ -28,18 +30,20 @@ export function FilterForm({
 
   return (
     <>
-      <PlaceField
-        label="Province"
-        value={draft.province}
-        placeholder="All provinces"
-        onPress={() => onOpenPicker('province')}
-      />
-      <PlaceField
-        label="Municipality"
-        value={draft.municipality}
-        placeholder="All municipalities"
-        onPress={() => onOpenPicker('municipality')}
-      />
+      <View className="flex-row flex-wrap gap-4">
+        <PlaceField
+          label="Province"
+          value={draft.province}
+          placeholder="All provinces"
+          onPress={() => onOpenPicker('province')}
+        />
+        <PlaceField
+          label="Municipality"
+          value={draft.municipality}
+          placeholder="All municipalities"
+          onPress={() => onOpenPicker('municipality')}
+        />
+      </View>
       <TextField
         label="Monument ID"
         placeholder="All or part, as in BLLM 1"

@@ -19,7 +19,7 @@ export function PlaceField({
   onPress,
 }: PlaceFieldProps) {
   return (
-    <View className="gap-1.5">
+    <View className="grow basis-56 gap-1.5">
       <Text variant="caption" aria-hidden>
         {label}
       </Text>

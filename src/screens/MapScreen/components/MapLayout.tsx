@@ -53,14 +53,22 @@ export function MapLayout({
     paddingBottom: isTablet ? safeArea.bottom : 0,
     paddingLeft: isTablet ? 0 : safeArea.left,
   };
+  // Beside a side card, the header and the banner are in the covered column too.
+  const insets = sideCard
+    ? {
+        top: padding.paddingTop,
+        bottom: padding.paddingBottom,
+        left: padding.paddingLeft + SIDE_COLUMN_WIDTH,
+      }
+    : {
+        top: padding.paddingTop + (isHeaderHidden ? 0 : headerHeight),
+        bottom: padding.paddingBottom + footerHeight,
+        left: padding.paddingLeft,
+      };
 
   return (
     <View className="flex-1">
-      {renderMap({
-        top: padding.paddingTop + (isHeaderHidden ? 0 : headerHeight),
-        bottom: padding.paddingBottom + footerHeight,
-        left: padding.paddingLeft + (sideCard ? SIDE_COLUMN_WIDTH : 0),
-      })}
+      {renderMap(insets)}
       <View pointerEvents="box-none" style={padding} className="flex-1">
         <View
           pointerEvents="box-none"
