@@ -2,7 +2,7 @@ import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Copy from 'lucide-react-native/icons/copy';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pentagon from 'lucide-react-native/icons/pentagon';
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 
 import type {ControlPoint} from '@/domain/dataset';
 import {usePointActions} from '@/hooks/usePointActions';
@@ -11,8 +11,12 @@ import {ActionBar} from '../ActionBar';
 import {Button} from '../Button';
 import {ActionTile} from './ActionTile';
 
+/** The three tiles at the default text size. With the button, they fit a 360-point phone. */
+const TILE_ROW_WIDTH = 188;
+
 export function PointActionBar({point}: {point: ControlPoint}) {
   const actions = usePointActions(point);
+  const {fontScale} = useWindowDimensions();
 
   return (
     <ActionBar>
@@ -23,7 +27,9 @@ export function PointActionBar({point}: {point: ControlPoint}) {
           onPress={actions.plotLot}
           className="grow px-2"
         />
-        <View className="grow flex-row gap-2">
+        <View
+          style={{flexBasis: TILE_ROW_WIDTH * Math.max(fontScale, 1)}}
+          className="grow flex-row gap-2">
           <ActionTile
             label="Convert"
             accessibilityLabel="Send to Converter"
