@@ -41,7 +41,7 @@ async function findFirstText(text) {
 }
 
 const OPEN_LOT = [
-  ['tab', 'Lots'],
+  ['button', 'Lots'],
   ['button', /^Tagaytay lot/],
 ];
 
@@ -55,14 +55,14 @@ test.each([
   {
     name: 'Point detail',
     steps: [
-      ['tab', 'Search'],
+      ['button', 'Search'],
       ['button', /BLLM 1/],
     ],
     expectedText: '14°26′51.19161″ N',
   },
   {
     name: 'Converter',
-    steps: [['tab', 'Converter']],
+    steps: [['button', 'Converter']],
     expectedText: 'PRS92 position',
   },
   {name: 'Lot editor', steps: OPEN_LOT, expectedText: /276\.51/},
@@ -104,7 +104,7 @@ test.each([
   {
     name: 'Import points',
     steps: [
-      ['tab', 'Settings'],
+      ['button', 'Settings'],
       ['button', /^Import a CSV/],
     ],
     expectedText: /^Choose/,
@@ -112,7 +112,7 @@ test.each([
   {
     name: 'About',
     steps: [
-      ['tab', 'Settings'],
+      ['button', 'Settings'],
       ['button', /^About Sukat/],
     ],
     expectedText: 'No data is collected',
@@ -136,7 +136,7 @@ test('Retry after a failed database open shows the stored lots', async () => {
   render(<App services={services} />);
 
   await pressControl('button', 'Retry');
-  await pressControl('tab', 'Lots');
+  await pressControl('button', 'Lots');
 
   expect(await findFirstText('Tagaytay lot')).toBeOnTheScreen();
 });
@@ -153,7 +153,7 @@ describe('accessibility actions', () => {
 
   beforeEach(async () => {
     render(<App services={await createServicesWithLot()} />);
-    await pressControl('tab', 'Lots');
+    await pressControl('button', 'Lots');
   });
 
   test('delete asks for confirmation', async () => {

@@ -5,7 +5,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Pentagon from 'lucide-react-native/icons/pentagon';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
-import {Pressable, View} from 'react-native';
+import {Platform, Pressable, View} from 'react-native';
 
 import {Icon} from '@/components/Icon';
 import {Text} from '@/components/Text';
@@ -21,6 +21,9 @@ const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
   Lots: Pentagon,
   Settings,
 };
+
+/** iOS has no tab trait, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 /** A bottom bar on a phone and a side rail on a tablet. */
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
@@ -44,7 +47,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
         return (
           <Pressable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={name}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(name)}
