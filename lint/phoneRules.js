@@ -33,6 +33,7 @@ module.exports = {
         'crypto',
         'WebAssembly',
         'Iterator',
+        'FinalizationRegistry',
         'document',
         'window',
       ].map(name => ({name, message: NOT_IN_HERMES})),
@@ -40,6 +41,8 @@ module.exports = {
     'no-restricted-properties': [
       'error',
       {property: 'toSorted', message: NOT_IN_HERMES},
+      {object: 'Array', property: 'fromAsync', message: NOT_IN_HERMES},
+      {object: 'RegExp', property: 'escape', message: NOT_IN_HERMES},
       {object: 'Object', property: 'groupBy', message: NOT_IN_HERMES},
       {object: 'Map', property: 'groupBy', message: NOT_IN_HERMES},
       {object: 'AbortSignal', property: 'timeout', message: NOT_IN_HERMES},
@@ -58,6 +61,10 @@ module.exports = {
           'MemberExpression[property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!="Object"]',
         message:
           'Hermes has no iterator helpers. Spread the iterator into an array first.',
+      },
+      {
+        selector: 'Literal[regex.flags=/v/]',
+        message: 'Hermes has no `v` flag for regular expressions. Use `u`.',
       },
       {
         selector: `Literal[value=${UNSUPPORTED_CLASS_PATTERN}]`,
