@@ -84,7 +84,7 @@ export const PROVINCE_BOUNDS: Readonly<Record<string, Bounds>> = {
   'Surigao del Norte': {south: 9.3, west: 125.3, north: 10.5, east: 126.2},
   'Surigao del Sur': {south: 7.9, west: 125.7, north: 9.5, east: 126.5},
   Tarlac: {south: 15.1, west: 120.1, north: 15.9, east: 120.8},
-  'Tawi-Tawi': {south: 4.6, west: 118.3, north: 5.4, east: 120.4},
+  'Tawi-Tawi': {south: 4.6, west: 118.3, north: 7.1, east: 120.4},
   Zambales: {south: 14.7, west: 119.8, north: 15.9, east: 120.5},
   'Zamboanga del Norte': {south: 7.1, west: 121.9, north: 8.8, east: 123.6},
   'Zamboanga del Sur': {south: 6.8, west: 121.8, north: 8.3, east: 123.8},
