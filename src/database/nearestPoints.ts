@@ -36,8 +36,10 @@ function buildCircleCondition(
   const span = computeMaximumLatitudeSpan(radius);
   // The latitude selects a range of the index. The x axis runs mostly east to
   // west in the Philippines, so it rejects most of that range cheaply.
+  // Without CAST, a limit bound as text is parsed again for each row.
   return {
-    sql: `wgs84_latitude BETWEEN ? AND ? AND geocentric_x BETWEEN ? AND ?
+    sql: `wgs84_latitude BETWEEN ? AND ?
+      AND geocentric_x BETWEEN CAST(? AS REAL) AND CAST(? AS REAL)
       AND ${buildSquaredChordSql(origin)} <= ${radius ** 2}`,
     parameters: [
       origin.latitude - span,
