@@ -33,6 +33,12 @@ async function bundleFile(fileName: string): Promise<string> {
     bundle: true,
     minify: true,
     write: false,
+    // Modules throughout: a web view parses the script again for each IIFE or UMD wrapper.
+    format: 'esm',
+    alias: {
+      leaflet: 'leaflet/dist/leaflet-src.esm.js',
+      'leaflet/dist': 'leaflet/dist',
+    },
     define: {ENCODED_LAYERS: JSON.stringify(encodeMapLayers())},
     plugins: [JSON_PARSE_PLUGIN],
     // The web views of iOS 15.1 and of an Android phone last updated in 2020.
@@ -83,7 +89,7 @@ export async function buildMapPage(): Promise<string> {
 <title>Map</title>
 <style>${style}</style>
 </head>
-<body><div id="map"></div><script>${script}</script></body>
+<body><div id="map"></div><script type="module">${script}</script></body>
 </html>`;
 }
 
