@@ -19,6 +19,27 @@ const parseBearingText = (bearing: string) =>
 const parseDistanceText = (distance: string) =>
   parseSecondCourse(`thence S. 77 deg. 30' E., ${distance} to point 3;`);
 
+describe('a substitute for the degree sign after one digit', () => {
+  it.each([
+    `S. 7\u0652 30 E.`,
+    `S. 7 \u065230' E.`,
+    `S. 7\u030A30' E.`,
+    `S. 7\u06521βwphi1\n\n30' E.`,
+  ])('is read from %j, which has a ring', bearing => {
+    expect(parseBearingText(bearing)).toMatchObject({
+      bearingDeg: 172.5,
+      warnings: [],
+    });
+  });
+
+  it('is flagged if it is any other symbol', () => {
+    expect(parseBearingText(`S. 7§ 30' E.`)).toMatchObject({
+      bearingDeg: 172.5,
+      warnings: ['doubtfulBearing'],
+    });
+  });
+});
+
 describe('bearings', () => {
   it.each([
     `S 77°30' E`,

@@ -25,6 +25,11 @@ describe('tie lines', () => {
     'Beginning at point 1, 1,250.75 meters S. 40-15 W. of BBM 4;',
     'Beginning at point 1, which is 1250.75 m. from BBM 4 on a bearing of S. 40-15 W.;',
     'Beginning from BBM 4, being S. 40-15 W., 1250.75 m. to point 1;',
+    'From BBM 4, it being S. 40-15 W., 1250.75 m. to a point marked 1 on the map.',
+    'From BBM 4 to corner 1, being S. 40-15 W., distance 1250.75 m.;',
+    'Tie Point (TP) is BBM 4 with a brass plate.\nTP-1 S. 40-15 W., 1250.75 m.;',
+    'Starting from BBM 4, go S. 40-15 W., 1250.75 m. to corner 1;',
+    'Beginning at a stake S. 40-15 W., 1250.75 m. from BBM 4, and running',
     'From BBM 4 to corner 1: S. 40-15 W., 1250.75 m.;',
     'Tie line: from BBM 4 to corner 1, S. 40-15 W., 1250.75 m.;',
   ])('reads %j', tie => {

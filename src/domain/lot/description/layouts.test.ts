@@ -319,6 +319,17 @@ describe('tables and spreadsheet rows', () => {
   });
 });
 
+describe('a row 1 above the row 1-2', () => {
+  it('is the tie line', () => {
+    const text = `To corner\tBearing\tDistance\n1\tS 40 15 W\t1250.75\n${PLAIN_TABLE}`;
+    expect(parseTechnicalDescription(text)).toMatchObject({
+      tieLine: SAMPLE_TIE_LINE,
+      courses: SAMPLE_COURSES,
+      warnings: [],
+    });
+  });
+});
+
 describe('an electronic title', () => {
   const text = `LOT NO: 7 BLOCK NO: 3 PLAN NO: PSD-04-123456
 PORTION OF: LOT 900, CAD-999

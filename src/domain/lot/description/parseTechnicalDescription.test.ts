@@ -164,6 +164,8 @@ describe('parseTechnicalDescription', () => {
     '1-2 N 1 E 1 m\t',
     'thence N 1 E 1 m to point 1; ',
     'ab-\n',
+    'thence to point 2 at N 1 E ',
+    '1-2 2-1 N 1 E N 1 E N 1 E 1 m 1 m 1 m\n',
   ])('terminates on the longest text made of %j', unit => {
     const filler = unit.repeat(
       (MAX_DESCRIPTION_LENGTH - 2000) / 3 / unit.length,

@@ -9,7 +9,6 @@ import {readArea} from '../details/readArea';
 import {readBearingBasis} from '../details/readBearingBasis';
 import {readLocation, readLotName} from '../details/readLotName';
 import {readTies} from '../details/readTies';
-import {getSpan} from '../tokenize/token';
 import type {DescriptionWarning, ParsedLot} from '../types';
 import {computeClauseClosure} from './clause';
 import {createBoundary} from './createBoundary';
@@ -34,11 +33,6 @@ export function assembleLot(
     ...courses.flatMap((course, courseIndex) =>
       course.warnings.map(warning => ({...warning, courseIndex})),
     ),
-    ...section.unused.map(clause => ({
-      kind: 'unusedCourse' as const,
-      message: 'This line is outside the boundary and was left out',
-      span: getSpan(clause),
-    })),
     ...area.warnings,
     ...bearingBasis.warnings,
   ];

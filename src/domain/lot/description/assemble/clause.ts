@@ -23,6 +23,8 @@ export interface Clause extends TokenRange {
   extraDistance?: DistancePhrase;
   from?: MarkerPhrase;
   destination?: DestinationPhrase;
+  /** True for a row that was rebuilt from separate columns. It is a course even without a distance. */
+  isRebuiltRow?: boolean;
 }
 
 /** The clauses of one lot. */
@@ -34,8 +36,6 @@ export interface LotClauses {
   /** True if only closure shows that the first line is a tie line. */
   isTieInferred?: boolean;
   boundary: Clause[];
-  /** Courses near the lot that are not part of its boundary. */
-  unused: Clause[];
 }
 
 /** A warning about `clause` that comes from comparing it with the other clauses of its lot. */
@@ -109,8 +109,8 @@ export function isTieClause(clause: Clause): boolean {
     !thence &&
     (beginning !== undefined || !(label?.toCorner || namesOwnCorner(from))) &&
     (destination?.corner ?? 1) === 1;
-  // "Beginning at point 1, being due south 20 m to point 2" is the first course.
-  const isIntroduced =
-    tie !== undefined && (from !== undefined || destination?.corner !== 2);
+  // "Beginning at point 1, being due south 20 m to point 2" and "thence to point 3, being" are sides.
+  const isSide = destination && (thence || destination.corner === 2);
+  const isIntroduced = tie !== undefined && (from !== undefined || !isSide);
   return isIntroduced || isFromMonument || label?.fromCorner === 0;
 }

@@ -1,4 +1,7 @@
-import {SAMPLE_COURSES} from '../../../../../dev/testing/descriptionFixtures';
+import {
+  SAMPLE_COURSES,
+  SAMPLE_TIE_LINE,
+} from '../../../../../dev/testing/descriptionFixtures';
 import {
   formatBearing,
   formatCourse,
@@ -34,6 +37,10 @@ function createTable(...columns: string[][]): string {
     .join('\n');
 }
 
+function joinColumns(...columns: string[][]): string {
+  return columns.map(cells => cells.join(' ')).join('\n');
+}
+
 describe('a table that was copied column by column', () => {
   it('is read from one cell per line', () => {
     const lines = [
@@ -63,17 +70,61 @@ describe('a table that was copied column by column', () => {
     });
   });
 
-  it('has no readable distance when the columns differ in length', () => {
-    const {courses} = parseTechnicalDescription(
-      [...BEARINGS, ...DISTANCES.slice(1)].join('\n'),
-    );
-    expect(courses.map(({distance}) => distance)).toEqual([
-      null,
-      null,
-      null,
-      null,
+  it.each(['TP-1', 'TO CORNER 1'])(
+    'is read from one column per line, with the tie line labelled %j',
+    tieLabel => {
+      const columns = [
+        ['LINE', tieLabel, ...LABELS],
+        ['BEARING', formatBearing(SAMPLE_TIE_LINE.bearingDeg), ...BEARINGS],
+        ['DISTANCE', formatDistance(SAMPLE_TIE_LINE.distance), ...DISTANCES],
+      ];
+      expect(parseTechnicalDescription(joinColumns(...columns))).toMatchObject({
+        tieLine: SAMPLE_TIE_LINE,
+        courses: SAMPLE_COURSES,
+        warnings: [],
+      });
+    },
+  );
+
+  it('is read with wrongly decoded marks and without units', () => {
+    const text = joinColumns(LABELS, BEARINGS, DISTANCES)
+      .replaceAll('°', 'Â ')
+      .replaceAll('′', 'â™')
+      .replaceAll(' m', '');
+    expect(parseTechnicalDescription(text)).toMatchObject({
+      courses: SAMPLE_COURSES,
+      warnings: [],
+    });
+  });
+
+  it('is flagged when the two columns have lost different cells', () => {
+    const text = joinColumns(BEARINGS.slice(1), DISTANCES.slice(0, -1));
+    expect(parseTechnicalDescription(text).warnings).toMatchObject([
+      {kind: 'doubtfulDistance', courseIndex: 0},
     ]);
   });
+
+  it('is flagged when it has more labels than rows', () => {
+    const text = joinColumns(['1-2 2-3 3-4 4-5 5-1'], BEARINGS, DISTANCES);
+    expect(parseTechnicalDescription(text).warnings).toMatchObject([
+      {kind: 'cornerSequence'},
+    ]);
+  });
+
+  it.each(['\n', ' '])(
+    'has no readable distance when the columns differ in length, with %j between cells',
+    separator => {
+      const {courses} = parseTechnicalDescription(
+        [...BEARINGS, ...DISTANCES.slice(1)].join(separator),
+      );
+      expect(courses.map(({distance}) => distance)).toEqual([
+        null,
+        null,
+        null,
+        null,
+      ]);
+    },
+  );
 });
 
 describe('a boundary in two columns', () => {

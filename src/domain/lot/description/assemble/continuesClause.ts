@@ -15,7 +15,8 @@ const MAX_ROUTE_TOKEN_COUNT = 16;
 /** The words between a leading distance and its bearing: "20 m, with a bearing of N 45° E". */
 const BEARING_INTRODUCTION = /^[., ]{0,3}(?:\w{1,4} ){0,2}bearing(?: of)? $/i;
 /** Words that claim a value for the current sentence, wherever it stands. */
-const NAMED_BEARING = /^[^;]*\b(?:bearing(?: of)?|which is) $/i;
+const NAMED_BEARING =
+  /^[^;]*\b(?:bearing(?: of)?|which is) (?:about |approx\S+ )?$/i;
 const NAMED_DISTANCE = /^[^;]*\b(?:distance|length) of (?:[a-z]+ )?$/i;
 
 /** Returns whether `clause` is clearly a course, so that other words may come before its destination. */
@@ -75,7 +76,7 @@ function startsNextCourse(
 
 function acceptsBearing(
   clause: Clause,
-  {value}: BearingPhrase,
+  {value, last}: BearingPhrase,
   gap: string,
 ): boolean {
   const {thence, label, bearing, distance, from, destination} = clause;
@@ -101,14 +102,19 @@ function acceptsBearing(
     );
   }
   if (distance) {
-    return !from && !(thence ? /;/ : /;\s|[\na-z]/i).test(gap);
+    // A bearing that another follows directly starts a column.
+    return (
+      !from &&
+      !startsCourse(last.next) &&
+      !(thence ? /;/ : /;\s|[\na-z]/i).test(gap)
+    );
   }
   return !label || !/\w.*\n/.test(gap);
 }
 
 function acceptsDistance(
   clause: Clause,
-  {hasUnit, last}: DistancePhrase,
+  {hasUnit, isColumnCell, last}: DistancePhrase,
   gap: string,
 ): boolean {
   const {thence, bearing, distance, from} = clause;
@@ -124,7 +130,7 @@ function acceptsDistance(
   }
   const isSameSentence =
     !/;\s|\n/.test(gap) || (hasUnit && !distance.hasUnit && gap.length <= 2);
-  return isSameSentence && (!from || !!thence);
+  return isSameSentence && !isColumnCell && (!from || !!thence);
 }
 
 function acceptsLabel(

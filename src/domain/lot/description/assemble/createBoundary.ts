@@ -11,17 +11,19 @@ export function createBoundary(
   closure: ClauseClosure | null,
   source: string,
 ): ParsedCourse[] {
-  const courses = new Map(
-    boundary.map(clause => [clause, createCourse(clause, source)]),
-  );
   const isOpen = !closure || closure.verdict === 'doesNotClose';
   const warnings = [
     ...checkDecimalCommas(boundary),
     ...(isOpen ? checkOpenBoundary(boundary, closure) : []),
     ...checkCornerNumbers(boundary, closure?.verdict === 'closes'),
   ];
+  const courses = boundary.map(clause => createCourse(clause, source));
+  const coursesByClause = new Map<Clause, ParsedCourse | undefined>();
+  boundary.forEach((clause, index) =>
+    coursesByClause.set(clause, courses[index]),
+  );
   for (const {clause, warning} of warnings) {
-    courses.get(clause)?.warnings.push(warning);
+    coursesByClause.get(clause)?.warnings.push(warning);
   }
-  return Array.from(courses.values());
+  return courses;
 }

@@ -1,6 +1,5 @@
 import {MIN_CORNER_COUNT} from '../../traverse';
 import {
-  type Clause,
   type LotClauses,
   endsAtBeginning,
   getClosureVerdict,
@@ -58,14 +57,7 @@ function joinGroupPairs(groups: readonly LotClauses[]): LotClauses[] {
   return result;
 }
 
-/** A lone direction with a length is a side in a list of neighbours: "North, 20 m, Lot 6". */
-function isSurveyedLine({bearing, thence, destination}: Clause): boolean {
-  return (
-    !!bearing && (bearing.first !== bearing.last || !!thence || !!destination)
-  );
-}
-
-/** Moves groups that are too short to be lots into the lot before them, or else the first lot. */
+/** Drops groups that are too short to be lots. One that is only a tie line passes to a lot that has none. */
 function mergeShortGroups(groups: readonly LotClauses[]): LotClauses[] {
   const isLot = ({ties, boundary}: LotClauses) =>
     boundary.length >= (ties.length > 0 ? 1 : MIN_CORNER_COUNT);
@@ -78,20 +70,10 @@ function mergeShortGroups(groups: readonly LotClauses[]): LotClauses[] {
   for (const group of groups) {
     if (isLot(group) || group === lot) {
       lot = group;
-      continue;
-    }
-    // Some tables state the tie line after the boundary.
-    if (group.boundary.length === 0 && lot.ties.length === 0) {
+    } else if (group.boundary.length === 0 && lot.ties.length === 0) {
+      // Some tables state the tie line after the boundary.
       lot.ties = group.ties;
       lot.tieLegs = group.tieLegs;
-      continue;
-    }
-    for (const clause of [
-      ...group.ties,
-      ...group.tieLegs,
-      ...group.boundary.filter(isSurveyedLine),
-    ]) {
-      lot.unused.push(clause);
     }
   }
   return lots.length > 0 ? lots : [lot];

@@ -4,7 +4,7 @@ import {type LotClauses, getClosureVerdict, getEndCorner} from './clause';
 function hasUnlabelledTieLine({ties, boundary}: LotClauses): boolean {
   return (
     ties.length === 0 &&
-    boundary.every(clause => getEndCorner(clause) === null) &&
+    boundary.slice(0, -1).every(clause => getEndCorner(clause) === null) &&
     // A first course that is written twice is a blunder.
     boundary[0]?.distance?.value !== boundary[1]?.distance?.value &&
     getClosureVerdict(boundary) === 'doesNotClose' &&

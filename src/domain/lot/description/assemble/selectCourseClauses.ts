@@ -31,7 +31,11 @@ function isDefiniteCourse(clause: Clause): boolean {
   }
   if (bearing || distance) {
     return Boolean(
-      tie || thence || destination || (from && (bearing || beginning)),
+      clause.isRebuiltRow ||
+      tie ||
+      thence ||
+      destination ||
+      (from && (bearing || beginning)),
     );
   }
   return Boolean(thence && destination);
@@ -153,9 +157,35 @@ function isCornerReference(
   );
 }
 
-/** Keeps the clauses that are courses, readable or not. */
-export function selectCourseClauses(allClauses: readonly Clause[]): Clause[] {
-  const clauses = allClauses.filter(clause => !isGridPosition(clause));
+/** Returns whether words such as "which is" or "being" attach `clause` to the corner that ends `previous`. */
+function describesDestination(
+  {first, tie}: Clause,
+  previous: Clause | undefined,
+): boolean {
+  if (!previous?.bearing || previous.last !== previous.destination?.last) {
+    return false;
+  }
+  return tie
+    ? tie.first.kind !== 'tie'
+    : first.previous.kind === 'word' && !first.separator.includes(';');
+}
+
+interface ClauseSelection {
+  /** Courses and tie lines, readable or not. */
+  courses: Clause[];
+  /** Clauses that only locate a corner. */
+  references: Clause[];
+}
+
+/** Sorts `allClauses` by their role, and drops fragments that have none. */
+export function selectCourseClauses(
+  allClauses: readonly Clause[],
+): ClauseSelection {
+  const clauses: Clause[] = [];
+  const references: Clause[] = [];
+  allClauses.forEach(clause =>
+    (isGridPosition(clause) ? references : clauses).push(clause),
+  );
   const definiteClauses = clauses.filter(isDefiniteCourse);
   const selected: Clause[] = [];
   let nextIndex = 0;
@@ -175,8 +205,10 @@ export function selectCourseClauses(allClauses: readonly Clause[]): Clause[] {
       : isDamagedCourse(clause, previous, next);
     if (isCourse) {
       selected.push(clause);
+    } else if (isDefinite && describesDestination(clause, previous)) {
+      references.push(clause);
     }
     beginning = isCourse ? undefined : clause.beginning;
   }
-  return selected;
+  return {courses: selected, references};
 }

@@ -56,9 +56,12 @@ function leadsToFirstCorner(clause: Clause, next: Clause | undefined): boolean {
   if (!next || next.beginning || isTieClause(next)) {
     return false;
   }
+  // A row `1` above a row `1-2` stands under the heading "To corner".
+  const isUnnumbered =
+    getStartCorner(clause) === null ||
+    (clause.label?.toCorner === null && next.label?.toCorner === 2);
   return (
-    endsAtBeginning(clause) ||
-    (getStartCorner(clause) === null && getStartCorner(next) === 1)
+    endsAtBeginning(clause) || (isUnnumbered && getStartCorner(next) === 1)
   );
 }
 
@@ -72,7 +75,7 @@ export function splitLots(
   clauses.forEach((clause, index) => {
     const next = clauses[index + 1];
     if (!group || startsLot(group.boundary, clause, next, text)) {
-      group = {ties: [], tieLegs: [], boundary: [], unused: []};
+      group = {ties: [], tieLegs: [], boundary: []};
       groups.push(group);
     }
     if (group.boundary.length > 0) {

@@ -81,14 +81,14 @@ export function splitSideBySide(
   // Cells before the first description, such as the corner numbers, belong to all of them.
   const width = right.bearingCell - left.bearingCell;
   const sharedCount = right.firstCell - width;
-  return firstRow
-    .slice(0, MAX_COLUMN_COUNT)
-    .map((_, columnIndex) =>
-      maskCells(
-        text,
-        index =>
-          index < sharedCount ||
-          Math.floor((index - sharedCount) / width) === columnIndex,
-      ),
-    );
+  // The last description takes any further cells, so that none is lost.
+  const lastIndex = Math.min(firstRow.length, MAX_COLUMN_COUNT) - 1;
+  const getColumnIndex = (cellIndex: number) =>
+    Math.min(Math.floor((cellIndex - sharedCount) / width), lastIndex);
+  return Array.from({length: lastIndex + 1}, (_, columnIndex) =>
+    maskCells(
+      text,
+      index => index < sharedCount || getColumnIndex(index) === columnIndex,
+    ),
+  );
 }

@@ -157,7 +157,9 @@ export function readArea(
   const tokens = listTokens(
     anchor,
     span,
-    token => token.kind === 'area' || readAreaUnit(token) !== null,
+    token =>
+      token.kind === 'area' ||
+      (token.kind !== 'integer' && readAreaUnit(token) !== null),
   );
   const quantities = findQuantities(tokens).filter(
     quantity => !isComputedArea(findKeyword(quantity)),

@@ -9,13 +9,17 @@ import {
 
 const MAX_LENGTH = 400;
 const TIE_POINT_ROW =
-  /\b(?:tie ?point|reference (?:point|monument)|point of reference)[ \t]{0,30}[:,;=\t]\s{0,30}("?(?!not set|none|[ns]\W{0,3}\d)[a-z][^\n]{0,300})/i;
+  /\b(?:tie ?point|reference (?:point|monument)|point of reference)(?: \(TP\))?[ \t]{0,30}[:,;=\t]\s{0,30}("?(?!not set|none|[ns]\W{0,3}\d)[a-z][^\n]{0,300})/i;
+/** The name must hold a number, which rules out "the tie point is unknown". */
+const TIE_POINT_SENTENCE =
+  /\btie ?point(?: \(TP\))? is ((?!not\b|[ns]\W{0,3}\d)[a-z][^\n;\d]{0,40}\d[^\n;]{0,300}?)(?= with |[\n;]|$)/i;
 /** Words that follow the name of a monument. */
 const NAME_END =
-  /;|\b(?:thence|to (?:corner|cor|point|pt)\b|(?:with|on|at) a (?:bearing|distance)|and from said|more or less|tie ?line|lot (?:corners|descriptions?)|lines? bearing|bounded|containing|area\s?:)|[\n\t]\W{0,9}(?:lines?|bearings?|corners?|sta(?:tions?)?|from|course)\s{0,30}(?:[,:\t\n]|bearing|dist|to\b)/i;
+  /;|\b(?:thence|to (?:corner|cor|point|pt)\b|(?:with|on|at) a (?:bearing|distance)|(?:it|same) being|and (?:from said|running|proceeding)|all (?:points|corners)|bearings\W{1,3}(?:true|grid|magnetic)|more or less|tie ?line|lot (?:corners|descriptions?)|lines? bearing|bounded|beginning at|containing|area\s?:)|[\n\t]\W{0,9}(?:lines?|bearings?|corners?|sta(?:tions?)?|from|course)\s{0,30}(?:[,:\t\n]|bearing|dist|to\b)/i;
 const BEARS_SUBJECT = /\b(?:which|whence)\b([^;]*)(?=bears)/i;
 const ORIGIN = /\bfrom\b([^;]*)$/i;
 const OPENING_ORIGIN = /\. (?:From|Tied to)\b([^;\t\n]*)$/;
+const PROSE_ORIGIN = /(?:\bFrom|\bFROM|:\W{1,9}from)\b([^;]*)$/;
 const LAST_ROW =
   /(?:^|\n)(?:[^\n]*(?:tie ?line|follows:))?(?:\W*from)?([^\n]*)$/i;
 const ROW_LABEL =
@@ -28,22 +32,25 @@ function readName(
   const span = {start, end: Math.min(end, start + MAX_LENGTH)};
   span.end = findMatch(NAME_END, span, text)?.span.start ?? span.end;
   span.end =
-    findMatch(/\b(?:and|being|is|to)\W{0,9}$/i, span, text)?.span.start ??
-    span.end;
+    findMatch(/\b(?:and|being|is|to|go|run|proceed)\W{0,9}$/i, span, text)?.span
+      .start ?? span.end;
   const name = getExcerpt(span, text);
   return name && /[a-z]/i.test(name) && !/^(?:the )?tie point$/i.test(name)
     ? name
     : null;
 }
 
-/** Reads the monument in a "Tie point:" row of `spans`, or else in `fallbackSpan`. */
+/** Reads the monument after "Tie point:" or "tie point is" in `spans`, or else in `fallbackSpan`. */
 export function readLabelledPointText(
   spans: readonly TextSpan[],
   text: DescriptionText,
   fallbackSpan?: TextSpan,
 ): {excerpt: string; span: TextSpan} | null {
   const span =
-    findMatchInSpans(TIE_POINT_ROW, spans, text)?.valueSpan ?? fallbackSpan;
+    (
+      findMatchInSpans(TIE_POINT_ROW, spans, text) ??
+      findMatchInSpans(TIE_POINT_SENTENCE, spans, text)
+    )?.valueSpan ?? fallbackSpan;
   const excerpt = span && readName(span, text);
   return excerpt ? {excerpt, span} : null;
 }
@@ -85,13 +92,18 @@ function readLeadingName(
     const subject = findMatch(BEARS_SUBJECT, lookback, text);
     return subject && readName(subject.valueSpan, text);
   }
+  const hasBeing = tie?.first.kind === 'being';
   const origin = thence
     ? findMatch(ORIGIN, {...lookback, end: first.start}, text)
-    : findMatch(OPENING_ORIGIN, lookback, text);
+    : findMatch(
+        hasBeing && !beginning ? PROSE_ORIGIN : OPENING_ORIGIN,
+        lookback,
+        text,
+      );
   if (origin) {
     return readName(origin.valueSpan, text);
   }
-  const isProse = (beginning && !label) || tie?.first.kind === 'being';
+  const isProse = (beginning && !label) || hasBeing;
   return isProse ? null : readRowName(clause, lookback, text);
 }
 

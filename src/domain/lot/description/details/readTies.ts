@@ -6,7 +6,7 @@ import {readLabelledPointText, readPointText} from './readPointText';
 import {readTieCoordinates} from './readTieCoordinates';
 
 /** Titles have at most three ties. Each tie searches its section, so the limit keeps the time linear. */
-const MAX_TIE_COUNT = 5;
+export const MAX_TIE_COUNT = 5;
 const TIE_LINE_MENTION =
   /(?<!\bno )\btie[ -]?line\b(?!\W{0,30}no(?:t|ne)\b)[^\n;]{0,120}/i;
 const MONUMENT_MENTION =

@@ -15,9 +15,15 @@ export function applyReplacements(
   replacements: readonly Replacement[],
 ): string {
   const lowerText = text.toLowerCase();
+  const markers = new Set(
+    replacements.map(replacement => replacement[2] ?? ''),
+  );
+  const presentMarkers = [...markers].filter(marker =>
+    lowerText.includes(marker),
+  );
   return replacements.reduce(
     (result, [pattern, substitute, marker = '']) =>
-      lowerText.includes(marker)
+      presentMarkers.includes(marker)
         ? result.replace(pattern, (match, ...groups: string[]) =>
             (typeof substitute === 'string'
               ? substitute

@@ -1,7 +1,7 @@
 import {maskText} from './normalizeText';
 
 // The ranges of the Philippines tell a latitude from a longitude without labels.
-const LATITUDE_DEGREES = String.raw`\b(?:0?[4-9]|1\d|2[0-2])`;
+const LATITUDE_DEGREES = String.raw`(?:0?[4-9]|1\d|2[0-2])`;
 const LONGITUDE_DEGREES = String.raw`1(?:1[6-9]|2[0-7])`;
 
 const SECONDS = String.raw`\d\d?(?:"?\.\d{1,9})?(?!\d)`;
@@ -15,7 +15,7 @@ const NOT_A_COURSE = String.raw`(?!\W{0,4}[EW](?:ast|est)?\W{0,9}\d{3}[. ]\d)`;
 
 /** Captures a latitude and the longitude that follows it. */
 export const GEOGRAPHIC_PAIR = new RegExp(
-  String.raw`(${LATITUDE_DEGREES}${FRACTION})(?!\d)${NOT_A_COURSE}\D{1,40}(${LONGITUDE_DEGREES}${FRACTION})`,
+  String.raw`\bN?(${LATITUDE_DEGREES}${FRACTION})(?!\d)${NOT_A_COURSE}\D{1,40}(${LONGITUDE_DEGREES}${FRACTION})`,
   'gi',
 );
 

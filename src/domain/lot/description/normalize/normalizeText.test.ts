@@ -28,6 +28,12 @@ describe('normalizeText', () => {
       '-\r\n',
     ],
     ['a watermark', /(?<=\.)(?=[ ,])/g, '1âwphi1.nêt'],
+    ['a watermark in words', /(?<=\.)/g, 'chanroblesvirtualawlibrary'],
+    [
+      'the certification of an electronic title',
+      /(?= )/g,
+      '\nThis is a Certified True Copy of TCT 040-2000000001 on file.\nRef. No.: 2000000002 Amt. Paid: 273.35\n',
+    ],
     ['a watermark among decimals', /(?<=\d\.)(?=\d)/g, '1avvphil'],
     ['a footnote number in brackets', /(?<=[,;])(?= )/g, '[12]'],
     ['a raised footnote number', /(?<=[.,;])(?= )/g, '<sup>8</sup>'],

@@ -5,7 +5,8 @@ import {removeInsertions} from './removeInsertions';
 
 /** Substitutes that scans and wrong encodings produce, beyond those of `normalizeSymbols`. */
 const SYMBOL_REPLACEMENTS: readonly [RegExp, string][] = [
-  [/[ᵒ◦∘øØ]/, '°'],
+  // Small rings, and the combining rings of Latin, Hebrew, Arabic, Thai and Japanese.
+  [/[ᵒₒ◦∘○øØ]|\u030A|\u0366|\u05AF|\u0652|\u06DF|\u0E4D|\u309C/, '°'],
   // U+0091 to U+0097 are Windows-1252 punctuation decoded as Latin-1.
   [/[\u0091\u0092‛‵ʻ¹²]/, "'"],
   [/[\u0093\u0094„‟˝³]/, '"'],

@@ -5,7 +5,7 @@ const REST_OF_WORD = String.raw`(\S{0,24})`;
 
 /** A law library hides its name after any full stop, in many spellings: `1awphil.net`, `1âwphi1`. */
 const WATERMARK =
-  /[1lLℒ(][^\s\d]?(?:w|vv)[pρÞ]+h[iï!][l1৷(]?(?:\.[nñ][^\s\d]t\b)?/;
+  /[1lLℒ(][^\s\d]?(?:[wш]|vv)[pρÞ]+h[iï!][l1৷(]?(?:\.[nñ][^\s\d]t\b)?/;
 
 /** The padding goes after the rest of the word, so that its parts join. */
 function createRemoval(insertion: RegExp, marker: string): Replacement {
@@ -37,7 +37,14 @@ const INSERTIONS: readonly Replacement[] = [
     /(?<=[a-z]{2})-\n ?(?=[a-z]{2})|(?<=[A-Z]{2})-\n ?(?=[A-Z]{2})/,
     '-\n',
   ),
-  ...['wp', 'vvp', 'wρ', 'wþ'].map(marker => createRemoval(WATERMARK, marker)),
+  ...['wp', 'vvp', 'шp', 'wρ', 'wþ'].map(marker =>
+    createRemoval(WATERMARK, marker),
+  ),
+  createRemoval(
+    /chanrob[l1]es(?: ?virtua[l1])?(?: ?[l1]?aw ?[l1]ibrary)?/i,
+    'chanrob',
+  ),
+  createRemoval(/cralaw(?:red|library)?/i, 'cralaw'),
   // A court's remarks and footnote numbers. A number in brackets before a unit is a correction instead.
   [/[[(]sic[\])]/gi, '', 'sic'],
   [
@@ -52,6 +59,12 @@ const INSERTIONS: readonly Replacement[] = [
     /(?:[a-z]+ +\d{1,3} +)?(?:G\. ?R\.|[TO]CT|[HS]\.) No\b/,
     ' no',
   ),
+  // The certification under each page of an electronic title ends with its fee.
+  [
+    /this is a certified true copy(?:(?!°|\bdeg|\d ?')[^;]){0,600}?amt\W{1,3}paid\W{0,9}[\d,.]{1,12}/gi,
+    '',
+    'amt',
+  ],
   createPageLine(/continu(?:ed|ation)\b/, 'continu'),
 ];
 

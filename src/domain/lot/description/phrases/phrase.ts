@@ -1,4 +1,4 @@
-import type {TokenRange} from '../tokenize/token';
+import type {Token, TokenRange} from '../tokenize/token';
 import type {Reading} from '../types';
 
 /** `N. 45 deg. 30' E.`; the value is an azimuth from north, in degrees. */
@@ -10,12 +10,16 @@ export interface BearingPhrase extends TokenRange, Reading {
   alternative?: number;
 }
 
+export type BearingReader = (first: Token) => BearingPhrase | null;
+
 /** `25.00 m.`; the value is in metres. */
 export interface DistancePhrase extends TokenRange, Reading {
   kind: 'distance';
   hasUnit: boolean;
   /** The number as written, without its unit. */
   figureText: string;
+  /** True in a run of distances that follows a run of bearings. */
+  isColumnCell?: boolean;
 }
 
 /** `3-4` before a table row. A plain row number has no `toCorner`. */

@@ -23,7 +23,7 @@ function replaceUnits(text: string): string {
 /** Kinds of damage, each with an example. Every repair makes the angle doubtful. */
 const REPAIRS: readonly [RegExp, string][] = [
   [/(\d \d\d?)[?\uFFFD]( [\d.]+)[?\uFFFD]/, `$1'$2"`], // 45 3? 15?
-  [/^(\D*\d)[?\uFFFD](?= ?\d\d[^°]*$)/, '$1°'], // 4? 30'
+  [/^(\D*\d) ?(?:\?|[^ -~°])(?= ?\d\d[^°]*$)/, '$1°'], // 4? 30' or 4§ 30'
   [/^(\D*\d) (\d\s*°)/, '$1$2'], // 4 5° 30'
   [/^\D*\d+[^\d°'".]+(\d\d?\s*°\D*\d)/, '$1'], // 12 45° 30', with a footnote number
   [/(°\D*\d) (\d\s*')/, '$1$2'], // 45° 3 0'

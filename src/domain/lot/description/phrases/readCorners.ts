@@ -7,7 +7,7 @@ import {
   startsCell,
 } from '../tokenize/token';
 import {restoreDigits} from './digitLookalikes';
-import type {DestinationPhrase, LabelPhrase} from './phrase';
+import type {DestinationPhrase, LabelPhrase, Phrase} from './phrase';
 
 const MAX_CORNER_LENGTH = 5;
 /** "Identical to corner 5" names a corner of another survey. */
@@ -21,9 +21,12 @@ function isCornerPart({kind, text}: Token): boolean {
   return kind === 'integer' || (kind === 'word' && /^[lIO]{1,2}$/.test(text));
 }
 
-/** Reads `12`, `No. 12` or the misread `l2`. */
+/** Reads `12`, `No. 12`, `marked 12` or the misread `l2`. */
 function readCornerNumber(token: Token): {corner: number; last: Token} | null {
-  const first = token.lowerText === 'no' ? token.next : token;
+  const first =
+    token.lowerText === 'no' || token.lowerText === 'marked'
+      ? token.next
+      : token;
   if (!isCornerPart(first)) {
     return null;
   }
@@ -131,15 +134,41 @@ export function resolveLineNumbers(labels: readonly LabelPhrase[]): void {
   });
 }
 
+function getReachedCorner(phrase: Phrase): number | null {
+  switch (phrase.kind) {
+    case 'label':
+      return phrase.toCorner;
+    case 'destination':
+      return phrase.corner;
+    default:
+      return phrase.kind === 'tie' ? 1 : null;
+  }
+}
+
 /** Reads the corner numbers or the row number before a course. */
 export function readLabel(
   first: Token,
   startsBearing: (token: Token) => boolean,
+  previous?: Phrase,
 ): LabelPhrase | null {
   const pair = readCornerPair(first);
+  const isSequential =
+    pair && (pair.toCorner === pair.fromCorner + 1 || pair.toCorner === 1);
+  if (previous?.last.next === first && !first.startsLine) {
+    // Numbers after a label are values, except in a column of labels: `1-2 2-3 3-4`.
+    const reachedCorner = getReachedCorner(previous);
+    if (
+      isSequential &&
+      pair.fromCorner === reachedCorner &&
+      pair.last.separator.includes('-')
+    ) {
+      return pair;
+    }
+    if (previous.kind === 'label' || previous.kind === 'tie') {
+      return null;
+    }
+  }
   if (pair) {
-    const isSequential =
-      pair.toCorner === pair.fromCorner + 1 || pair.toCorner === 1;
     const isOnOneLine =
       !pair.last.startsLine ||
       pair.last.next.startsLine ||

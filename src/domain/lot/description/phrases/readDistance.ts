@@ -116,6 +116,7 @@ function readCentimetres({
   const start = next.lowerText === 'and' ? next.next : next;
   const count =
     kind === 'metres' &&
+    next.kind !== 'to' &&
     !startsCell(next) &&
     (readFigure(start) ?? readNumberWords(start));
   return count && /^(?:cms?$|centim)/.test(count.last.next.lowerText)

@@ -1,17 +1,16 @@
+import {MIN_CORNER_COUNT} from '../../traverse';
 import {
   type Token,
-  isDirection,
   isLengthUnit,
   isNumber,
   skipOptional,
 } from '../tokenize/token';
-import type {BearingPhrase, Phrase} from './phrase';
+import type {BearingReader, Phrase} from './phrase';
 import {readDamagedBearing} from './readBearing';
 import {readDestination, readLabel, resolveLineNumbers} from './readCorners';
 import {readDistance, skipDistanceIntroduction} from './readDistance';
 import {readMarker} from './readMarker';
-
-type BearingReader = (first: Token) => BearingPhrase | null;
+import {skipRemark} from './skipRemark';
 
 interface ScanState {
   readBearing: BearingReader;
@@ -21,6 +20,8 @@ interface ScanState {
   columnUnit?: Token;
   /** True from the start of a row until its distance is read. */
   isDistancePending: boolean;
+  /** The length of the last run of bearings, if only distances have followed it. */
+  bearingRunLength: number;
 }
 
 /** Reads a distance that no bearing introduces. Without a unit, it must look like a table cell. */
@@ -43,14 +44,10 @@ function readNumericPhrase(token: Token, state: ScanState): Phrase | null {
   const followsBearing =
     previousPhrase?.kind === 'bearing' &&
     skipDistanceIntroduction(previousPhrase.last.next) === token;
-  const followsLabel =
-    (previousPhrase?.kind === 'label' || previousPhrase?.kind === 'tie') &&
-    previousPhrase.last.next === token &&
-    !token.startsLine;
   const label =
-    followsLabel || token.kind === 'decimal'
+    token.kind === 'decimal'
       ? null
-      : readLabel(token, startsBearing);
+      : readLabel(token, startsBearing, previousPhrase);
   if (followsBearing) {
     // A row without a distance must not take the next row's label for one.
     const isNextRow =
@@ -68,14 +65,18 @@ function readNumericPhrase(token: Token, state: ScanState): Phrase | null {
 }
 
 function readPhrase(token: Token, state: ScanState): Phrase | null {
-  if (isDirection(token) || token.kind === 'due' || token.kind === 'quadrant') {
-    return (
-      state.readBearing(token) ??
-      readDamagedBearing(token) ??
-      readDetachedDistance(token, state)
-    );
-  }
   switch (token.kind) {
+    case 'north':
+    case 'south':
+    case 'east':
+    case 'west':
+    case 'due':
+    case 'quadrant':
+      return (
+        state.readBearing(token) ??
+        readDamagedBearing(token) ??
+        readDetachedDistance(token, state)
+      );
     case 'integer':
     case 'decimal':
       return readNumericPhrase(token, state);
@@ -97,18 +98,21 @@ function readPhrase(token: Token, state: ScanState): Phrase | null {
   }
 }
 
-/** Returns the last token of a declination, or of a superseded course after "as written". */
-function skipRemark(token: Token, {readBearing}: ScanState): Token {
-  if (token.kind !== 'declination' && token.lowerText !== 'written') {
-    return token;
+function updateState(state: ScanState, phrase: Phrase): void {
+  state.isDistancePending = true;
+  if (phrase.kind === 'bearing') {
+    state.bearingRunLength =
+      state.previousPhrase?.kind === 'bearing' ? state.bearingRunLength + 1 : 1;
+  } else if (
+    phrase.kind === 'distance' &&
+    state.bearingRunLength >= MIN_CORNER_COUNT
+  ) {
+    phrase.isColumnCell = true;
+  } else {
+    state.bearingRunLength = 0;
+    state.isDistancePending = phrase.kind === 'label';
   }
-  const start = skipOptional(token.next, 'of');
-  const bearing = start.startsLine
-    ? null
-    : (readBearing(start) ?? readDamagedBearing(start));
-  const distance =
-    token.kind === 'word' && bearing ? readDistance(bearing.last.next) : null;
-  return distance?.last ?? bearing?.last ?? token;
+  state.previousPhrase = phrase;
 }
 
 /** Lists the phrases from `firstToken` on. Every reader looks a bounded number of tokens ahead. */
@@ -121,21 +125,20 @@ export function readPhrases(
     readBearing,
     startsBearing: token => readBearing(token) !== null,
     isDistancePending: true,
+    bearingRunLength: 0,
   };
   for (let token = firstToken; token.kind !== 'boundary'; token = token.next) {
     state.isDistancePending ||= token.startsLine;
     const phrase = readPhrase(token, state);
     if (phrase) {
       phrases.push(phrase);
-      state.previousPhrase = phrase;
-      state.isDistancePending =
-        phrase.kind === 'label' || phrase.kind === 'bearing';
+      updateState(state, phrase);
       token = phrase.last;
     } else if (token.kind === 'distance') {
       const unit = skipOptional(token.next, 'word');
       state.columnUnit = isLengthUnit(unit) ? unit : undefined;
     } else {
-      token = skipRemark(token, state);
+      token = skipRemark(token, readBearing);
     }
   }
   resolveLineNumbers(phrases.filter(phrase => phrase.kind === 'label'));

@@ -9,11 +9,15 @@ const MAX_ANGLE_TOKEN_COUNT = 8;
 /** Longest unknown word inside an angle, such as a misspelt "deg". */
 const MAX_STRAY_WORD_LENGTH = 4;
 
-function isAnglePart(token: Token): boolean {
+function isAngleWord(token: Token): boolean {
   switch (token.kind) {
     case 'word':
     case 'article':
-      return token.text.length <= MAX_STRAY_WORD_LENGTH;
+      // "On the N. by Lot 9; on the E." is a list of neighbours.
+      return (
+        token.text.length <= MAX_STRAY_WORD_LENGTH &&
+        !/^(?:by|lot)$/.test(token.lowerText)
+      );
     // A misread 5, or the seconds of `45d30m15s`. Before two digits it starts the next bearing.
     case 'south':
       return (
@@ -32,7 +36,7 @@ function isAnglePart(token: Token): boolean {
         token.previous.previous.kind === 'degrees'
       );
     default:
-      return isNumber(token) || isAngleUnit(token);
+      return isAngleUnit(token);
   }
 }
 
@@ -57,7 +61,8 @@ function readEnclosedAngle(first: Token): BearingPhrase | null {
   let hasNumber = false;
   let last = first.next;
   for (let count = 0; count <= MAX_ANGLE_TOKEN_COUNT; count++) {
-    const side = getSide(last);
+    const isDigits = isNumber(last);
+    const side = !isDigits && getSide(last);
     if (side && hasNumber && !isCardinalList(first, last)) {
       return createQuadrantPhrase(
         {first, last},
@@ -66,17 +71,17 @@ function readEnclosedAngle(first: Token): BearingPhrase | null {
         meridian !== first.kind || side !== last.kind,
       );
     }
-    const words = readNumberWords(last);
+    const words = isDigits ? null : readNumberWords(last);
     if (words) {
       // Figures in brackets repeat the words.
       const isRepeated = isNumber(words.last.next);
       angleText += isRepeated ? '' : ` ${String(words.value).padStart(2, '0')}`;
-    } else if (isAnglePart(last)) {
+    } else if (isDigits || isAngleWord(last)) {
       angleText += last.separator + last.text;
     } else if (last.kind !== 'due' || !/°|deg/i.test(angleText)) {
       break;
     }
-    hasNumber ||= isNumber(last) || words !== null;
+    hasNumber ||= isDigits || words !== null;
     last = (words?.last ?? last).next;
   }
   return null;
