@@ -5,7 +5,7 @@ import {
   getRowValue,
   getVisibleText,
   openTab,
-  readClipboard,
+  pressCopyButton,
   selectSegment,
 } from './support/app';
 import {fillDms, getField, pasteIntoField} from './support/coordinateFields';
@@ -33,7 +33,7 @@ async function sendPoint(page: Page) {
 
 async function copySamplePoint(page: Page) {
   await openSamplePoint(page);
-  await getButton(page, 'Copy coordinates').click();
+  await pressCopyButton(page, 'Copy coordinates');
   await getButton(page, 'Back').click();
   await openTab(page, 'Converter');
 }
@@ -67,17 +67,16 @@ test('acceptance 6: a pasted WGS84 result converts back within 1 mm', async ({
   await getButton(page, 'Change sign').click();
   await getButton(page, 'Convert').click();
   await expect(getRowValue(page, 'Latitude')).toContainText('14°26′45.');
-  await getButton(page, 'Copy all').click();
+  await pressCopyButton(page, 'Copy all');
 
   await pasteIntoField(page, 'Latitude degrees');
   await expect(page.getByRole('radio', {name: 'WGS84 → PRS92'})).toBeChecked();
   await getButton(page, 'Convert').click();
-  await getButton(page, 'Copy all').click();
+  const copiedText = await pressCopyButton(page, 'Copy all');
 
   const [, latitudeSeconds, longitudeSeconds, height] =
-    /PRS92.*14°26′([\d.]+).*120°58′([\d.]+).*height: (\S+)/s.exec(
-      await readClipboard(page),
-    ) ?? [];
+    /PRS92.*14°26′([\d.]+).*120°58′([\d.]+).*height: (\S+)/s.exec(copiedText) ??
+    [];
   expect(
     Math.abs(Number(latitudeSeconds) - 51.19161) * METRES_PER_SECOND,
   ).toBeLessThan(0.001);
@@ -268,8 +267,7 @@ test('a sent point keeps its zone, datum and Sample badge', async ({page}) => {
   await expect(getVisibleText(page, 'Luzon 1911, not PRS92')).toBeVisible();
   await getButton(page, 'Convert').click();
   await expect(page.getByTestId('conversion')).toContainText('Luzon 1911 grid');
-  await getButton(page, 'Copy all').click();
-  expect(await readClipboard(page)).toMatch(
+  expect(await pressCopyButton(page, 'Copy all')).toMatch(
     /^Sample point.*\nDatum: Luzon 1911\nZone: III\nEasting: 497791\.263/,
   );
 });
@@ -305,8 +303,9 @@ test.describe('a pasted sample point', () => {
 
   test('stays marked in the copied result', async ({page}) => {
     await getButton(page, 'Convert').click();
-    await getButton(page, 'Copy all').click();
-    expect(await readClipboard(page)).toContain('not a real monument');
+    expect(await pressCopyButton(page, 'Copy all')).toContain(
+      'not a real monument',
+    );
   });
 
   test('loses its mark when another position is typed', async ({page}) => {

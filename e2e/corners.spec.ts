@@ -5,7 +5,7 @@ import {convertGridToWgs84} from '@/domain/geodesy';
 import {
   getButton,
   getVisibleText,
-  readClipboard,
+  pressCopyButton,
   selectSegment,
 } from './support/app';
 import {getField} from './support/coordinateFields';
@@ -34,15 +34,15 @@ test('corners show and copy their coordinates with the datum', async ({
   await expect(firstCorner).toContainText('Luzon 1911 · Zone III');
   await expect(firstCorner).toContainText('497 089.237 m');
   await expect(firstCorner).toContainText('1 562 246.031 m');
-  await getButton(page, 'Copy corner 1').click();
-  expect(await readClipboard(page)).toContain(
+  expect(await pressCopyButton(page, 'Copy corner 1')).toContain(
     'Datum: Luzon 1911\nZone: III\nEasting: 497089.237 m',
   );
 
   await page.getByRole('switch', {name: 'Show WGS84'}).click();
   await expect(firstCorner).toContainText('WGS84 (approximate)');
-  await getButton(page, 'Copy all').click();
-  expect((await readClipboard(page)).match(/^Corner 5: /gm)).toHaveLength(2);
+  expect(
+    (await pressCopyButton(page, 'Copy all')).match(/^Corner 5: /gm),
+  ).toHaveLength(2);
 });
 
 test('stake-out measures from the tie point or a corner', async ({

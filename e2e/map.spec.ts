@@ -8,7 +8,7 @@ import {
   getRowValue,
   getVisibleText,
   openTab,
-  readClipboard,
+  pressCopyButton,
   setDatabaseFault,
 } from './support/app';
 import {expect, test} from './support/fixtures';
@@ -248,8 +248,9 @@ test.describe('with known points', () => {
     await typeSearchText(page, 'MMA-39');
     await getPin(page, 'MMA-39').press('Enter');
 
-    await getButton(page, 'Copy coordinates').click();
-    await expect.poll(() => readClipboard(page)).toContain('503000.000');
+    expect(await pressCopyButton(page, 'Copy coordinates')).toContain(
+      '503000.000',
+    );
 
     await getButton(page, 'Details').click();
     await expect(getVisibleText(page, '2nd order')).toBeVisible();

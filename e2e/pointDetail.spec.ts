@@ -3,7 +3,7 @@ import {
   getRowValue,
   getVisibleText,
   openTab,
-  readClipboard,
+  pressCopyButton,
   setDatabaseFault,
 } from './support/app';
 import {expect, test} from './support/fixtures';
@@ -57,10 +57,10 @@ test('warns of superseded coordinates', async ({page}) => {
 
 test('copies the coordinates with their datum and remarks', async ({page}) => {
   await openPoint(page, 'BLLM 2', 'Las Pinas');
-  await getButton(page, 'Copy coordinates').click();
+  const copiedText = await pressCopyButton(page, 'Copy coordinates');
 
   await expect(getVisibleText(page, 'Coordinates copied')).toBeVisible();
-  expect(await readClipboard(page)).toMatch(
+  expect(copiedText).toMatch(
     /Luzon 1911.*Northing: 1599500\.000 m.*For new data see Cad No\. 900/s,
   );
 });

@@ -1,4 +1,4 @@
-import type {Locator, Page} from '@playwright/test';
+import {type Locator, type Page, expect} from '@playwright/test';
 
 import type {TabRoutes} from '@/navigation/routes';
 
@@ -32,8 +32,18 @@ export function getRowValue(page: Page, label: string): Locator {
   return page.getByTestId(`value:${label}`).and(page.locator(ON_ACTIVE_SCREEN));
 }
 
-export function readClipboard(page: Page): Promise<string> {
-  return page.evaluate(() => navigator.clipboard.readText());
+/** Presses a Copy button and returns the text, once the asynchronous write has finished. */
+export async function pressCopyButton(
+  page: Page,
+  name: string,
+): Promise<string> {
+  const readClipboard = () =>
+    page.evaluate(() => navigator.clipboard.readText());
+
+  await page.evaluate(() => navigator.clipboard.writeText(''));
+  await getButton(page, name).click();
+  await expect.poll(readClipboard).not.toBe('');
+  return readClipboard();
 }
 
 /** Applies `fault` now and at each later launch. Null clears it. */
