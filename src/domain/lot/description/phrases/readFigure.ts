@@ -149,7 +149,7 @@ export function readFigure(first: Token): Figure | null {
       (/^\d{3}/.test(last.text) || /[,\]]$/.test(last.separator));
     const value = hasValidGroups ? parseFigure(text) : null;
     if (value !== null) {
-      // In `E.,12 516.38` the first group may be a footnote number.
+      // In `E.,12 430.75` the first group may be a footnote number.
       return {
         first,
         last,
