@@ -7,7 +7,7 @@ import {Text} from './Text';
 import type {Tone} from './tones';
 
 /** In a shorter parent, the illustration would push the text and the action out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 300;
+const MIN_ILLUSTRATED_HEIGHT = 320;
 
 interface EmptyStateProps {
   icon: LucideIcon;
