@@ -276,6 +276,21 @@ describe('distances', () => {
   });
 
   it.each([
+    ['30.50 m. (15 cm. cyl. conc. mon.)', 30.5],
+    ['30.50 m., 15 cm. concrete monument,', 30.5],
+    ['30.00 m. 15 cm. P.S. mon.', 30],
+  ])('adds no centimetres to the decimal figure in %j', (text, distance) => {
+    expect(parseDistanceText(text)).toMatchObject({courseCount: 4, distance});
+  });
+
+  it.each(['30 m. (15 cm.)', '30 m., 15 cm. concrete monument,'])(
+    'flags centimetres that may be a monument size in %j',
+    text => {
+      expect(parseDistanceText(text).warnings).toEqual(['doubtfulDistance']);
+    },
+  );
+
+  it.each([
     ['30. 50 m', 30.5],
     ['30 .50 m', 30.5],
     ['30, 50 m', 30.5],

@@ -22,7 +22,7 @@ function hasCourseBearing(clause: Clause): boolean {
 
 /**
  * Flags each bearing of `clauses` that is in none of `usedLists`, whichever
- * stage dropped it. No layout can therefore lose a bearing silently.
+ * stage dropped it.
  */
 export function checkUnusedBearings(
   clauses: readonly Clause[],

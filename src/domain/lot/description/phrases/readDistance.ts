@@ -109,19 +109,23 @@ function readSpelledFigure(first: Token): Figure | null {
 }
 
 /** Reads the "and fifty centimeters" after `unit`. */
-function readCentimetres({
-  kind,
-  next,
-}: Token): Pick<Figure, 'value' | 'last'> | null {
-  const start = next.lowerText === 'and' ? next.next : next;
+function readCentimetres({kind, next}: Token): Omit<Figure, 'first'> | null {
+  const hasConjunction = next.lowerText === 'and';
+  const start = hasConjunction ? next.next : next;
   const count =
     kind === 'metres' &&
     next.kind !== 'to' &&
     !startsCell(next) &&
     (readFigure(start) ?? readNumberWords(start));
-  return count && /^(?:cms?$|centim)/.test(count.last.next.lowerText)
-    ? {value: count.value, last: count.last.next}
-    : null;
+  if (!count || !/^(?:cms?$|centim)/.test(count.last.next.lowerText)) {
+    return null;
+  }
+  const last = count.last.next;
+  // In brackets or before a word, it may be a monument's size: `15 cm. conc. mon.`
+  const isDoubtful =
+    start.separator.includes('(') ||
+    (!hasConjunction && last.next.kind === 'word');
+  return {value: count.value, last, isDoubtful};
 }
 
 /**
@@ -153,12 +157,16 @@ export function readDistance(
     return phrase;
   }
 
-  const centimetres = readCentimetres(phrase.last);
+  const hasFraction =
+    figure.last.kind === 'decimal' || !Number.isInteger(figure.value);
+  const centimetres = hasFraction ? null : readCentimetres(phrase.last);
   phrase.last = centimetres?.last ?? phrase.last;
   phrase.value = figure.value * unitLength + (centimetres?.value ?? 0) / 100;
   const rangeError = validateDistance(phrase.value);
   const hasOtherUnit = hasUnit && unit?.kind === 'otherUnit';
-  if (rangeError || hasOtherUnit || figure.isDoubtful || hasAngleMark(figure)) {
+  const isDoubtful =
+    figure.isDoubtful || centimetres?.isDoubtful || hasAngleMark(figure);
+  if (rangeError || hasOtherUnit || isDoubtful) {
     const cause = hasOtherUnit
       ? `The unit is “${unit.text}”`
       : 'The distance is unclear';
