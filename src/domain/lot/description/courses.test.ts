@@ -19,6 +19,10 @@ const parseBearingText = (bearing: string) =>
 const parseDistanceText = (distance: string) =>
   parseSecondCourse(`thence S. 77 deg. 30' E., ${distance} to point 3;`);
 
+it('reads minutes in brackets as minutes, not as a footnote number', () => {
+  expect(parseBearingText('S. 77 deg. [30] E.').bearingDeg).toBe(102.5);
+});
+
 describe('a substitute for the degree sign after one digit', () => {
   it.each([
     `S. 7\u0652 30 E.`,

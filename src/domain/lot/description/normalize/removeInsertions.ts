@@ -45,6 +45,8 @@ const INSERTIONS: readonly Replacement[] = [
     'chanrob',
   ),
   createRemoval(/cralaw(?:red|library)?/i, 'cralaw'),
+  // A number in brackets where the minutes belong is a correction, so it stays.
+  [/(?<=deg\. ?)\[(\d\d?)\](?=\W{0,3}[EW])/gi, minutes => minutes, '['],
   // A court's remarks and footnote numbers. A number in brackets before a unit is a correction instead.
   [/[[(]sic[\])]/gi, '', 'sic'],
   [
